@@ -1,0 +1,3 @@
+<resources>
+    <color name="night">#0B0E14</color>
+</resources>
