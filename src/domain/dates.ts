@@ -1,0 +1,74 @@
+import {addDays} from 'date-fns/addDays';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {differenceInYears} from 'date-fns/differenceInYears';
+import {formatISO} from 'date-fns/formatISO';
+import {isValid} from 'date-fns/isValid';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
+
+/** A calendar day, "2026-12-12". It is never an instant, so travel does not move it. */
+export type Day = string;
+/** A day, or only a month ("2003-06") or a year ("2003"). All three sort correctly as text. */
+export type ConcertDate = string;
+/** A wall-clock time, "19:30". */
+export type ClockTime = string;
+
+export type DatePrecision = 'day' | 'month' | 'year';
+
+/** Times before this hour belong to the night before. */
+const NIGHT_ENDS_AT_HOUR = 6;
+
+export function precisionOf(date: ConcertDate): DatePrecision {
+  if (date.length === 'yyyy'.length) {
+    return 'year';
+  }
+  return date.length === 'yyyy-mm'.length ? 'month' : 'day';
+}
+
+export function isConcertDate(text: string): boolean {
+  return /^(19|20)\d\d(-\d\d){0,2}$/.test(text) && isValid(parseISO(text));
+}
+
+export function isClockTime(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+export function dayOf(moment: Date): Day {
+  return formatISO(moment, {representation: 'date'});
+}
+
+export function clockTimeOf(moment: Date): ClockTime {
+  return lightFormat(moment, 'HH:mm');
+}
+
+/** The moment in the device's zone. A month or a year gives its first day. */
+export function momentOf(date: ConcertDate, time: ClockTime = '00:00'): Date {
+  return parseISO(`${date}T${time}`);
+}
+
+export function yearOf(date: ConcertDate): string {
+  return date.slice(0, 'yyyy'.length);
+}
+
+/** "2026-12", or the year alone when the month is not known. */
+export function monthOf(date: ConcertDate): ConcertDate {
+  return date.slice(0, 'yyyy-mm'.length);
+}
+
+export function shiftDay(day: Day, days: number): Day {
+  return dayOf(addDays(momentOf(day), days));
+}
+
+export function daysBetween(from: ConcertDate, to: ConcertDate): number {
+  return differenceInCalendarDays(momentOf(to), momentOf(from));
+}
+
+export function wholeYearsBetween(from: ConcertDate, to: ConcertDate): number {
+  return differenceInYears(momentOf(to), momentOf(from));
+}
+
+/** Minutes since the midnight that began the day, counting on past the next one: 00:30 comes after 23:00. */
+export function minutesIntoNight(time: ClockTime): number {
+  const [hour = 0, minute = 0] = time.split(':').map(Number);
+  return (hour < NIGHT_ENDS_AT_HOUR ? hour + 24 : hour) * 60 + minute;
+}

@@ -1,0 +1,38 @@
+import {createFormatter} from './format';
+import {ordinal} from './words';
+
+const british = createFormatter('en-GB');
+
+test.each([
+  ['2026-12-01', '1 Dec 2026'],
+  ['2003-06', 'June 2003'],
+  ['2003', '2003'],
+])('%s is written %s', (date, text) => {
+  expect(british.date(date)).toBe(text);
+});
+
+test.each([
+  [7850, 'GBP', '£78.50'],
+  [7800, 'GBP', '£78'],
+  [7700, 'JPY', 'JP¥7,700'],
+  [12345, 'KWD', 'KWD\u00A012.345'],
+])('%i %s is written %s', (minor, currency, text) => {
+  expect(british.money({minor, currency})).toBe(text);
+});
+
+test('times follow the locale', () => {
+  expect(createFormatter('en-US').time('18:30')).toMatch(/^6:30\sPM$/);
+});
+
+test('ordinals take the right ending', () => {
+  expect([1, 2, 3, 4, 11, 12, 21, 113].map(ordinal)).toEqual([
+    '1st',
+    '2nd',
+    '3rd',
+    '4th',
+    '11th',
+    '12th',
+    '21st',
+    '113th',
+  ]);
+});

@@ -1,0 +1,94 @@
+import {memoize, once} from 'es-toolkit/function';
+import {momentOf, precisionOf, type ClockTime, type ConcertDate} from './dates';
+import {decimalsOf, majorUnitsOf, type Money} from './money';
+
+/** Writes dates, times and numbers in one locale. A date shows only the parts that are known. */
+export interface Formatter {
+  /** "Sat 12 December 2026" */
+  longDate(date: ConcertDate): string;
+  /** "12 Dec 2026" */
+  date(date: ConcertDate): string;
+  /** "Sat 12 Dec" */
+  dayInYear(date: ConcertDate): string;
+  /** "Sat 12" */
+  dayInMonth(date: ConcertDate): string;
+  /** "December 2026" */
+  month(date: ConcertDate): string;
+  /** "Dec", for month 12. */
+  monthName(month: number): string;
+  time(time: ClockTime): string;
+  number(value: number): string;
+  /** "1 show", "1,200 shows" */
+  count(value: number, singular: string, plural?: string): string;
+  /** "£78.50", or "£78" for a round amount. */
+  money(money: Money): string;
+  decimalMark(): string;
+}
+
+export function createFormatter(locale: string): Formatter {
+  // Building an Intl formatter is a slow native call on a phone, so each is built once, when first used.
+  const dateFormat = (
+    options: Intl.DateTimeFormatOptions,
+  ): (() => Intl.DateTimeFormat) =>
+    once(
+      () => new Intl.DateTimeFormat(locale, {calendar: 'gregory', ...options}),
+    );
+  const monthFormat = dateFormat({month: 'long', year: 'numeric'});
+  const monthNameFormat = dateFormat({month: 'short'});
+  const weekdayFormat = dateFormat({weekday: 'short'});
+  const timeFormat = dateFormat({timeStyle: 'short'});
+  const numberFormat = once(() => new Intl.NumberFormat(locale));
+  const moneyFormat = (
+    decimals: (currency: string) => number,
+  ): ((currency: string) => Intl.NumberFormat) =>
+    memoize(
+      (currency: string) =>
+        new Intl.NumberFormat(locale, {
+          style: 'currency',
+          currency,
+          minimumFractionDigits: decimals(currency),
+          maximumFractionDigits: decimals(currency),
+        }),
+    );
+  const exactMoneyFormat = moneyFormat(decimalsOf);
+  const roundMoneyFormat = moneyFormat(() => 0);
+
+  const month = (date: ConcertDate): string =>
+    precisionOf(date) === 'year' ? date : monthFormat().format(momentOf(date));
+
+  const day = (
+    options: Intl.DateTimeFormatOptions,
+  ): ((date: ConcertDate) => string) => {
+    const format = dateFormat({day: 'numeric', ...options});
+    return date =>
+      precisionOf(date) === 'day'
+        ? format().format(momentOf(date))
+        : month(date);
+  };
+
+  return {
+    longDate: day({weekday: 'short', month: 'long', year: 'numeric'}),
+    date: day({month: 'short', year: 'numeric'}),
+    dayInYear: day({weekday: 'short', month: 'short'}),
+    // Put together here because American English would write "12 Sat".
+    dayInMonth: date =>
+      precisionOf(date) === 'day'
+        ? `${weekdayFormat().format(momentOf(date))} ${momentOf(date).getDate()}`
+        : '',
+    month,
+    monthName: number =>
+      monthNameFormat().format(new Date(2000, number - 1, 15)),
+    time: time => timeFormat().format(momentOf('2000-01-15', time)),
+    number: value => numberFormat().format(value),
+    count: (value, singular, plural = `${singular}s`) =>
+      `${numberFormat().format(value)} ${value === 1 ? singular : plural}`,
+    money: money => {
+      const amount = majorUnitsOf(money);
+      const format = Number.isInteger(amount)
+        ? roundMoneyFormat
+        : exactMoneyFormat;
+      return format(money.currency).format(amount);
+    },
+    decimalMark: () => (numberFormat().format(0.5).includes(',') ? ',' : '.'),
+  };
+}

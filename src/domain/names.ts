@@ -1,0 +1,39 @@
+import {deburr} from 'es-toolkit/string';
+
+const PLAIN_ASCII = /^[ -~]*$/;
+const LATIN_RUN = /\p{Script=Latin}[\p{Script=Latin}\p{Mn}]*/gu;
+
+/** A name as it is stored and shown: on one line, with single spaces. */
+export function tidyName(name: string): string {
+  return name
+    .replace(/[\u200B\u200E\u200F\u00AD]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
+/** Two names are the same thing when their keys are equal. */
+export function matchKey(name: string): string {
+  if (PLAIN_ASCII.test(name)) {
+    return tidyName(name).toLowerCase();
+  }
+  // Only Latin letters lose their marks: in other scripts a mark makes another letter (й and и, バ and ハ).
+  return tidyName(name.replace(/[‘’‚ʼ´]/g, "'").normalize('NFKC'))
+    .toLowerCase()
+    .replace(/[“”„]/g, '"')
+    .replace(LATIN_RUN, letters => deburr(letters));
+}
+
+export function isSameName(first: string, second: string): boolean {
+  return matchKey(first) === matchKey(second);
+}
+
+/** Up to two characters that stand for a name on a thumbnail. */
+export function initialsOf(name: string): string {
+  return tidyName(name)
+    .split(' ')
+    .filter((word, index) => index === 0 || !/^(&|\+|and|the|of)$/i.test(word))
+    .slice(0, 2)
+    .map(word => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}

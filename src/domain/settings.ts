@@ -1,0 +1,25 @@
+export type ThemeChoice = 'system' | 'light' | 'dark';
+
+/** This device's own choices. They are not part of the diary. */
+export interface Settings {
+  syncEnabled: boolean;
+  /** Offered for new prices. Changing it relabels nothing. */
+  currency: string;
+  notifyAnniversaries: boolean;
+  /** The store's last answer, kept for use offline. */
+  isSubscriber: boolean;
+  /** Stays set after the trial, which is how it is offered only once. */
+  trialEndsAt: string | null;
+  theme: ThemeChoice;
+}
+
+export function defaultSettings(localCurrency: string): Settings {
+  return {
+    syncEnabled: false,
+    currency: localCurrency,
+    notifyAnniversaries: true,
+    isSubscriber: false,
+    trialEndsAt: null,
+    theme: 'system',
+  };
+}

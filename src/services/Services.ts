@@ -1,0 +1,31 @@
+import type {Billing} from './billing';
+import type {DatabaseFile} from './database';
+import type {
+  Clock,
+  DateTimePicker,
+  Lifecycle,
+  Links,
+  Locale,
+  Network,
+} from './device';
+import type {PhotoFiles, PhotoPicker} from './photos';
+
+/** What the layers below the screens need from the device. */
+export interface CoreServices {
+  billing: Billing;
+  clock: Clock;
+  databaseFile: DatabaseFile;
+  lifecycle: Lifecycle;
+  links: Links;
+  locale: Locale;
+  network: Network;
+  photoFiles: PhotoFiles;
+  photoPicker: PhotoPicker;
+  /** A random UUID. */
+  randomId(): string;
+}
+
+/** An entry point builds this and hands it to `App`. It adds the views that only a phone can draw. */
+export interface Services extends CoreServices {
+  DateTimePicker: DateTimePicker;
+}

@@ -1,0 +1,27 @@
+import type {CoreServices} from '../services/Services';
+import {Diary} from '../storage/Diary';
+import {sweepLoosePhotos} from '../storage/photos';
+import type {AppContext, BackgroundTask} from './background/BackgroundTask';
+import {refreshEntitlement} from './background/refreshEntitlement';
+import {refreshQueries} from './background/refreshQueries';
+import {settingsApi} from './settingsApi';
+import {createStore} from './store';
+
+const BACKGROUND_TASKS: BackgroundTask[] = [refreshQueries, refreshEntitlement];
+
+export interface RunningApp extends AppContext {
+  stop(): void;
+}
+
+/** Everything below the screens: opens the diary, builds the store and starts the background tasks. */
+export async function startApp(services: CoreServices): Promise<RunningApp> {
+  const diary = await Diary.open(services);
+  const store = createStore({diary, services});
+  // This subscription is never ended, which keeps the settings in the store.
+  await store.dispatch(settingsApi.endpoints.getSettings.initiate()).unwrap();
+  await sweepLoosePhotos(diary);
+
+  const context = {diary, services, store};
+  const stops = BACKGROUND_TASKS.flatMap(start => start(context));
+  return {...context, stop: () => stops.forEach(stop => stop())};
+}

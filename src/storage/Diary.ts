@@ -1,0 +1,81 @@
+import {Mutex} from 'async-mutex';
+import {uniq} from 'es-toolkit/array';
+import sql from 'sql-template-tag';
+import {dayOf, type Day} from '../domain/dates';
+import type {RecordKind} from '../domain/records';
+import type {Database} from '../services/database';
+import type {Unsubscribe} from '../services/device';
+import type {Services} from '../services/Services';
+import {migrate} from './migrations/migrate';
+import {Change} from './records/Change';
+import {statementsFor} from './records/statementsFor';
+
+export type DiaryServices = Pick<
+  Services,
+  'clock' | 'databaseFile' | 'locale' | 'photoFiles' | 'randomId'
+>;
+
+type ChangeListener = (kinds: RecordKind[]) => void;
+
+const TIE_BREAK_LENGTH = 6;
+
+/** The open database. Queries read `db` directly; every change goes through `write`. */
+export class Diary {
+  readonly db: Database;
+  readonly services: DiaryServices;
+  private readonly writeLock = new Mutex();
+  private readonly listeners = new Set<ChangeListener>();
+
+  static async open(services: DiaryServices): Promise<Diary> {
+    const db = await services.databaseFile.open();
+    await migrate(db);
+    // Neither phone turns this on, and a show's rows in other tables rely on its cascades.
+    await db.query(sql`PRAGMA foreign_keys = ON`);
+    return new Diary(db, services);
+  }
+
+  private constructor(db: Database, services: DiaryServices) {
+    this.db = db;
+    this.services = services;
+  }
+
+  today(): Day {
+    return dayOf(this.services.clock.now());
+  }
+
+  /**
+   * The one write path. `work` reads what it needs and describes its edits, which are then committed as one
+   * batch. Writes take turns, so what `work` read is still true at the commit. It must not call `write` itself.
+   */
+  write<Result>(
+    work: (change: Change) => Result | Promise<Result>,
+  ): Promise<Result> {
+    return this.writeLock.runExclusive(async () => {
+      const change = new Change(this.db);
+      const result = await work(change);
+      const outcome = await change.outcome({
+        now: this.services.clock.now().getTime(),
+        tieBreak: this.services.randomId().slice(-TIE_BREAK_LENGTH),
+      });
+
+      const statements = statementsFor(outcome);
+      if (statements.length > 0) {
+        await this.db.batch(statements);
+      }
+
+      const kinds = uniq(
+        [...outcome.saved, ...outcome.removed].map(record => record.kind),
+      );
+      if (kinds.length > 0) {
+        this.listeners.forEach(listener => listener(kinds));
+      }
+      return result;
+    });
+  }
+
+  /** Calls back after each commit that changed a record. */
+  onChange(listener: ChangeListener): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+}

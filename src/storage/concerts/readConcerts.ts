@@ -1,0 +1,143 @@
+import {compact, uniq} from 'es-toolkit/array';
+import sql, {raw} from 'sql-template-tag';
+import type {Concert, SetlistSong} from '../../domain/concert';
+import {billOf, photosOf} from '../../domain/concertFields';
+import type {Day} from '../../domain/dates';
+import {matchKeyInId} from '../../domain/ids';
+import {membersOf, type DiaryRecord, type Fields} from '../../domain/records';
+import {updatedAtOf} from '../../domain/stamps';
+import {attendedAfter, statusOn} from '../../domain/status';
+import type {Venue} from '../../domain/venue';
+import type {Database} from '../../services/database';
+import type {Diary} from '../Diary';
+import {readRecords} from '../records/readRecords';
+import {queryByIds} from '../sql';
+import {readVenues} from '../venues';
+
+interface Lookups {
+  names: Map<string, string>;
+  venues: Map<string, Venue>;
+  today: Day;
+}
+
+export async function readConcert(
+  diary: Diary,
+  id: string,
+): Promise<Concert | null> {
+  const [concert] = await readConcerts(diary, [id]);
+  return concert ?? null;
+}
+
+/** Whole shows, in the order asked for. An unknown id is left out. */
+export async function readConcerts(
+  diary: Diary,
+  ids: string[],
+): Promise<Concert[]> {
+  const {db} = diary;
+  const records = (await readRecords(db, ids)).filter(
+    record => record.kind === 'concert',
+  );
+  const shows = records.map(record => record.fields as Fields<'concert'>);
+
+  const [artists, companions, venues] = await Promise.all([
+    readNames(
+      db,
+      'artists',
+      shows.flatMap(billOf).map(act => act.artistId),
+    ),
+    readNames(db, 'companions', shows.flatMap(companionIdsOf)),
+    readVenues(db, uniq(compact(shows.map(show => show.venueId)))),
+  ]);
+  const lookups: Lookups = {
+    names: new Map([...artists, ...companions].map(({id, name}) => [id, name])),
+    venues: new Map(venues.map(venue => [venue.id, venue])),
+    today: diary.today(),
+  };
+
+  const concerts = new Map(
+    records.map(record => [record.id, concertFrom(record, lookups)]),
+  );
+  return compact(ids.map(id => concerts.get(id)));
+}
+
+function readNames(
+  db: Database,
+  table: string,
+  ids: string[],
+): Promise<{id: string; name: string}[]> {
+  return queryByIds(
+    db,
+    uniq(ids),
+    list => sql`SELECT id, name FROM ${raw(table)} WHERE id IN ${list}`,
+  );
+}
+
+function companionIdsOf(fields: Fields<'concert'>): string[] {
+  return membersOf(fields, 'companion')
+    .map(([id]) => id)
+    .sort();
+}
+
+function concertFrom(
+  record: DiaryRecord,
+  {names, venues, today}: Lookups,
+): Concert | null {
+  const fields = record.fields as Fields<'concert'>;
+  const {type, artistId, date, familiarity, venueId = null} = fields;
+  if (!type || !artistId || !date || !familiarity) {
+    return null;
+  }
+
+  // A show can arrive before its artist. The key in the id stands in for the name, and leads back to the same id.
+  const nameOf = (id: string): string => names.get(id) ?? matchKeyInId(id);
+  const songsBy = (id: string): SetlistSong[] =>
+    (fields.setlist ?? [])
+      .filter(song => song.artistId === id)
+      .map(({title, isEncore, isCover}) => ({title, isEncore, isCover}));
+  const bill = billOf(fields);
+  const companionIds = companionIdsOf(fields);
+  const attendance = {
+    date,
+    cancelled: Boolean(fields.cancelled),
+    markedSeen: Boolean(fields.markedSeen),
+  };
+  const updatedAt = updatedAtOf(record);
+
+  return {
+    id: record.id,
+    type,
+    artistId,
+    artist: nameOf(artistId),
+    setlist: songsBy(artistId),
+    acts: bill.flatMap(act =>
+      act.role === 'main'
+        ? []
+        : {
+            name: nameOf(act.artistId),
+            role: act.role,
+            setlist: songsBy(act.artistId),
+          },
+    ),
+    supportArtistIds: bill
+      .filter(act => act.role === 'support')
+      .map(act => act.artistId),
+    venueId,
+    venue: venueId === null ? null : (venues.get(venueId) ?? null),
+    festivalId: fields.festivalId ?? null,
+    doorsTime: fields.doorsTime ?? null,
+    setTime: fields.setTime ?? null,
+    familiarity,
+    rating: fields.rating ?? null,
+    moodNote: fields.moodNote ?? null,
+    priceMinor: fields.priceMinor ?? null,
+    currency: fields.currency ?? null,
+    companionIds,
+    companions: companionIds.map(nameOf),
+    photos: photosOf(fields),
+    source: fields.source ?? 'manual',
+    ...attendance,
+    status: statusOn(today, attendedAfter(attendance)),
+    createdAt: fields.createdAt ?? updatedAt,
+    updatedAt,
+  };
+}

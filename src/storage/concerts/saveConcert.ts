@@ -1,0 +1,90 @@
+import type {Concert, ConcertDraft} from '../../domain/concert';
+import {mergeDrafts} from '../../domain/mergeDrafts';
+import {Refusal} from '../../domain/Refusal';
+import type {VenueDraft} from '../../domain/venue';
+import type {Diary} from '../Diary';
+import {changeConcerts} from './changeConcerts';
+import {duplicateKey, findDuplicates} from './findDuplicates';
+import {readConcert} from './readConcerts';
+import {
+  stageConcertEdit,
+  stageNewConcert,
+  stageVenueEdit,
+} from './stageConcert';
+
+export interface SaveRequest {
+  /** Chosen when the form opens, so that saving twice makes one show. */
+  id: string;
+  draft: ConcertDraft;
+  /** The show as it was when editing began. A new show has none. */
+  original?: ConcertDraft;
+  /** The venue as it was before the user edited its details. */
+  originalVenue?: VenueDraft | null;
+  /** Saves even if the diary has the same artist on the same date. */
+  keepBoth?: boolean;
+}
+
+export type SaveResult =
+  {status: 'saved'} | {status: 'duplicate'; existing: Concert};
+
+const DELETED = 'That show has been deleted from your diary.';
+
+export function saveConcert(
+  diary: Diary,
+  request: SaveRequest,
+): Promise<SaveResult> {
+  const {id, draft, original, originalVenue} = request;
+  return changeConcerts(diary, async (change): Promise<SaveResult> => {
+    const existing = await readDuplicate(diary, request);
+    if (existing) {
+      return {status: 'duplicate', existing};
+    }
+
+    if (!original) {
+      stageNewConcert(change, id, draft, diary.services.clock.now());
+    } else if ((await change.read('concert', [id])).has(id)) {
+      stageConcertEdit(change, id, original, draft);
+    } else {
+      throw new Refusal('missing', DELETED);
+    }
+    if (originalVenue && draft.venue) {
+      stageVenueEdit(change, originalVenue, draft.venue);
+    }
+    return {status: 'saved'};
+  });
+}
+
+/** Fills the blanks of a saved show from a draft. */
+export function mergeIntoConcert(
+  diary: Diary,
+  id: string,
+  draft: ConcertDraft,
+): Promise<void> {
+  return changeConcerts(diary, async change => {
+    const existing = await readConcert(diary, id);
+    if (!existing) {
+      throw new Refusal('missing', DELETED);
+    }
+    stageConcertEdit(change, id, existing, mergeDrafts(existing, draft));
+  });
+}
+
+export function deleteConcert(diary: Diary, id: string): Promise<void> {
+  return changeConcerts(diary, change => change.remove('concert', id));
+}
+
+async function readDuplicate(
+  diary: Diary,
+  {id, draft, original, keepBoth}: SaveRequest,
+): Promise<Concert | null> {
+  const wasSettledBefore =
+    original && duplicateKey(original) === duplicateKey(draft);
+  if (keepBoth || wasSettledBefore) {
+    return null;
+  }
+  const duplicates = await findDuplicates(diary.db, [draft]);
+  const otherId = duplicates
+    .get(duplicateKey(draft))
+    ?.find(duplicateId => duplicateId !== id);
+  return otherId ? readConcert(diary, otherId) : null;
+}

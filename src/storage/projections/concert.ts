@@ -1,0 +1,128 @@
+import {billOf, photosOf} from '../../domain/concertFields';
+import {minutesIntoNight} from '../../domain/dates';
+import {matchKeyInId, songIdOf} from '../../domain/ids';
+import {matchKey} from '../../domain/names';
+import {membersOf, type Fields} from '../../domain/records';
+import {attendedAfter} from '../../domain/status';
+import type {TableRow} from '../sql';
+import type {Projection, RowsByTable} from './Projection';
+
+export const concertProjection: Projection<'concert'> = {
+  table: 'concerts',
+  row,
+  otherRows,
+};
+
+function row(fields: Fields<'concert'>, id: string): TableRow | null {
+  const {type, artistId, date, familiarity} = fields;
+  if (!type || !artistId || !date || !familiarity) {
+    return null;
+  }
+  return {
+    type,
+    artistId,
+    familiarity,
+    venueId: fields.venueId,
+    festivalId: fields.festivalId,
+    doorsTime: fields.doorsTime,
+    setTime: fields.setTime,
+    rating: fields.rating,
+    priceMinor: fields.priceMinor,
+    currency: fields.currency,
+    markedSeen: Boolean(fields.markedSeen),
+    coverPhotoId: photosOf(fields)[0]?.id,
+    sortKey: sortKeyOf(fields, id),
+    ...attendanceOf(fields),
+  };
+}
+
+// These rows repeat the show's date and `attendedAfter`, so that counting them needs no join.
+function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
+  const attendance = attendanceOf(fields);
+  // At a screening nobody is seen, and nothing is heard, live.
+  const liveAttendance =
+    fields.type === 'screening'
+      ? {...attendance, attendedAfter: null}
+      : attendance;
+  const sortKey = sortKeyOf(fields, concertId);
+
+  const bill = billOf(fields);
+  const companionIds = membersOf(fields, 'companion').map(([id]) => id);
+  const songs = (fields.setlist ?? []).map(song => ({
+    ...song,
+    id: songIdOf(song.artistId, song.title),
+    titleKey: matchKey(song.title),
+  }));
+  const namedIds = [
+    ...bill.map(act => act.artistId),
+    fields.venueId ?? '',
+    ...companionIds,
+  ];
+  const words = [
+    ...namedIds.map(matchKeyInId),
+    ...songs.map(song => song.titleKey),
+    matchKey(fields.moodNote ?? ''),
+  ];
+
+  return {
+    acts: bill.map(({artistId, role}, position) => ({
+      concertId,
+      artistId,
+      role,
+      position,
+      sortKey,
+      ...liveAttendance,
+    })),
+    songs: songs.map(({id, artistId, title, titleKey}) => ({
+      id,
+      artistId,
+      title,
+      titleKey,
+    })),
+    setlistSongs: songs.map(({id, isEncore, isCover}, position) => ({
+      concertId,
+      position,
+      songId: id,
+      isEncore,
+      isCover,
+      ...liveAttendance,
+    })),
+    concertCompanions: companionIds.map(companionId => ({
+      concertId,
+      companionId,
+      ...attendance,
+    })),
+    photos: photosOf(fields).map(({id, cropJson}, orderIndex) => ({
+      concertId,
+      id,
+      orderIndex,
+      cropJson,
+    })),
+    concertWords: [{concertId, words: words.join('\n')}],
+  };
+}
+
+function attendanceOf(fields: Fields<'concert'>): {
+  date: string;
+  attendedAfter: string | null;
+} {
+  const date = fields.date ?? '';
+  return {
+    date,
+    attendedAfter: attendedAfter({
+      date,
+      cancelled: Boolean(fields.cancelled),
+      markedSeen: Boolean(fields.markedSeen),
+    }),
+  };
+}
+
+/** Orders shows by date, then by time of night. The id makes it unique, so a page can end anywhere. */
+function sortKeyOf(
+  {date, setTime, doorsTime}: Fields<'concert'>,
+  id: string,
+): string {
+  const time = setTime ?? doorsTime;
+  const minutes = time ? minutesIntoNight(time) : 0;
+  return `${date} ${String(minutes).padStart(4, '0')} ${id}`;
+}

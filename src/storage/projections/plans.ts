@@ -1,0 +1,73 @@
+import {songIdOf} from '../../domain/ids';
+import {matchKey} from '../../domain/names';
+import type {Projection} from './Projection';
+
+export const bucketItemProjection: Projection<'bucketItem'> = {
+  table: 'bucketItems',
+  row: ({kind, refId, label, targetYear, doneConcertId, createdAt}) =>
+    kind && label
+      ? {
+          kind,
+          refId,
+          label,
+          labelKey: matchKey(label),
+          targetYear,
+          doneConcertId,
+          createdAt,
+        }
+      : null,
+};
+
+export const songWishProjection: Projection<'songWish'> = {
+  table: 'songWishes',
+  row: ({artistId, title, doneConcertId, createdAt}) =>
+    artistId && title
+      ? {
+          artistId,
+          songId: songIdOf(artistId, title),
+          title,
+          doneConcertId,
+          createdAt,
+        }
+      : null,
+};
+
+export const matchResultProjection: Projection<'matchResult'> = {
+  table: 'matchResults',
+  row: ({pool, winnerId, loserId, playedAt}) =>
+    pool && winnerId && loserId && playedAt
+      ? {pool, winnerId, loserId, playedAt}
+      : null,
+};
+
+export const festivalProjection: Projection<'festival'> = {
+  table: 'festivals',
+  row: ({name, startDate, endDate, venueId, priceMinor, currency}) =>
+    name && startDate && endDate
+      ? {
+          name,
+          nameKey: matchKey(name),
+          startDate,
+          endDate,
+          venueId,
+          priceMinor,
+          currency,
+        }
+      : null,
+};
+
+export const festivalSetProjection: Projection<'festivalSet'> = {
+  table: 'festivalSets',
+  row: ({festivalId, artistId, stage, day, start, end, planned}) =>
+    festivalId && artistId
+      ? {
+          festivalId,
+          artistId,
+          stage,
+          day,
+          start,
+          end,
+          planned: Boolean(planned),
+        }
+      : null,
+};

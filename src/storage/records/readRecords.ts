@@ -1,0 +1,33 @@
+import sql from 'sql-template-tag';
+import type {DiaryRecord, RecordKind} from '../../domain/records';
+import type {Database} from '../../services/database';
+import {queryByIds} from '../sql';
+
+export interface RecordRow {
+  id: string;
+  kind: RecordKind;
+  fields: string;
+  stamps: string;
+}
+
+export function recordFromRow({
+  id,
+  kind,
+  fields,
+  stamps,
+}: RecordRow): DiaryRecord {
+  return {id, kind, fields: JSON.parse(fields), stamps: JSON.parse(stamps)};
+}
+
+export async function readRecords(
+  db: Database,
+  ids: string[],
+): Promise<DiaryRecord[]> {
+  const rows = await queryByIds<RecordRow>(
+    db,
+    ids,
+    list =>
+      sql`SELECT id, kind, fields, stamps FROM records WHERE id IN ${list}`,
+  );
+  return rows.map(recordFromRow);
+}

@@ -1,0 +1,77 @@
+import {chunk} from 'es-toolkit/array';
+import sql, {join, raw, type Sql} from 'sql-template-tag';
+import type {Day} from '../domain/dates';
+import type {Database, Statement} from '../services/database';
+
+// All SQL is written for SQLite 3.28, as Android 11 ships it. docs/storage.md lists what that rules out.
+
+const MAX_VARIABLES = 999;
+/** Leaves a statement room for variables besides its list of ids. */
+const IDS_PER_STATEMENT = 900;
+
+/** Undefined is stored as NULL, and a boolean as 1 or 0. */
+export type TableRow = Record<
+  string,
+  string | number | boolean | null | undefined
+>;
+
+/** Android binds a query's values as text, and text never equals a computed number such as count(*). */
+export function integer(value: number): Sql {
+  return sql`CAST(${value} AS INTEGER)`;
+}
+
+/** True for the rows of `table` whose show is attended by `today`. See `attendedAfter` in the domain. */
+export function attended(table: string, today: Day): Sql {
+  return sql`${raw(table)}.attendedAfter < ${today}`;
+}
+
+/** Joins the conditions that apply with AND. */
+export function allOf(conditions: (Sql | false | null | undefined)[]): Sql {
+  return join([sql`1`, ...conditions.filter(Boolean)], ' AND ');
+}
+
+/** One statement for each batch of ids, which `build` receives as a bracketed list for IN. */
+export function forIds(ids: string[], build: (list: Sql) => Sql): Sql[] {
+  return chunk(ids, IDS_PER_STATEMENT).map(batch =>
+    build(join(batch, ',', '(', ')')),
+  );
+}
+
+export async function queryByIds<Row>(
+  db: Database,
+  ids: string[],
+  build: (list: Sql) => Sql,
+): Promise<Row[]> {
+  const batches = await Promise.all(
+    forIds(ids, build).map(statement => db.query<Row>(statement)),
+  );
+  return batches.flat();
+}
+
+/** Runs a query that selects one number as `count`. */
+export async function queryCount(
+  db: Database,
+  statement: Statement,
+): Promise<number> {
+  const [row] = await db.query<{count: number}>(statement);
+  return row?.count ?? 0;
+}
+
+/** Writes rows that share their columns in as few statements as possible, replacing any with the same key. */
+export function putRows(table: string, rows: TableRow[]): Statement[] {
+  const columns = Object.keys(rows[0] ?? {});
+  if (columns.length === 0) {
+    return [];
+  }
+  const placeholders = `(${columns.map(() => '?').join(',')})`;
+  return chunk(rows, Math.floor(MAX_VARIABLES / columns.length)).map(batch => ({
+    sql: `INSERT OR REPLACE INTO ${table} ("${columns.join('","')}") VALUES ${batch.map(() => placeholders).join(',')}`,
+    values: batch.flatMap(row =>
+      columns.map(column => storedValue(row[column])),
+    ),
+  }));
+}
+
+function storedValue(value: TableRow[string]): string | number | null {
+  return typeof value === 'boolean' ? Number(value) : (value ?? null);
+}

@@ -1,0 +1,41 @@
+import {randomUUID} from 'node:crypto';
+import {momentOf} from '../../src/domain/dates';
+import type {DatabaseFile} from '../../src/services/database';
+import type {CoreServices} from '../../src/services/Services';
+import {FakeClock, FakeLifecycle, FakeLinks, FakeNetwork} from './device';
+import {FakeBilling} from './FakeBilling';
+import {FakePhotoFiles, FakePhotoPicker} from './photos';
+
+export const TODAY = '2027-01-07';
+
+export interface FakeCoreServices<
+  File extends DatabaseFile,
+> extends CoreServices {
+  billing: FakeBilling;
+  clock: FakeClock;
+  databaseFile: File;
+  lifecycle: FakeLifecycle;
+  links: FakeLinks;
+  network: FakeNetwork;
+  photoFiles: FakePhotoFiles;
+  photoPicker: FakePhotoPicker;
+}
+
+/** A British phone, online, at noon on `TODAY`. */
+export function fakeCoreServices<File extends DatabaseFile>(
+  databaseFile: File,
+): FakeCoreServices<File> {
+  const network = new FakeNetwork();
+  return {
+    billing: new FakeBilling(network),
+    clock: new FakeClock(momentOf(TODAY, '12:00')),
+    databaseFile,
+    lifecycle: new FakeLifecycle(),
+    links: new FakeLinks(),
+    locale: {tag: 'en-GB', currency: 'GBP'},
+    network,
+    photoFiles: new FakePhotoFiles(),
+    photoPicker: new FakePhotoPicker(),
+    randomId: randomUUID,
+  };
+}
