@@ -1,0 +1,41 @@
+import {moveFile} from '@dr.pogodin/react-native-fs';
+import {photoFiles} from './photoFiles';
+
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  DocumentDirectoryPath: '/My Documents',
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => {
+  const context = ({width, height}) => ({
+    resize: context,
+    release: () => {},
+    renderAsync: async () => ({
+      width,
+      height,
+      release: () => {},
+      saveAsync: async () => ({
+        uri: `file:///My%20Cache/${width}x${height}.jpg`,
+      }),
+    }),
+  });
+  return {
+    SaveFormat: {JPEG: 'jpeg'},
+    ImageManipulator: {manipulate: () => context({width: 3000, height: 4000})},
+  };
+});
+
+test('a photo is re-encoded at two sizes into the app’s folder', async () => {
+  await photoFiles.store('p1', 'file:///picked.heic');
+
+  expect(moveFile.mock.calls).toEqual([
+    ['/My Cache/1920x2560.jpg', '/My Documents/photos/p1-full.jpg'],
+    ['/My Cache/300x400.jpg', '/My Documents/photos/p1-small.jpg'],
+  ]);
+});
+
+test('a photo’s address is a valid file URL', () => {
+  expect(photoFiles.uri('p1', 'small')).toBe(
+    'file:///My%20Documents/photos/p1-small.jpg',
+  );
+});

@@ -1,0 +1,26 @@
+import {launchImageLibrary} from 'react-native-image-picker';
+import {photoPicker} from './photoPicker';
+
+jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+
+test.each([
+  [
+    {assets: [{uri: 'file:///a.jpg'}, {}]},
+    {status: 'picked', uris: ['file:///a.jpg']},
+  ],
+  [{didCancel: true}, {status: 'picked', uris: []}],
+  [{errorCode: 'permission'}, {status: 'denied'}],
+])('the reply %j becomes %j', async (reply, pick) => {
+  launchImageLibrary.mockResolvedValue(reply);
+
+  expect(await photoPicker.pick(5)).toEqual(pick);
+});
+
+test('any other error rejects', async () => {
+  launchImageLibrary.mockResolvedValue({
+    errorCode: 'others',
+    errorMessage: 'Activity error',
+  });
+
+  await expect(photoPicker.pick(5)).rejects.toThrow('Activity error');
+});

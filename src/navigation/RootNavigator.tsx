@@ -1,0 +1,53 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ComponentType, ReactNode} from 'react';
+import {StatusBar} from 'react-native';
+import {diaryScreens} from '../screens/diary/routes';
+import {PALETTES, type Scheme} from '../theme/colors';
+import {useScheme} from '../theme/useTheme';
+import type {StackRoutes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const SCREENS = Object.entries({
+  ...diaryScreens,
+}) as [keyof StackRoutes, () => ComponentType][];
+
+function navigationTheme(scheme: Scheme): Theme {
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const {page, text, border, gold} = PALETTES[scheme];
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      background: page,
+      card: page,
+      text,
+      border,
+      primary: gold,
+    },
+  };
+}
+
+export function RootNavigator(): ReactNode {
+  const scheme = useScheme();
+  return (
+    <NavigationContainer theme={navigationTheme(scheme)}>
+      <StatusBar
+        barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
+      />
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {SCREENS.map(([name, getComponent]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type {ReactNode} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {DiaryScreen} from '../screens/diary/DiaryScreen';
+import {StatsScreen} from '../screens/stats/StatsScreen';
+import {useColors} from '../theme/useTheme';
+import {Icon, type IconName} from '../ui/Icon';
+import type {TabRoutes} from './routes';
+import {useIncomingLinks} from './useIncomingLinks';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const BAR_HEIGHT = 58;
+
+function withIcon(name: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({color}) => <Icon name={name} size={26} color={color} />,
+  };
+}
+
+export function TabNavigator(): ReactNode {
+  const colors = useColors();
+  const {bottom} = useSafeAreaInsets();
+  useIncomingLinks();
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.gold,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontFamily: 'System',
+          fontSize: 11,
+          lineHeight: 14,
+          fontWeight: '700',
+        },
+        tabBarStyle: {height: BAR_HEIGHT + bottom},
+      }}>
+      <Tab.Screen
+        name="Diary"
+        getComponent={() => DiaryScreen}
+        options={withIcon('book-music')}
+      />
+      <Tab.Screen
+        name="Stats"
+        getComponent={() => StatsScreen}
+        options={withIcon('chart-box')}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,126 @@
+import {useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {ConcertType} from '../../domain/concert';
+import {useGetDiaryInfiniteQuery} from '../../state/diaryApi';
+import {space} from '../../theme/metrics';
+import {Button} from '../../ui/Button';
+import {ChoiceChips, type Choice} from '../../ui/ChoiceChips';
+import {EmptyState} from '../../ui/EmptyState';
+import {TextBox} from '../../ui/form/TextBox';
+import {Loaded} from '../../ui/Loaded';
+import {RoundButton} from '../../ui/RoundButton';
+import {Screen} from '../../ui/Screen';
+import {TabHeader} from '../../ui/TabHeader';
+import {DiaryList} from './components/DiaryList';
+import {FirstShowPrompt} from './components/FirstShowPrompt';
+import {TYPE_ICONS} from './components/typeIcons';
+import {useAddConcert} from './useAddConcert';
+
+const TYPE_FILTERS: Choice<ConcertType | null>[] = [
+  {value: null, label: 'All'},
+  {value: 'concert', label: 'Concerts', icon: TYPE_ICONS.concert},
+  {value: 'festivalSet', label: 'Festivals', icon: TYPE_ICONS.festivalSet},
+  {value: 'screening', label: 'Screenings', icon: TYPE_ICONS.screening},
+];
+
+export function DiaryScreen(): ReactNode {
+  const addConcert = useAddConcert();
+  const [type, setType] = useState<ConcertType | null>(null);
+  const [isSearching, setIsSearching] = useState(false);
+  const [search, setSearch] = useState('');
+  const wholeDiary = useGetDiaryInfiniteQuery({type: null, search: ''});
+  const shown = useGetDiaryInfiniteQuery({type, search: search.trim()});
+
+  const firstPage = wholeDiary.data?.pages[0];
+  const hasShows =
+    firstPage !== undefined &&
+    firstPage.upcoming.length + firstPage.past.length > 0;
+
+  const handleToggleSearch = (): void => {
+    setIsSearching(!isSearching);
+    setSearch('');
+  };
+  const handleShowAll = (): void => {
+    setType(null);
+    setSearch('');
+  };
+
+  return (
+    <Screen>
+      <TabHeader title="Diary">
+        {hasShows && (
+          <RoundButton
+            icon={isSearching ? 'close' : 'magnify'}
+            label={isSearching ? 'Close search' : 'Search'}
+            onPress={handleToggleSearch}
+          />
+        )}
+        {hasShows && (
+          <RoundButton
+            isPrimary
+            icon="plus"
+            label="Add a show"
+            onPress={addConcert}
+          />
+        )}
+      </TabHeader>
+      {hasShows && (
+        <View style={styles.filters}>
+          {isSearching && (
+            <TextBox
+              autoFocus
+              label="Search your diary"
+              placeholder="Artist, venue, song, friend or note"
+              autoCapitalize="none"
+              returnKeyType="search"
+              value={search}
+              onChangeText={setSearch}
+            />
+          )}
+          <ChoiceChips
+            scrolls
+            label="Kind of show"
+            choices={TYPE_FILTERS}
+            value={type}
+            onChange={setType}
+          />
+        </View>
+      )}
+      <Loaded query={shown}>
+        {({pages}) =>
+          hasShows ? (
+            <DiaryList
+              pages={pages}
+              filterKey={`${type} ${search}`}
+              onEndReached={() =>
+                shown.hasNextPage && !shown.isFetching && shown.fetchNextPage()
+              }
+              whenEmpty={
+                <EmptyState
+                  picture="magnify"
+                  title="No shows found"
+                  message="Try fewer words, or another kind of show.">
+                  <Button
+                    kind="secondary"
+                    label="Show the whole diary"
+                    onPress={handleShowAll}
+                  />
+                </EmptyState>
+              }
+            />
+          ) : (
+            <FirstShowPrompt onAdd={addConcert} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.xs,
+  },
+});

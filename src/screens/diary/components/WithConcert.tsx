@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import type {Concert} from '../../../domain/concert';
+import {useGetConcertQuery} from '../../../state/diaryApi';
+import {BarHeader} from '../../../ui/BarHeader';
+import {EmptyState} from '../../../ui/EmptyState';
+import {Loaded} from '../../../ui/Loaded';
+import {Screen} from '../../../ui/Screen';
+
+interface Props {
+  concertId: string;
+  children(concert: Concert): ReactNode;
+}
+
+/** Loads a show for a screen. Until it has one, it is a whole screen itself, with a way back. */
+export function WithConcert({concertId, children}: Props): ReactNode {
+  const query = useGetConcertQuery(concertId);
+  if (query.currentData) {
+    return children(query.currentData);
+  }
+  return (
+    <Screen>
+      <BarHeader />
+      <Loaded query={{...query, data: query.currentData}}>
+        {() => (
+          <EmptyState
+            picture="ticket-outline"
+            title="Not in your diary"
+            message="This show has been deleted."
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,109 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useMemo, useRef, useState, type ReactNode} from 'react';
+import {
+  FormProvider,
+  useForm,
+  useWatch,
+  type FieldErrors,
+} from 'react-hook-form';
+import {Keyboard} from 'react-native';
+import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
+import type {Concert, ConcertDraft} from '../../../../domain/concert';
+import {useSettings} from '../../../../state/settingsApi';
+import {Button} from '../../../../ui/Button';
+import {FormPage} from '../../../../ui/form/FormPage';
+import {Notice} from '../../../../ui/Notice';
+import {useFormat} from '../../../../ui/useFormat';
+import {useLeaveGuard} from '../../../../ui/useLeaveGuard';
+import {ArtistField} from './ArtistField';
+import {FamiliarityField, TypeField} from './choiceFields';
+import {
+  concertFormSchema,
+  startingValues,
+  type ConcertFormResult,
+  type ConcertFormValues,
+} from './concertFormValues';
+import {DateField} from './DateField';
+import {MoreFields} from './MoreFields';
+import {RatingField} from './RatingField';
+import {useConcertSaver} from './useConcertSaver';
+import {VenueField} from './VenueField';
+
+interface Props {
+  /** The show to edit. */
+  concert?: Concert;
+  prefill?: Partial<ConcertDraft>;
+}
+
+const ESSENTIALS = ['artist', 'venue', 'date', 'familiarity'];
+
+export function ConcertForm({concert, prefill}: Props): ReactNode {
+  const {currency} = useSettings();
+  const decimalMark = useFormat().decimalMark();
+  const known = concert ?? prefill;
+  const form = useForm<ConcertFormValues, unknown, ConcertFormResult>({
+    resolver: useMemo(
+      () => zodResolver(concertFormSchema(decimalMark)),
+      [decimalMark],
+    ),
+    defaultValues: startingValues(known ?? {}, currency, decimalMark),
+  });
+  const guard = useLeaveGuard(form.formState.isDirty);
+  const saver = useConcertSaver(concert, guard.allowLeaving);
+  const isAddingPhotos = useWatch({
+    control: form.control,
+    name: 'isAddingPhotos',
+  });
+  const page = useRef<KeyboardAwareScrollViewRef>(null);
+  const [isExpanded, setIsExpanded] = useState(known !== undefined);
+
+  const handleInvalid = (errors: FieldErrors<ConcertFormValues>): void => {
+    Keyboard.dismiss();
+    const invalidFields = Object.keys(errors);
+    if (invalidFields.some(name => ESSENTIALS.includes(name))) {
+      page.current?.scrollTo({y: 0});
+    }
+    if (invalidFields.some(name => !ESSENTIALS.includes(name))) {
+      setIsExpanded(true);
+    }
+  };
+
+  const invalidCount = Object.keys(form.formState.errors).length;
+  return (
+    <FormProvider {...form}>
+      <FormPage
+        title={concert ? 'Edit show' : 'Log a show'}
+        scrollRef={page}
+        footer={
+          <>
+            <Notice
+              message={
+                invalidCount > 0
+                  ? 'Not saved yet. Check the messages above.'
+                  : saver.error
+              }
+            />
+            <Button
+              label="Save show"
+              isBusy={saver.isSaving}
+              disabled={isAddingPhotos}
+              onPress={form.handleSubmit(saver.save, handleInvalid)}
+            />
+          </>
+        }>
+        <TypeField />
+        <ArtistField autoFocus={known === undefined} />
+        <VenueField />
+        <DateField />
+        <FamiliarityField />
+        <RatingField />
+        <MoreFields
+          isExpanded={isExpanded}
+          onToggle={() => setIsExpanded(!isExpanded)}
+        />
+      </FormPage>
+      {saver.duplicatePrompt}
+      {guard.prompt}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import {noop} from 'es-toolkit/function';
+import {useEffect, useState, type ReactNode} from 'react';
+import {Provider} from 'react-redux';
+import {useServices} from '../../services/ServicesContext';
+import {failureFrom, type Failure} from '../../state/failure';
+import {startApp} from '../../state/startApp';
+import type {AppStore} from '../../state/store';
+import {Screen} from '../../ui/Screen';
+import {LaunchFailedScreen} from './LaunchFailedScreen';
+
+/** Opens the diary, then provides its store to `children`. */
+export function DiaryProvider({children}: {children: ReactNode}): ReactNode {
+  const services = useServices();
+  const [store, setStore] = useState<AppStore | null>(null);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const [attempt, setAttempt] = useState(1);
+
+  useEffect(() => {
+    const starting = startApp(services);
+    starting.then(
+      app => setStore(app.store),
+      error => setFailure(failureFrom(error)),
+    );
+    return () => {
+      starting.then(app => app.stop(), noop);
+    };
+  }, [services, attempt]);
+
+  if (store) {
+    return <Provider store={store}>{children}</Provider>;
+  }
+  return failure ? (
+    <LaunchFailedScreen
+      failure={failure}
+      onRetry={() => setAttempt(attempt + 1)}
+    />
+  ) : (
+    <Screen />
+  );
+}

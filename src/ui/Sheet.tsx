@@ -1,0 +1,102 @@
+import {noop} from 'es-toolkit/function';
+import type {ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {radius, space} from '../theme/metrics';
+import {themedStyles} from '../theme/useTheme';
+import {AppText} from './AppText';
+import {RoundButton} from './RoundButton';
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  onDismiss(): void;
+  /** Called once it has slid away. iOS cannot present another sheet or picker before then. */
+  onHidden?(): void;
+  children: ReactNode;
+}
+
+export function Sheet({
+  isOpen,
+  title,
+  onDismiss,
+  onHidden = noop,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  // The library reads a duration of 0 as its default.
+  const duration = useReducedMotion() ? 1 : 220;
+  return (
+    <Modal
+      isVisible={isOpen}
+      onBackdropPress={onDismiss}
+      onBackButtonPress={onDismiss}
+      onModalHide={onHidden}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      backdropOpacity={0.6}
+      style={styles.modal}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.holder, {paddingTop: top + space.md}]}>
+        <View style={styles.sheet} onAccessibilityEscape={onDismiss}>
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <AppText
+              role="heading"
+              variant="sheetTitle"
+              numberOfLines={3}
+              style={styles.title}>
+              {title}
+            </AppText>
+            <RoundButton icon="close" label="Dismiss" onPress={onDismiss} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              {paddingBottom: bottom + space.gutter},
+            ]}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  modal: {margin: 0},
+  holder: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: space.md,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+  },
+  title: {flex: 1},
+  content: {gap: space.md, paddingHorizontal: space.gutter},
+}));

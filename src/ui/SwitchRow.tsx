@@ -1,0 +1,32 @@
+import type {ReactNode} from 'react';
+import {Switch} from 'react-native';
+import {useColors} from '../theme/useTheme';
+import type {IconName} from './Icon';
+import {ListRow} from './ListRow';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function SwitchRow({value, onChange, ...row}: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <ListRow
+      {...row}
+      trailing={
+        <Switch
+          aria-label={row.title}
+          value={value}
+          onValueChange={onChange}
+          thumbColor={colors.onButton}
+          trackColor={{true: colors.button, false: colors.secondary}}
+          hitSlop={12}
+        />
+      }
+    />
+  );
+}

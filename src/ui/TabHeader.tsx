@@ -1,0 +1,37 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../theme/metrics';
+import {AppText} from './AppText';
+
+/** A tab's large title, with its round buttons as children. */
+export function TabHeader({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactNode {
+  return (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="tabTitle"
+        numberOfLines={1}
+        style={styles.title}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 68,
+    paddingHorizontal: space.gutter,
+  },
+  title: {flex: 1},
+});

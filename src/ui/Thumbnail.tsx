@@ -1,0 +1,48 @@
+import {LinearGradient} from 'expo-linear-gradient';
+import type {ReactNode} from 'react';
+import {Text} from 'react-native';
+import {initialsOf} from '../domain/names';
+import {stageLightsFor} from '../theme/colors';
+import {radius} from '../theme/metrics';
+import {FONTS} from '../theme/typography';
+import {themedStyles} from '../theme/useTheme';
+import {PhotoImage} from './PhotoImage';
+
+interface Props {
+  name: string;
+  photoId?: string | null;
+  size?: number;
+}
+
+/** A photo, or else the name's initials under its stage lighting. */
+export function Thumbnail({name, photoId, size = 72}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <LinearGradient
+      aria-hidden
+      colors={stageLightsFor(name)}
+      start={{x: 0, y: 0}}
+      end={{x: 1, y: 1}}
+      style={[styles.tile, {width: size, height: size}]}>
+      {photoId ? (
+        <PhotoImage photoId={photoId} size="small" />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          style={[styles.initials, {fontSize: size * 0.38}]}>
+          {initialsOf(name)}
+        </Text>
+      )}
+    </LinearGradient>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.thumbnail,
+  },
+  initials: {fontFamily: FONTS.poster, color: colors.onButton},
+}));

@@ -1,0 +1,33 @@
+import type {ReactNode} from 'react';
+import {Chip} from '../Chip';
+import {ChipRow} from '../ChipRow';
+
+interface Props<Item> {
+  items: Item[];
+  labelOf(item: Item): string;
+  onPick(item: Item): void;
+}
+
+/** One line of chips under a text box, short enough to stay above the keyboard. */
+export function Suggestions<Item>({
+  items,
+  labelOf,
+  onPick,
+}: Props<Item>): ReactNode {
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <ChipRow scrolls>
+      {items.map(item => (
+        <Chip
+          key={labelOf(item)}
+          icon="history"
+          label={labelOf(item)}
+          aria-label={`Use ${labelOf(item)}`}
+          onPress={() => onPick(item)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

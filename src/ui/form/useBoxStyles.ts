@@ -1,0 +1,37 @@
+import {radius, space} from '../../theme/metrics';
+import {typography} from '../../theme/typography';
+import {themedStyles} from '../../theme/useTheme';
+
+/** The filled box that text inputs and select buttons share. */
+export const useBoxStyles = themedStyles(colors => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  padded: {gap: space.sm, paddingHorizontal: space.card},
+  focused: {borderColor: colors.accent},
+  invalid: {borderColor: colors.warning},
+  value: {flex: 1},
+  input: {
+    ...typography.strong,
+    flex: 1,
+    minWidth: 0,
+    paddingHorizontal: space.card,
+    paddingVertical: 14,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  blank: {fontWeight: '400'},
+  multiline: {
+    minHeight: 112,
+    maxHeight: 220,
+    fontWeight: '400',
+    textAlignVertical: 'top',
+  },
+}));

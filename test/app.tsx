@@ -1,0 +1,58 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {App} from '../App';
+import type {CoreServices} from '../src/services/Services';
+import {openDiary, type DiarySetup} from './diary';
+import {FakeDateTimePicker} from './fakes/FakeDateTimePicker';
+
+// With fake timers, animations take no real time and a slow machine cannot make a test time out.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** Lets queries, sheets and transitions run to their end. */
+export async function settle() {
+  for (let step = 0; step < 6; step += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(150));
+  }
+}
+
+export async function mountApp(services: CoreServices) {
+  render(<App services={{...services, DateTimePicker: FakeDateTimePicker}} />);
+  await settle();
+}
+
+/** Mounts the whole app on a fake phone. */
+export async function launchApp(setup?: DiarySetup) {
+  const phone = await openDiary(setup);
+  await mountApp(phone.services);
+  return phone;
+}
+
+async function press(role: string, name: string | RegExp) {
+  fireEvent.press(await screen.findByRole(role, {name}));
+  await settle();
+}
+
+export const tap = (name: string | RegExp) => press('button', name);
+export const choose = (name: string | RegExp) => press('radio', name);
+export const openTab = (name: string) => tap(new RegExp(`^${name}, tab`));
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+}
+
+/** Does something to the phone from outside the app, such as moving its clock. */
+export async function meanwhile(action: () => unknown) {
+  await act(async () => {
+    await action();
+  });
+  await settle();
+}
+
+/** Opens the form and fills in the least that it accepts. */
+export async function startShow(artist = 'Wolf Alice') {
+  await tap('Add a show');
+  await type('Artist', artist);
+  await choose('Last night');
+  await choose('Fan');
+}
