@@ -1,0 +1,89 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+@font-face {
+  font-family: Anton-Regular;
+  src: url('@expo-google-fonts/anton/400Regular/Anton_400Regular.ttf');
+}
+@font-face {
+  font-family: SpaceMono-Regular;
+  src: url('@expo-google-fonts/space-mono/400Regular/SpaceMono_400Regular.ttf');
+}
+@font-face {
+  font-family: SpaceMono-Bold;
+  src: url('@expo-google-fonts/space-mono/700Bold/SpaceMono_700Bold.ttf');
+}
+@font-face {
+  font-family: DMSerifDisplay-Regular;
+  src: url('@expo-google-fonts/dm-serif-display/400Regular/DMSerifDisplay_400Regular.ttf');
+}
+@font-face {
+  font-family: DMSerifDisplay-Italic;
+  src: url('@expo-google-fonts/dm-serif-display/400Regular_Italic/DMSerifDisplay_400Regular_Italic.ttf');
+}
+
+/* Off a Mac, this is the first name in react-native-web's system font list. Inter is closer to a phone's face. */
+@font-face {
+  font-family: 'Segoe UI';
+  font-weight: 100 900;
+  src: url('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
+  size-adjust: 96%;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+  overflow: hidden;
+}
+
+.desk {
+  display: flex;
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 40px;
+  min-height: 0;
+  background: #2b2d35;
+  color: #f0f2f5;
+  font:
+    14px 'Segoe UI',
+    sans-serif;
+  color-scheme: dark;
+}
+.desk iframe {
+  width: 390px;
+  height: min(844px, 94vh);
+  border: 8px solid #000;
+  border-radius: 32px;
+  color-scheme: normal;
+}
+.desk aside {
+  display: grid;
+  gap: 14px;
+  width: 260px;
+  max-height: 94vh;
+  overflow-y: auto;
+}
+.desk h1 {
+  margin: 0;
+  font-size: 20px;
+}
+.desk fieldset {
+  display: grid;
+  gap: 8px;
+  margin: 0;
+  border: 1px solid #555966;
+  border-radius: 10px;
+}
+.desk button,
+.desk input {
+  padding: 6px;
+  font: inherit;
+}

@@ -1,0 +1,45 @@
+import type {Locator, Page} from '@playwright/test';
+
+type Name = string | RegExp;
+
+/** Works the preview as a person would: by what controls are called. */
+export class Driver {
+  readonly page: Page;
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  async open(path: string = '/'): Promise<void> {
+    await this.page.goto(path);
+    await this.heading('Diary').waitFor({timeout: 120_000});
+  }
+
+  button(name: Name): Locator {
+    return this.page.getByRole('button', {name, exact: true});
+  }
+
+  heading(name: Name): Locator {
+    return this.page.getByRole('heading', {name, exact: true});
+  }
+
+  textbox(name: Name): Locator {
+    return this.page.getByRole('textbox', {name, exact: true});
+  }
+
+  tap(name: Name): Promise<void> {
+    return this.button(name).first().click();
+  }
+
+  choose(name: Name): Promise<void> {
+    return this.page.getByRole('radio', {name, exact: true}).click();
+  }
+
+  openTab(name: string): Promise<void> {
+    return this.page.getByRole('tab', {name}).click();
+  }
+
+  type(label: Name, text: string): Promise<void> {
+    return this.textbox(label).fill(text);
+  }
+}

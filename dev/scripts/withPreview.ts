@@ -1,0 +1,23 @@
+import {chromium, type Browser} from '@playwright/test';
+import {resolve} from 'node:path';
+import {chromiumPath} from './chromium';
+
+/** Serves the preview on a free port and opens Chromium, for as long as `work` takes. */
+export async function withPreview(
+  work: (browser: Browser, baseURL: string) => Promise<void>,
+): Promise<void> {
+  const {createServer} = await import('vite');
+  const server = await createServer({
+    configFile: resolve(__dirname, '../vite.config.mts'),
+    logLevel: 'error',
+    server: {port: 5200, strictPort: false, watch: null},
+  });
+  const browser = await chromium.launch({executablePath: chromiumPath()});
+  try {
+    await server.listen();
+    await work(browser, server.resolvedUrls?.local[0] ?? '');
+  } finally {
+    await browser.close();
+    await server.close();
+  }
+}
