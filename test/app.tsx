@@ -3,6 +3,7 @@ import {App} from '../App';
 import type {CoreServices} from '../src/services/Services';
 import {openDiary, type DiarySetup} from './diary';
 import {FakeDateTimePicker} from './fakes/FakeDateTimePicker';
+import {FakeMapView} from './fakes/FakeMapView';
 
 // With fake timers, animations take no real time and a slow machine cannot make a test time out.
 beforeEach(() => jest.useFakeTimers());
@@ -16,7 +17,15 @@ export async function settle() {
 }
 
 export async function mountApp(services: CoreServices) {
-  render(<App services={{...services, DateTimePicker: FakeDateTimePicker}} />);
+  render(
+    <App
+      services={{
+        ...services,
+        DateTimePicker: FakeDateTimePicker,
+        MapView: FakeMapView,
+      }}
+    />,
+  );
   await settle();
 }
 

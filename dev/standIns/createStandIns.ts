@@ -11,8 +11,10 @@ import {
 import {FakeBilling} from '../../test/fakes/FakeBilling';
 import {browserDatabaseFile} from './browserDatabaseFile';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
+import {browserFilePicker} from './browserFilePicker';
 import {openBrowserPhotoFiles} from './browserPhotoFiles';
 import {browserPhotoPicker} from './browserPhotoPicker';
+import {OutlineMapView} from './OutlineMapView';
 
 export interface StandIns extends Services {
   billing: FakeBilling;
@@ -33,9 +35,11 @@ export async function createStandIns(): Promise<StandIns> {
     clock: new FakeClock(null),
     databaseFile: browserDatabaseFile,
     DateTimePicker: BrowserDateTimePicker,
+    filePicker: browserFilePicker,
     lifecycle: new FakeLifecycle(),
     links,
     locale: browserLocale(),
+    MapView: OutlineMapView,
     network,
     photoFiles: await openBrowserPhotoFiles(),
     photoPicker: browserPhotoPicker,

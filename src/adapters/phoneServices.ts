@@ -1,8 +1,10 @@
 import {randomUUID} from 'expo-crypto';
 import type {Services} from '../services/Services';
+import {filePicker} from './filePicker';
 import {readLocale} from './locale';
 import {createNetwork} from './network';
 import {noStoreBilling} from './noStoreBilling';
+import {PhoneMapView} from './PhoneMapView';
 import {photoFiles} from './photoFiles';
 import {photoPicker} from './photoPicker';
 import {sqliteFile} from './sqliteFile';
@@ -15,9 +17,11 @@ export function createPhoneServices(): Services {
     clock: createClock(),
     databaseFile: sqliteFile,
     DateTimePicker: SystemDateTimePicker,
+    filePicker,
     lifecycle,
     links,
     locale: readLocale(),
+    MapView: PhoneMapView,
     network: createNetwork(),
     photoFiles,
     photoPicker,

@@ -8,6 +8,9 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {diaryScreens} from '../screens/diary/routes';
+import {importScreens} from '../screens/import/routes';
+import {statsScreens} from '../screens/stats/routes';
+import {planScreens} from '../screens/plan/routes';
 import {PALETTES, type Scheme} from '../theme/colors';
 import {useScheme} from '../theme/useTheme';
 import type {StackRoutes} from './routes';
@@ -17,6 +20,9 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const SCREENS = Object.entries({
   ...diaryScreens,
+  ...importScreens,
+  ...statsScreens,
+  ...planScreens,
 }) as [keyof StackRoutes, () => ComponentType][];
 
 function navigationTheme(scheme: Scheme): Theme {

@@ -5,6 +5,7 @@ import {
 import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DiaryScreen} from '../screens/diary/DiaryScreen';
+import {PlanScreen} from '../screens/plan/PlanScreen';
 import {StatsScreen} from '../screens/stats/StatsScreen';
 import {useColors} from '../theme/useTheme';
 import {Icon, type IconName} from '../ui/Icon';
@@ -50,6 +51,11 @@ export function TabNavigator(): ReactNode {
         name="Stats"
         getComponent={() => StatsScreen}
         options={withIcon('chart-box')}
+      />
+      <Tab.Screen
+        name="Plan"
+        getComponent={() => PlanScreen}
+        options={withIcon('calendar-star')}
       />
     </Tab.Navigator>
   );

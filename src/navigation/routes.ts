@@ -2,15 +2,22 @@ import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {DiaryRoutes} from '../screens/diary/routes';
+import type {ImportRoutes} from '../screens/import/routes';
+import type {StatsRoutes} from '../screens/stats/routes';
+import type {PlanRoutes} from '../screens/plan/routes';
 
 export type TabRoutes = {
   Diary: undefined;
   Stats: undefined;
+  Plan: undefined;
 };
 
-export type StackRoutes = DiaryRoutes & {
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-};
+export type StackRoutes = DiaryRoutes &
+  ImportRoutes &
+  StatsRoutes &
+  PlanRoutes & {
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  };
 
 export type ScreenProps<Name extends keyof StackRoutes> =
   NativeStackScreenProps<StackRoutes, Name>;

@@ -8,6 +8,8 @@ import type {
   Locale,
   Network,
 } from './device';
+import type {FilePicker} from './files';
+import type {MapView} from './map';
 import type {PhotoFiles, PhotoPicker} from './photos';
 
 /** What the layers below the screens need from the device. */
@@ -15,6 +17,7 @@ export interface CoreServices {
   billing: Billing;
   clock: Clock;
   databaseFile: DatabaseFile;
+  filePicker: FilePicker;
   lifecycle: Lifecycle;
   links: Links;
   locale: Locale;
@@ -28,4 +31,6 @@ export interface CoreServices {
 /** An entry point builds this and hands it to `App`. It adds the views that only a phone can draw. */
 export interface Services extends CoreServices {
   DateTimePicker: DateTimePicker;
+  /** Null in an Android build that has no map key. */
+  MapView: MapView | null;
 }

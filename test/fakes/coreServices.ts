@@ -4,6 +4,7 @@ import type {DatabaseFile} from '../../src/services/database';
 import type {CoreServices} from '../../src/services/Services';
 import {FakeClock, FakeLifecycle, FakeLinks, FakeNetwork} from './device';
 import {FakeBilling} from './FakeBilling';
+import {FakeFilePicker} from './FakeFilePicker';
 import {FakePhotoFiles, FakePhotoPicker} from './photos';
 
 export const TODAY = '2027-01-07';
@@ -14,6 +15,7 @@ export interface FakeCoreServices<
   billing: FakeBilling;
   clock: FakeClock;
   databaseFile: File;
+  filePicker: FakeFilePicker;
   lifecycle: FakeLifecycle;
   links: FakeLinks;
   network: FakeNetwork;
@@ -30,6 +32,7 @@ export function fakeCoreServices<File extends DatabaseFile>(
     billing: new FakeBilling(network),
     clock: new FakeClock(momentOf(TODAY, '12:00')),
     databaseFile,
+    filePicker: new FakeFilePicker(),
     lifecycle: new FakeLifecycle(),
     links: new FakeLinks(),
     locale: {tag: 'en-GB', currency: 'GBP'},

@@ -13,6 +13,7 @@ import {Screen} from '../../ui/Screen';
 import {TabHeader} from '../../ui/TabHeader';
 import {DiaryList} from './components/DiaryList';
 import {FirstShowPrompt} from './components/FirstShowPrompt';
+import {OnThisDay} from './components/OnThisDay';
 import {TYPE_ICONS} from './components/typeIcons';
 import {useAddConcert} from './useAddConcert';
 
@@ -92,6 +93,7 @@ export function DiaryScreen(): ReactNode {
             <DiaryList
               pages={pages}
               filterKey={`${type} ${search}`}
+              header={type === null && !isSearching ? <OnThisDay /> : null}
               onEndReached={() =>
                 shown.hasNextPage && !shown.isFetching && shown.fetchNextPage()
               }

@@ -3,9 +3,16 @@ import {Refusal} from '../../domain/Refusal';
 import type {Database} from '../../services/database';
 import {diaryTables} from './001-diary';
 import {planTables} from './002-plans';
+import {importTables} from './003-imports';
+import {syncTables} from './004-sync';
 
 /** A database's version is how many of these it has run. A released one is never edited. */
-export const MIGRATIONS: string[][] = [diaryTables, planTables];
+export const MIGRATIONS: string[][] = [
+  diaryTables,
+  planTables,
+  importTables,
+  syncTables,
+];
 
 export async function migrate(
   db: Database,

@@ -20,6 +20,7 @@ interface Props {
   pages: DiaryPage[];
   /** The list returns to its top when this changes. */
   filterKey: string;
+  header: ReactElement | null;
   whenEmpty: ReactNode;
   onEndReached(): void;
 }
@@ -27,6 +28,7 @@ interface Props {
 export function DiaryList({
   pages,
   filterKey,
+  header,
   whenEmpty,
   onEndReached,
 }: Props): ReactNode {
@@ -45,6 +47,7 @@ export function DiaryList({
     <FlashList
       ref={list}
       data={rows}
+      ListHeaderComponent={header}
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}

@@ -1,0 +1,3 @@
+import type {MapView} from '../../src/services/map';
+
+export const OutlineMapView: MapView | null = null;

@@ -1,0 +1,3 @@
+import type {MapView} from '../services/map';
+
+export const PhoneMapView: MapView | null = null;

@@ -1,0 +1,5 @@
+import type {ReactNode} from 'react';
+
+export function OnThisDay(): ReactNode {
+  return null;
+}

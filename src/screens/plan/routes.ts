@@ -1,0 +1,5 @@
+import type {ScreensOf} from '../../navigation/routes';
+
+export type PlanRoutes = {};
+
+export const planScreens: ScreensOf<PlanRoutes> = {};

@@ -1,0 +1,5 @@
+import type {ScreensOf} from '../../navigation/routes';
+
+export type StatsRoutes = {};
+
+export const statsScreens: ScreensOf<StatsRoutes> = {};
