@@ -6,6 +6,8 @@ export type BadgeKind =
   | 'cinema'
   | 'festival'
   | 'milestone'
+  | 'sawThemFirst'
+  | 'bucketList'
   | 'reunion'
   | 'newCountry'
   | 'regular'
@@ -24,6 +26,9 @@ export interface BadgeFacts {
   sightingNumber: number | null;
   previousSighting: ConcertDate | null;
   isNewCountry: boolean;
+  /** An act first seen as support graduated by headlining this show. */
+  isGraduation: boolean;
+  hasTickedBucketItem: boolean;
 }
 
 const EARLY_MILESTONES = [1, 10, 25, 50];
@@ -48,6 +53,12 @@ export function earnedBadges(facts: BadgeFacts): Badge[] {
   const badges: Badge[] = [];
   if (isMilestone(showNumber)) {
     badges.push({kind: 'milestone', label: `${ordinal(showNumber)} show`});
+  }
+  if (facts.isGraduation) {
+    badges.push({kind: 'sawThemFirst', label: 'Saw them first'});
+  }
+  if (facts.hasTickedBucketItem) {
+    badges.push({kind: 'bucketList', label: 'Bucket list'});
   }
   if (
     previousSighting &&

@@ -1,5 +1,11 @@
 import {memoize, once} from 'es-toolkit/function';
-import {momentOf, precisionOf, type ClockTime, type ConcertDate} from './dates';
+import {
+  momentOf,
+  precisionOf,
+  type ClockTime,
+  type ConcertDate,
+  type Day,
+} from './dates';
 import {decimalsOf, majorUnitsOf, type Money} from './money';
 
 /** Writes dates, times and numbers in one locale. A date shows only the parts that are known. */
@@ -16,8 +22,14 @@ export interface Formatter {
   month(date: ConcertDate): string;
   /** "Dec", for month 12. */
   monthName(month: number): string;
+  /** "D", for December. */
+  monthInitial(date: ConcertDate): string;
+  /** "Sat" */
+  weekday(day: Day): string;
   time(time: ClockTime): string;
   number(value: number): string;
+  /** "3.0" */
+  average(value: number): string;
   /** "1 show", "1,200 shows" */
   count(value: number, singular: string, plural?: string): string;
   /** "£78.50", or "£78" for a round amount. */
@@ -35,9 +47,17 @@ export function createFormatter(locale: string): Formatter {
     );
   const monthFormat = dateFormat({month: 'long', year: 'numeric'});
   const monthNameFormat = dateFormat({month: 'short'});
+  const monthInitialFormat = dateFormat({month: 'narrow'});
   const weekdayFormat = dateFormat({weekday: 'short'});
   const timeFormat = dateFormat({timeStyle: 'short'});
   const numberFormat = once(() => new Intl.NumberFormat(locale));
+  const averageFormat = once(
+    () =>
+      new Intl.NumberFormat(locale, {
+        minimumFractionDigits: 1,
+        maximumFractionDigits: 1,
+      }),
+  );
   const moneyFormat = (
     decimals: (currency: string) => number,
   ): ((currency: string) => Intl.NumberFormat) =>
@@ -78,8 +98,11 @@ export function createFormatter(locale: string): Formatter {
     month,
     monthName: number =>
       monthNameFormat().format(new Date(2000, number - 1, 15)),
+    monthInitial: date => monthInitialFormat().format(momentOf(date)),
+    weekday: date => weekdayFormat().format(momentOf(date)),
     time: time => timeFormat().format(momentOf('2000-01-15', time)),
     number: value => numberFormat().format(value),
+    average: value => averageFormat().format(value),
     count: (value, singular, plural = `${singular}s`) =>
       `${numberFormat().format(value)} ${value === 1 ? singular : plural}`,
     money: money => {

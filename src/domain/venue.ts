@@ -1,3 +1,5 @@
+import type {Coordinates} from './coordinates';
+
 export const VENUE_TIERS = [
   'club',
   'theatre',
@@ -78,4 +80,10 @@ export function tierOf({
     return 'hall';
   }
   return capacity < 30_000 ? 'arena' : 'stadium';
+}
+
+export function isPlaced<Located extends Pick<VenueDraft, 'lat' | 'lng'>>(
+  venue: Located,
+): venue is Located & Coordinates {
+  return venue.lat !== null && venue.lng !== null;
 }

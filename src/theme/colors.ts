@@ -1,3 +1,5 @@
+import type {VenueTier} from '../domain/venue';
+
 export type Scheme = 'light' | 'dark';
 
 const dark = {
@@ -41,6 +43,15 @@ export const PALETTES: Record<Scheme, Colors> = {dark, light};
 /** The colours that text and icons may take. */
 export type Tone =
   'text' | 'secondary' | 'accent' | 'onButton' | 'gold' | 'warning' | 'success';
+
+/** Android keeps only the hue of a pin's colour, so each tier has a hue of its own. */
+export const TIER_COLORS: Record<VenueTier, string> = {
+  club: '#1E9E5A',
+  theatre: '#1C8FD6',
+  hall: '#9160F0',
+  arena: '#D9730D',
+  stadium: '#E5386D',
+};
 
 export type Gradient = readonly [from: string, to: string];
 

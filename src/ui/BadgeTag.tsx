@@ -8,6 +8,8 @@ export const BADGE_LOOKS: Record<BadgeKind, {icon: IconName; tone: Tone}> = {
   cinema: {icon: 'filmstrip', tone: 'warning'},
   festival: {icon: 'tent', tone: 'success'},
   milestone: {icon: 'trophy', tone: 'gold'},
+  sawThemFirst: {icon: 'binoculars', tone: 'gold'},
+  bucketList: {icon: 'check-decagram', tone: 'success'},
   reunion: {icon: 'history', tone: 'gold'},
   newCountry: {icon: 'earth', tone: 'success'},
   regular: {icon: 'repeat', tone: 'gold'},

@@ -87,3 +87,29 @@ test('a second venue in a country is not a new country', async () => {
     ]),
   ).toEqual([]);
 });
+
+test('the arena show of an act first seen as support earns "Saw them first"', async () => {
+  expect(
+    await lastShowBadges([
+      {artist: 'Alt-J', date: '2015', acts: [support('Wolf Alice')]},
+      {date: '2020', venue: venueNamed('The O2', {capacity: 20000})},
+    ]),
+  ).toEqual(['Saw them first']);
+});
+
+test('only the show that ticked a bucket item earns "Bucket list"', async () => {
+  const {diary, ids} = await openDiary({shows: manyShows(2)});
+  await diary.write(change =>
+    change.set('bucketItem', 'item', {
+      kind: 'artist',
+      label: 'Band 2',
+      doneConcertId: ids[1],
+    }),
+  );
+
+  const badges = await readEarnedBadges(diary, ids);
+
+  expect(
+    ids.filter(id => badges[id].some(badge => badge.kind === 'bucketList')),
+  ).toEqual([ids[1]]);
+});

@@ -3,6 +3,7 @@ import {earnedBadges, type Badge} from '../../domain/badges';
 import type {ConcertType} from '../../domain/concert';
 import type {Diary} from '../Diary';
 import {attended, queryByIds, queryCount} from '../sql';
+import {readGraduationShows} from '../stats/readDiscoveries';
 
 interface StandingRow {
   id: string;
@@ -11,6 +12,7 @@ interface StandingRow {
   sortKey: string;
   earlierSightings: number;
   previousSighting: string | null;
+  hasTickedBucketItem: number | null;
 }
 
 /** The badges that these shows have earned, by id. A show that is not attended has no entry. */
@@ -22,12 +24,13 @@ export async function readEarnedBadges(
   if (standings.length === 0) {
     return {};
   }
-  const [showNumbers, arrivals] = await Promise.all([
+  const [showNumbers, arrivals, graduations] = await Promise.all([
     readShowNumbers(
       diary,
       standings.map(show => show.sortKey),
     ),
     readArrivalsAbroad(diary),
+    readGraduationShows(diary, ids),
   ]);
 
   const badges: Record<string, Badge[]> = {};
@@ -38,6 +41,7 @@ export async function readEarnedBadges(
     sortKey,
     earlierSightings,
     previousSighting,
+    hasTickedBucketItem,
   } of standings) {
     const showNumber = showNumbers.get(sortKey);
     const isLive = type !== 'screening';
@@ -48,6 +52,8 @@ export async function readEarnedBadges(
         sightingNumber: isLive ? earlierSightings + 1 : null,
         previousSighting: isLive ? previousSighting : null,
         isNewCountry: arrivals.has(sortKey),
+        isGraduation: graduations.has(id),
+        hasTickedBucketItem: Boolean(hasTickedBucketItem),
       });
     }
   }
@@ -60,7 +66,8 @@ function readStandings(diary: Diary, ids: string[]): Promise<StandingRow[]> {
     diary.db,
     ids,
     list => sql`SELECT concerts.id, concerts.type, concerts.date, concerts.sortKey,
-        count(acts.artistId) AS earlierSightings, max(acts.date) AS previousSighting
+        count(acts.artistId) AS earlierSightings, max(acts.date) AS previousSighting,
+        concerts.id IN (SELECT doneConcertId FROM bucketItems) AS hasTickedBucketItem
       FROM concerts
       LEFT JOIN acts ON acts.artistId = concerts.artistId AND acts.sortKey < concerts.sortKey AND ${attended('acts', today)}
       WHERE concerts.id IN ${list} AND ${attended('concerts', today)}

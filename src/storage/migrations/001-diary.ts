@@ -8,6 +8,7 @@ export const diaryTables: string[] = [
   )`,
   `CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID`,
   `CREATE TABLE loosePhotos (id TEXT PRIMARY KEY) WITHOUT ROWID`,
+  `CREATE TABLE namesKeptApart (pairId TEXT PRIMARY KEY) WITHOUT ROWID`,
 
   `CREATE TABLE artists (
     id TEXT PRIMARY KEY,
@@ -30,6 +31,7 @@ export const diaryTables: string[] = [
     pickedTier TEXT,
     tier TEXT NOT NULL
   ) WITHOUT ROWID`,
+  `CREATE INDEX venuesByCity ON venues (cityKey, country)`,
   `CREATE TABLE companions (id TEXT PRIMARY KEY, name TEXT NOT NULL, nameKey TEXT NOT NULL) WITHOUT ROWID`,
   `CREATE TABLE songs (
     id TEXT PRIMARY KEY,
@@ -54,11 +56,18 @@ export const diaryTables: string[] = [
     currency TEXT,
     markedSeen INTEGER NOT NULL,
     coverPhotoId TEXT,
+    liveSongCount INTEGER NOT NULL,
+    month TEXT NOT NULL,
+    outing TEXT NOT NULL,
     attendedAfter TEXT,
     sortKey TEXT NOT NULL
   )`,
   `CREATE INDEX concertsInOrder ON concerts (sortKey, attendedAfter)`,
-  `CREATE INDEX concertsByVenue ON concerts (venueId, sortKey, attendedAfter)`,
+  `CREATE INDEX concertsByVenue ON concerts (venueId, sortKey, attendedAfter, outing)`,
+  `CREATE INDEX concertsByRating ON concerts (rating, familiarity, type, attendedAfter, liveSongCount)`,
+  `CREATE INDEX concertsByCurrency ON concerts (currency, attendedAfter, priceMinor)`,
+  `CREATE INDEX concertsByMonth ON concerts (month, attendedAfter)`,
+  `CREATE INDEX concertsByAnniversary ON concerts (substr(date, 6))`,
   `CREATE INDEX concertsByFestival ON concerts (festivalId) WHERE festivalId IS NOT NULL`,
 
   `CREATE TABLE acts (
@@ -71,7 +80,7 @@ export const diaryTables: string[] = [
     sortKey TEXT NOT NULL,
     PRIMARY KEY (concertId, artistId)
   ) WITHOUT ROWID`,
-  `CREATE INDEX actsByArtist ON acts (artistId, sortKey, attendedAfter, date)`,
+  `CREATE INDEX actsByArtist ON acts (artistId, sortKey, attendedAfter, date, role)`,
   `CREATE TABLE setlistSongs (
     concertId TEXT NOT NULL REFERENCES concerts ON DELETE CASCADE,
     position INTEGER NOT NULL,
@@ -86,11 +95,12 @@ export const diaryTables: string[] = [
   `CREATE TABLE concertCompanions (
     concertId TEXT NOT NULL REFERENCES concerts ON DELETE CASCADE,
     companionId TEXT NOT NULL,
+    outing TEXT NOT NULL,
     date TEXT NOT NULL,
     attendedAfter TEXT,
     PRIMARY KEY (concertId, companionId)
   ) WITHOUT ROWID`,
-  `CREATE INDEX concertsByCompanion ON concertCompanions (companionId, date, attendedAfter)`,
+  `CREATE INDEX concertsByCompanion ON concertCompanions (companionId, outing, attendedAfter, date)`,
   `CREATE TABLE photos (
     concertId TEXT NOT NULL REFERENCES concerts ON DELETE CASCADE,
     id TEXT NOT NULL,

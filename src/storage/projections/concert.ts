@@ -1,5 +1,5 @@
 import {billOf, photosOf} from '../../domain/concertFields';
-import {minutesIntoNight} from '../../domain/dates';
+import {minutesIntoNight, monthOf, precisionOf} from '../../domain/dates';
 import {matchKeyInId, songIdOf} from '../../domain/ids';
 import {matchKey} from '../../domain/names';
 import {membersOf, type Fields} from '../../domain/records';
@@ -31,6 +31,9 @@ function row(fields: Fields<'concert'>, id: string): TableRow | null {
     currency: fields.currency,
     markedSeen: Boolean(fields.markedSeen),
     coverPhotoId: photosOf(fields)[0]?.id,
+    liveSongCount: type === 'screening' ? 0 : (fields.setlist?.length ?? 0),
+    month: monthOf(date),
+    outing: outingOf(fields, id),
     sortKey: sortKeyOf(fields, id),
     ...attendanceOf(fields),
   };
@@ -90,6 +93,7 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
     concertCompanions: companionIds.map(companionId => ({
       concertId,
       companionId,
+      outing: outingOf(fields, concertId),
       ...attendance,
     })),
     photos: photosOf(fields).map(({id, cropJson}, orderIndex) => ({
@@ -115,6 +119,16 @@ function attendanceOf(fields: Fields<'concert'>): {
       markedSeen: Boolean(fields.markedSeen),
     }),
   };
+}
+
+/**
+ * Shows of one day share this, so that a venue or a companion counts once for them all.
+ * Two concerts known only as "2003" are taken to be two nights, and two festival sets to be one day.
+ */
+function outingOf({date, type}: Fields<'concert'>, id: string): string {
+  return date && (precisionOf(date) === 'day' || type === 'festivalSet')
+    ? date
+    : `${date} ${id}`;
 }
 
 /** Orders shows by date, then by time of night. The id makes it unique, so a page can end anywhere. */

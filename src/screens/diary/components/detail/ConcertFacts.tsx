@@ -1,10 +1,8 @@
 import {compact} from 'es-toolkit/array';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {Concert} from '../../../../domain/concert';
 import {listInWords} from '../../../../domain/words';
-import {space} from '../../../../theme/metrics';
-import {StatTile} from '../../../../ui/StatTile';
+import {StatTiles} from '../../../../ui/StatTile';
 import {useFormat} from '../../../../ui/useFormat';
 
 export function ConcertFacts({concert}: {concert: Concert}): ReactNode {
@@ -28,18 +26,9 @@ export function ConcertFacts({concert}: {concert: Concert}): ReactNode {
       },
   ]);
 
-  if (facts.length === 0) {
-    return null;
-  }
   return (
-    <View style={styles.tiles}>
-      {facts.map(fact => (
-        <StatTile key={fact.label} valueVariant="barTitle" {...fact} />
-      ))}
-    </View>
+    <StatTiles
+      tiles={facts.map(fact => ({...fact, valueVariant: 'barTitle'}))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
-});

@@ -1,17 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {Fragment, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import type {Concert, SetlistSong} from '../../../../domain/concert';
+import {View} from 'react-native';
+import type {Concert} from '../../../../domain/concert';
+import {artistIdOf} from '../../../../domain/ids';
 import {performancesOf} from '../../../../domain/setlist';
-import {space} from '../../../../theme/metrics';
-import {AppText} from '../../../../ui/AppText';
+import {useGetSongFirstsQuery} from '../../../../state/statsApi';
 import {Button} from '../../../../ui/Button';
 import {LabelledDivider} from '../../../../ui/LabelledDivider';
 import {SectionCard} from '../../../../ui/SectionCard';
-import {Tag} from '../../../../ui/Tag';
+import {SongLine} from './SongLine';
 
 export function SetlistSections({concert}: {concert: Concert}): ReactNode {
   const navigation = useNavigation();
+  const {data: hearings} = useGetSongFirstsQuery(concert.id);
   const performances = performancesOf(concert);
   const edit = (actIndex: number): void =>
     navigation.navigate('Setlist', {concertId: concert.id, actIndex});
@@ -37,44 +38,25 @@ export function SetlistSections({concert}: {concert: Concert}): ReactNode {
             spoken: `Edit the setlist of ${artist}`,
             onPress: () => edit(actIndex),
           }}>
-          {songs.map((song, index) => (
-            <Fragment key={index}>
-              {song.isEncore && !songs[index - 1]?.isEncore && (
-                <LabelledDivider label="Encore" />
-              )}
-              {!song.isEncore && songs[index - 1]?.isEncore && (
-                <LabelledDivider label="Main set" />
-              )}
-              <SongLine song={song} number={index + 1} />
-            </Fragment>
-          ))}
+          <View>
+            {songs.map((song, index) => (
+              <Fragment key={index}>
+                {song.isEncore && !songs[index - 1]?.isEncore && (
+                  <LabelledDivider label="Encore" />
+                )}
+                {!song.isEncore && songs[index - 1]?.isEncore && (
+                  <LabelledDivider label="Main set" />
+                )}
+                <SongLine
+                  song={song}
+                  artistId={artistIdOf(artist)}
+                  number={index + 1}
+                  hearing={hearings?.[artistIdOf(artist)]?.[index]}
+                />
+              </Fragment>
+            ))}
+          </View>
         </SectionCard>
       ),
   );
 }
-
-function SongLine({
-  song,
-  number,
-}: {
-  song: SetlistSong;
-  number: number;
-}): ReactNode {
-  return (
-    <View style={styles.song}>
-      <AppText variant="caption" tone="secondary" style={styles.number}>
-        {number}
-      </AppText>
-      <AppText variant="strong" style={styles.title}>
-        {song.title}
-      </AppText>
-      {song.isCover && <Tag label="Cover" />}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  song: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
-  number: {minWidth: 20},
-  title: {flex: 1},
-});

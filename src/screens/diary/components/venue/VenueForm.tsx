@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactNode} from 'react';
-import {useController, useForm, useWatch, type Control} from 'react-hook-form';
+import {useController, useForm, useWatch} from 'react-hook-form';
 import {countryName, listCountries} from '../../../../domain/countries';
 import {
   TIER_LABELS,
@@ -18,11 +18,12 @@ import {SelectBox} from '../../../../ui/form/SelectBox';
 import {TextField} from '../../../../ui/form/TextField';
 import {Notice} from '../../../../ui/Notice';
 import {useLeaveGuard} from '../../../../ui/useLeaveGuard';
+import {PlaceField} from './PlaceField';
 import {
   typedCapacity,
   venueFormSchema,
   venueFormValues,
-  type VenueFormValues,
+  type VenueControl,
 } from './venueFormValues';
 
 interface Props {
@@ -32,8 +33,6 @@ interface Props {
   isSaving?: boolean;
   error?: string;
 }
-
-type VenueControl = Control<VenueFormValues, unknown, VenueDraft>;
 
 const TIER_CHOICES = VENUE_TIERS.map(value => ({
   value,
@@ -90,14 +89,7 @@ export function VenueForm({
         placeholder="How many people fit?"
       />
       <TierField control={control} />
-      <TextField
-        control={control}
-        name="coordinates"
-        label="Coordinates"
-        keyboardType="numbers-and-punctuation"
-        placeholder="Latitude, longitude"
-        hint="Type them, or paste them from any map app."
-      />
+      <PlaceField control={control} />
       {guard.prompt}
     </FormPage>
   );

@@ -1,3 +1,4 @@
+import type {Control} from 'react-hook-form';
 import {z} from 'zod';
 import {
   optionalNameSchema,
@@ -37,6 +38,7 @@ export const venueFormSchema = venueSchema
   }));
 
 export type VenueFormValues = z.input<typeof venueFormSchema>;
+export type VenueControl = Control<VenueFormValues, unknown, VenueDraft>;
 
 export function venueFormValues({
   name,

@@ -1,0 +1,69 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {joinKnown} from '../../../domain/words';
+import {space} from '../../../theme/metrics';
+import {AppText} from '../../../ui/AppText';
+import {Meter} from '../../../ui/charts/Meter';
+import {Touchable} from '../../../ui/Touchable';
+
+interface Props {
+  name: string;
+  detail?: string | null;
+  place?: number;
+  figure: string;
+  share: number;
+  color?: string;
+  onPress(): void;
+}
+
+export function MeterRow({
+  name,
+  detail,
+  place,
+  figure,
+  share,
+  color,
+  onPress,
+}: Props): ReactNode {
+  return (
+    <Touchable
+      aria-label={joinKnown([name, detail, figure], ', ')}
+      onPress={onPress}
+      style={styles.row}>
+      {place !== undefined && (
+        <AppText variant="caption" tone="secondary" style={styles.place}>
+          {place}
+        </AppText>
+      )}
+      <View style={styles.body}>
+        <View style={styles.line}>
+          <AppText variant="strong" numberOfLines={2} style={styles.name}>
+            {name}
+            {detail ? (
+              <AppText
+                variant="caption"
+                tone="secondary">{`  ${detail}`}</AppText>
+            ) : null}
+          </AppText>
+          <AppText variant="caption" tone="secondary">
+            {figure}
+          </AppText>
+        </View>
+        <Meter share={share} color={color} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: 6,
+  },
+  place: {minWidth: 14},
+  body: {flex: 1, gap: 6},
+  line: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
+  name: {flex: 1},
+});

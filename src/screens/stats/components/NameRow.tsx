@@ -1,0 +1,57 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {joinKnown} from '../../../domain/words';
+import {space} from '../../../theme/metrics';
+import {AppText} from '../../../ui/AppText';
+import {Thumbnail} from '../../../ui/Thumbnail';
+import {Touchable} from '../../../ui/Touchable';
+
+interface Props {
+  name: string;
+  detail?: string | null;
+  figure: string;
+  /** In place of the name's initials. */
+  picture?: ReactNode;
+  onPress(): void;
+}
+
+/** A row of a long list: a name, and a figure at its end. */
+export function NameRow({
+  name,
+  detail,
+  figure,
+  picture,
+  onPress,
+}: Props): ReactNode {
+  return (
+    <Touchable
+      aria-label={joinKnown([name, detail, figure], ', ')}
+      onPress={onPress}
+      style={styles.row}>
+      {picture ?? <Thumbnail name={name} size={44} />}
+      <View style={styles.words}>
+        <AppText variant="strong" numberOfLines={2}>
+          {name}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" tone="secondary" numberOfLines={2}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      <AppText variant="label" tone="secondary">
+        {figure}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+  words: {flex: 1, gap: 2},
+});

@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {TIER_LABELS, VENUE_TIERS} from '../../../../domain/venue';
+import {TIER_COLORS} from '../../../../theme/colors';
+import {space} from '../../../../theme/metrics';
+import {AppText} from '../../../../ui/AppText';
+import {Icon} from '../../../../ui/Icon';
+
+export function TierLegend(): ReactNode {
+  return (
+    // Each pin speaks its own tier.
+    <View aria-hidden style={styles.legend}>
+      {VENUE_TIERS.map(tier => (
+        <View key={tier} style={styles.entry}>
+          <Icon name="map-marker" size={16} color={TIER_COLORS[tier]} />
+          <AppText variant="caption" tone="secondary">
+            {TIER_LABELS[tier]}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  entry: {flexDirection: 'row', alignItems: 'center'},
+});

@@ -1,0 +1,96 @@
+import {partition} from 'es-toolkit/array';
+import {sumBy} from 'es-toolkit/math';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {precisionOf, yearOf} from '../../../../domain/dates';
+import {
+  ALL_TIME,
+  calendarOf,
+  monthsOf,
+  showsWithin,
+  yearsOf,
+  type Period,
+} from '../../../../domain/period';
+import {space} from '../../../../theme/metrics';
+import {AppText} from '../../../../ui/AppText';
+import {HeatGrid} from '../../../../ui/charts/HeatGrid';
+import {SectionCard} from '../../../../ui/SectionCard';
+import {Touchable} from '../../../../ui/Touchable';
+import {useFormat} from '../../../../ui/useFormat';
+import {MonthCalendar} from './MonthCalendar';
+import {usePeriodLinks, type PeriodChartProps} from './usePeriodLinks';
+
+const YEAR_OF_MONTHS = {columns: 6, rows: 2};
+const MONTH_OF_DAYS = {columns: 7, rows: 6};
+
+/** A square for each month of all time, or for each day of a year or a month. */
+export function HeatMapCard({period, counts}: PeriodChartProps): ReactNode {
+  const format = useFormat();
+  const linkTo = usePeriodLinks(counts);
+  const isAllTime = period === ALL_TIME;
+  const unit = isAllTime ? 'month' : 'day';
+  const [placed, tooRough] = partition(
+    Object.entries(counts),
+    ([date]) => precisionOf(date) === unit,
+  );
+  if (placed.length === 0) {
+    return null;
+  }
+
+  const peak = Math.max(...placed.map(([, shows]) => shows));
+  const heatOf = (square: Period | null): number | null =>
+    square === null ? null : (counts[square] ?? 0) / peak;
+  const blocks = isAllTime
+    ? yearsOf(counts)
+        .filter(year => showsWithin(counts, year) > 0)
+        .map(year => ({...linkTo(year), label: year, squares: monthsOf(year)}))
+    : monthsOf(yearOf(period)).map((month, index) => ({
+        ...linkTo(month),
+        label: format.monthName(index + 1),
+        squares: calendarOf(month),
+      }));
+
+  return (
+    <SectionCard title="Nights out">
+      {precisionOf(period) === 'month' ? (
+        <MonthCalendar period={period} counts={counts} />
+      ) : (
+        <View style={styles.blocks}>
+          {blocks.map(({label, spoken, squares, onPress}) => (
+            <Touchable
+              key={label}
+              aria-label={spoken}
+              onPress={onPress}
+              style={styles.block}>
+              <AppText variant="caption" tone="secondary">
+                {label}
+              </AppText>
+              <HeatGrid
+                heats={squares.map(heatOf)}
+                {...(isAllTime ? YEAR_OF_MONTHS : MONTH_OF_DAYS)}
+              />
+            </Touchable>
+          ))}
+        </View>
+      )}
+      <AppText variant="caption" tone="secondary">
+        Each square is a {unit}. The busiest had {format.count(peak, 'show')}.
+        {tooRough.length > 0 &&
+          ` Not drawn: ${format.count(
+            sumBy(tooRough, ([, shows]) => shows),
+            'show',
+          )} with no ${unit}.`}
+      </AppText>
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.sm,
+    marginRight: -space.sm,
+  },
+  block: {width: '25%', gap: space.xs, paddingRight: space.sm},
+});

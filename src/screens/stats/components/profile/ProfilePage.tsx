@@ -1,0 +1,71 @@
+import type {ReactNode} from 'react';
+import {scopeOf, type NameKind} from '../../../../domain/scope';
+import {useGetProfileQuery} from '../../../../state/statsApi';
+import {Banner} from '../../../../ui/Banner';
+import {BannerPage} from '../../../../ui/BannerPage';
+import {RankingCard} from '../RankingCard';
+import {RenameButton} from '../tidy/RenameButton';
+import {NotInDiary} from './NotInDiary';
+import {ProfileShows} from './ProfileShows';
+import {ProfileTiles} from './ProfileTiles';
+
+interface Props {
+  kind: NameKind;
+  id: string;
+  overline: string;
+  /** In place of the song's artist or the venue's city. */
+  subtitle?: string;
+  /** In place of the Rename button. */
+  actions?: ReactNode;
+  /** Sections of this kind's own, which go under the tiles. */
+  children?: ReactNode;
+}
+
+const RANKING_TITLES: Record<NameKind, string> = {
+  artist: 'Who you saw',
+  song: 'Songs heard',
+  venue: 'Where',
+  companion: 'Who came along',
+};
+
+export function ProfilePage({
+  kind,
+  id,
+  overline,
+  subtitle,
+  actions,
+  children,
+}: Props): ReactNode {
+  const query = useGetProfileQuery({kind, id});
+  const profile = query.data;
+  if (!profile) {
+    return <NotInDiary query={query} />;
+  }
+
+  const topic = {title: profile.name, scope: scopeOf(kind, profile.id)};
+  return (
+    <BannerPage
+      title={profile.name}
+      actions={actions ?? <RenameButton kind={kind} subject={profile} />}
+      banner={
+        <Banner
+          overline={overline}
+          title={profile.name}
+          subtitle={subtitle ?? profile.detail ?? ''}
+          photoId={profile.coverPhotoId}
+        />
+      }>
+      <ProfileTiles profile={profile} topic={topic} />
+      {children}
+      {profile.rankings.map(ranking => (
+        <RankingCard
+          key={ranking.kind}
+          title={RANKING_TITLES[ranking.kind]}
+          topic={topic}
+          {...ranking}
+        />
+      ))}
+      <ProfileShows profile={profile} topic={topic} />
+    </BannerPage>
+  );
+}

@@ -1,0 +1,5 @@
+/** A stretch of a sorted list. */
+export interface Slice {
+  limit: number;
+  offset?: number;
+}

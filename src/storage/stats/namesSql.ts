@@ -1,0 +1,30 @@
+import sql, {raw, type Sql} from 'sql-template-tag';
+import {matchKey} from '../../domain/names';
+import type {NameKind} from '../../domain/scope';
+import {allOf} from '../sql';
+
+/** Each is a table of `Named` rows. */
+export const NAMES: Record<NameKind, Sql> = {
+  artist: sql`(SELECT id, name, nameKey, NULL AS detail FROM artists)`,
+  companion: sql`(SELECT id, name, nameKey, NULL AS detail FROM companions)`,
+  venue: sql`(SELECT id, name, nameKey, city AS detail FROM venues)`,
+  song: sql`(SELECT id, title AS name, titleKey AS nameKey,
+    (SELECT name FROM artists WHERE artists.id = artistId) AS detail FROM songs)`,
+};
+
+/** `matchKeyInId` for a column. Searching and sorting by it need no join, and it stands in for a missing name. */
+export function keyIn(idColumn: string): Sql {
+  return raw(`substr(${idColumn}, instr(${idColumn}, ':') + 1)`);
+}
+
+const MAX_SEARCH_WORDS = 20;
+
+/** True where `key` holds every word typed. */
+export function matchesSearch(key: Sql, search: string): Sql {
+  const words = matchKey(search).split(' ').filter(Boolean);
+  return allOf(
+    words
+      .slice(0, MAX_SEARCH_WORDS)
+      .map(word => sql`instr(${key}, ${word}) > 0`),
+  );
+}
