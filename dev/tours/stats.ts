@@ -74,6 +74,7 @@ const profiles: Tour = async (app, snap) => {
   await app.tap('Back');
   await app.tap(/^Discoveries/);
   await snap('discoveries');
+  await app.page.getByRole('switch').first().click();
   await app.choose('Graduated');
   await snap('graduated');
   await app.tap('Back');
@@ -85,9 +86,20 @@ const map: Tour = async (app, snap) => {
   await snap('map');
   await app.tap(/^\d\d venues$/);
   await snap('map-closer');
+  await app.tap(/^Paradiso/);
+  await snap('venue');
+  await app.tap('Edit venue');
+  await app.type(
+    'Name',
+    'The Royal Amalgamated Society of Tramway Workers’ Social Club',
+  );
+  await app.type('Coordinates', '');
+  await app.tap('Save venue');
+  await snap('venue-long-name');
+  await app.tap('Back');
   await app.choose(/with no pin/);
   await snap('no-pin');
-  await app.tap(/^The Old Malthouse/);
+  await app.tap(/^The Royal/);
   await app.tap('Drop a pin');
   await app.page.getByRole('img', {name: 'Map view'}).click();
   await snap('drop-pin');
@@ -96,8 +108,6 @@ const map: Tour = async (app, snap) => {
   await app.tap('Save venue');
   await app.page.context().setOffline(true);
   await snap('map-offline');
-  await app.tap(/^Brixton Academy/);
-  await snap('venue');
   await app.page.context().setOffline(false);
 };
 
@@ -105,6 +115,18 @@ export const tour: Tour = async (app, snap) => {
   await app.open();
   await app.openTab('Stats');
   await snap('empty');
+  await app.tap('Log a show');
+  await app.type(
+    'Artist',
+    'The World Is a Beautiful Place & I Am No Longer Afraid to Die',
+  );
+  await app.choose('Last night');
+  await app.choose('Fan');
+  await app.tap('Save show');
+  await app.tap('Back');
+  await snap('one-show');
+  await scrollTo(app, 'Most seen');
+  await snap('one-show-charts');
 
   await app.open('/?sample=free');
   await snap('on-this-day');

@@ -12,6 +12,7 @@ export type IdPair = [string, string];
 
 /** How many names on from each one are compared with it. */
 const NEIGHBOURS = 3;
+const SHARED_LETTERS = 2;
 const LETTERS_FOR_ONE_SLIP = 5;
 const LETTERS_FOR_TWO_SLIPS = 9;
 
@@ -67,9 +68,13 @@ function closeNeighbours(spellings: string[]): [string, string][] {
   const sorted = [...spellings].sort();
   const pairs: [string, string][] = [];
   sorted.forEach((first, index) => {
+    const start = first.slice(0, SHARED_LETTERS);
     for (let step = 1; step <= NEIGHBOURS; step += 1) {
       const second = sorted[index + step];
-      if (second && isSlipApart(first, second)) {
+      if (!second?.startsWith(start)) {
+        break;
+      }
+      if (isSlipApart(first, second)) {
         pairs.push([first, second]);
       }
     }

@@ -16,14 +16,21 @@ export function ArtistScreen({route}: ScreenProps<'Artist'>): ReactNode {
   const discovery = useGetDiscoveriesInfiniteQuery({artistId: id}).data
     ?.pages[0]?.[0];
   return (
-    <ProfilePage kind="artist" id={id} overline="Artist">
+    <ProfilePage
+      kind="artist"
+      id={id}
+      overline="Artist"
+      charts={
+        <>
+          <FamiliarityCard history={history} />
+          <PriceCards history={history} />
+        </>
+      }>
       {discovery && (
         <SectionCard title="Your discovery">
           <DiscoveryStory discovery={discovery} />
         </SectionCard>
       )}
-      <PriceCards history={history} />
-      <FamiliarityCard history={history} />
     </ProfilePage>
   );
 }

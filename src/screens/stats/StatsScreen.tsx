@@ -39,6 +39,11 @@ export function StatsScreen(): ReactNode {
     <Screen>
       <TabHeader title="Stats">
         <RoundButton
+          icon="binoculars"
+          label="Discoveries"
+          onPress={() => navigation.navigate('Discovery')}
+        />
+        <RoundButton
           icon="map-marker-radius"
           label="Venue map"
           onPress={() => navigation.navigate('VenueMap')}

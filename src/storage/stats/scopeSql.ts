@@ -27,7 +27,7 @@ export function showsIn(scope: Scope, today: Day): Sql {
   ]);
 }
 
-/** A condition on a table that has rows for each show. Without a subject it needs no join. */
+/** A condition on a table that has rows for each show. For the whole diary it needs no join. */
 export function rowsIn(
   table: 'acts' | 'concertCompanions' | 'setlistSongs',
   scope: Scope,
@@ -35,8 +35,7 @@ export function rowsIn(
 ): Sql {
   return allOf([
     attended(table, today),
-    inPeriod(`${table}.date`, scope.period),
-    subjectConditions(scope).length > 0 &&
+    (Boolean(scope.period) || subjectConditions(scope).length > 0) &&
       sql`${raw(table)}.concertId IN (SELECT id FROM concerts WHERE ${showsIn(scope, today)})`,
   ]);
 }

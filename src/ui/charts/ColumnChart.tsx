@@ -64,10 +64,10 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.xs,
-    minWidth: 24,
+    minWidth: 20,
     paddingHorizontal: 2,
   },
-  bar: {width: 18, borderRadius: 5, backgroundColor: colors.button},
+  bar: {width: 16, borderRadius: 5, backgroundColor: colors.button},
   peak: {backgroundColor: colors.gold},
   empty: {backgroundColor: colors.border},
 }));

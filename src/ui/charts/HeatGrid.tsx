@@ -10,7 +10,12 @@ interface Props {
   rows: number;
 }
 
-const FAINTEST = 0.4;
+const FAINTEST = 0.2;
+
+/** The root keeps one festival from flattening every ordinary month. */
+function opacityOf(heat: number): number {
+  return FAINTEST + Math.sqrt(heat) * (1 - FAINTEST);
+}
 
 /** Fills its parent's width. The control around it carries the label. */
 export function HeatGrid({heats, columns, rows}: Props): ReactNode {
@@ -29,7 +34,7 @@ export function HeatGrid({heats, columns, rows}: Props): ReactNode {
                 height={0.82}
                 rx={0.22}
                 fill={heat > 0 ? colors.accent : colors.border}
-                opacity={heat > 0 ? FAINTEST + heat * (1 - FAINTEST) : 0.6}
+                opacity={heat > 0 ? opacityOf(heat) : 0.6}
               />
             ),
         )}

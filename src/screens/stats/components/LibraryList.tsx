@@ -52,7 +52,7 @@ export function LibraryList({
     ...filter,
     order: cut ? 'most' : order,
   });
-  const {data: size} = useGetRankingSizeQuery(filter);
+  const {data: size} = useGetRankingSizeQuery({kind, scope});
   const {one, many, unit, icon, hint} = SUBJECTS[kind];
 
   return (
@@ -61,6 +61,7 @@ export function LibraryList({
         {!cut && <SearchBox kind={kind} value={search} onChange={setSearch} />}
         <View style={styles.line}>
           <AppText variant="overline" tone="secondary">
+            {filter.search !== '' && 'Searching '}
             {size !== undefined && format.count(size, one, many)}
           </AppText>
           {!cut && (

@@ -16,7 +16,7 @@ export function UnlockPrompt({kind}: {kind: SubjectKind}): ReactNode {
     <Card style={styles.card}>
       <ListRow
         icon="lock"
-        title="There are more"
+        title={`More ${many} are waiting`}
         subtitle={`The free diary lists ${FREE_LIST_LENGTH} ${many}.`}
       />
       <Button

@@ -14,14 +14,6 @@ export function PlaceField({control}: {control: VenueControl}): ReactNode {
   const [city, country] = useWatch({control, name: ['city', 'country']});
   return (
     <>
-      <DropPinButton
-        place={parseCoordinates(field.value)}
-        city={city}
-        country={country}
-        onDrop={({lat, lng}) =>
-          field.onChange(`${round(lat, DECIMALS)}, ${round(lng, DECIMALS)}`)
-        }
-      />
       <TextField
         control={control}
         name="coordinates"
@@ -29,6 +21,14 @@ export function PlaceField({control}: {control: VenueControl}): ReactNode {
         keyboardType="numbers-and-punctuation"
         placeholder="Latitude, longitude"
         hint="Type them, or paste them from any map app."
+      />
+      <DropPinButton
+        place={parseCoordinates(field.value)}
+        city={city}
+        country={country}
+        onDrop={({lat, lng}) =>
+          field.onChange(`${round(lat, DECIMALS)}, ${round(lng, DECIMALS)}`)
+        }
       />
     </>
   );

@@ -3,7 +3,7 @@ import {useMemo, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {closerLookAt, regionAround} from '../../../../domain/mapRegion';
-import {PinClusters} from '../../../../domain/PinClusters';
+import {clusterPins, zoomLevelOf} from '../../../../domain/clusterPins';
 import {isPlaced, TIER_LABELS} from '../../../../domain/venue';
 import type {MapMarker} from '../../../../services/map';
 import type {VisitedVenue} from '../../../../storage/stats/readVisitedVenues';
@@ -30,11 +30,12 @@ export function VenueMap({map, venues, focusVenueId}: Props): ReactNode {
   const sheet = useSheet();
   const [stacked, setStacked] = useState<VisitedVenue[]>([]);
   const placed = useMemo(() => venues.filter(isPlaced), [venues]);
-  const clusters = useMemo(() => new PinClusters(placed), [placed]);
   const camera = useCamera(() => {
     const focus = placed.find(venue => venue.id === focusVenueId);
     return regionAround(focus ? [focus] : placed);
   });
+  const level = zoomLevelOf(camera.inView);
+  const pinsAround = useMemo(() => clusterPins(placed, level), [placed, level]);
 
   const openVenue = ({id}: VisitedVenue): void =>
     navigation.navigate('Venue', {id});
@@ -48,7 +49,7 @@ export function VenueMap({map, venues, focusVenueId}: Props): ReactNode {
     }
   };
 
-  const markers = clusters.around(camera.inView).map((item): MapMarker => {
+  const markers = pinsAround(camera.inView).map((item): MapMarker => {
     const {id, lat, lng} = item;
     return 'listPins' in item
       ? {

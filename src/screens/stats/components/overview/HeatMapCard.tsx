@@ -20,6 +20,7 @@ import {useFormat} from '../../../../ui/useFormat';
 import {MonthCalendar} from './MonthCalendar';
 import {usePeriodLinks, type PeriodChartProps} from './usePeriodLinks';
 
+const BLOCKS_IN_A_ROW = 4;
 const YEAR_OF_MONTHS = {columns: 6, rows: 2};
 const MONTH_OF_DAYS = {columns: 7, rows: 6};
 
@@ -49,6 +50,7 @@ export function HeatMapCard({period, counts}: PeriodChartProps): ReactNode {
         label: format.monthName(index + 1),
         squares: calendarOf(month),
       }));
+  const blockWidth = Math.floor(100 / Math.min(blocks.length, BLOCKS_IN_A_ROW));
 
   return (
     <SectionCard title="Nights out">
@@ -61,7 +63,7 @@ export function HeatMapCard({period, counts}: PeriodChartProps): ReactNode {
               key={label}
               aria-label={spoken}
               onPress={onPress}
-              style={styles.block}>
+              style={[styles.block, {width: `${blockWidth}%`}]}>
               <AppText variant="caption" tone="secondary">
                 {label}
               </AppText>
@@ -92,5 +94,5 @@ const styles = StyleSheet.create({
     rowGap: space.sm,
     marginRight: -space.sm,
   },
-  block: {width: '25%', gap: space.xs, paddingRight: space.sm},
+  block: {gap: space.xs, paddingRight: space.sm},
 });

@@ -36,6 +36,11 @@ export function MonthCalendar({period, counts}: PeriodChartProps): ReactNode {
             <AppText variant="label" tone={link ? 'onButton' : 'secondary'}>
               {Number(day.slice(-2))}
             </AppText>
+            {link && link.shows > 1 && (
+              <AppText variant="tag" tone="onButton">
+                ×{link.shows}
+              </AppText>
+            )}
           </View>
         );
         return link ? (

@@ -47,12 +47,6 @@ export function OverviewPage({overview}: {overview: Overview}): ReactNode {
       <MixCards totals={overview.totals} topic={topic} />
       <Card>
         <LinkRow
-          icon="binoculars"
-          title="Discoveries"
-          subtitle="Support acts that you saw first"
-          onPress={() => navigation.navigate('Discovery')}
-        />
-        <LinkRow
           icon="broom"
           title="Tidy up"
           subtitle="Rename and merge duplicates"

@@ -60,15 +60,12 @@ export function OverviewTiles({
             ),
           },
           listTile('Artists', 'artists', 'artist'),
-          listTile('Songs heard', 'songs', 'song'),
-          listTile('Venues', 'venues', 'venue'),
           {
-            ...listTile('Cities', 'cities', 'city'),
-            detail:
-              totals.countries > 1
-                ? `in ${format.number(totals.countries)} countries`
-                : '',
+            ...listTile('Songs heard', 'songs', 'song'),
+            detail: totals.songs > 0 ? 'counting repeats' : 'No setlists yet',
           },
+          listTile('Venues', 'venues', 'venue'),
+          listTile('Cities', 'cities', 'city'),
         ]}
       />
     </>

@@ -19,6 +19,8 @@ interface Props {
   actions?: ReactNode;
   /** Sections of this kind's own, which go under the tiles. */
   children?: ReactNode;
+  /** More of them, which go under the rankings. */
+  charts?: ReactNode;
 }
 
 const RANKING_TITLES: Record<NameKind, string> = {
@@ -35,6 +37,7 @@ export function ProfilePage({
   subtitle,
   actions,
   children,
+  charts,
 }: Props): ReactNode {
   const query = useGetProfileQuery({kind, id});
   const profile = query.data;
@@ -65,6 +68,7 @@ export function ProfilePage({
           {...ranking}
         />
       ))}
+      {charts}
       <ProfileShows profile={profile} topic={topic} />
     </BannerPage>
   );

@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit/math';
 import Supercluster from 'supercluster';
 import type {Coordinates} from './coordinates';
 import type {MapRegion} from './mapRegion';
@@ -14,26 +15,32 @@ const CLOSEST_LEVEL = 17;
 /** Out of 512 for the map's width. */
 const RADIUS = 60;
 
-export class PinClusters<Pin extends Coordinates> {
-  private readonly index = new Supercluster<{pin: Pin}, {}>({
+/** 0 shows the whole world, and each level looks twice as close. */
+export function zoomLevelOf({lngSpan}: MapRegion): number {
+  return clamp(Math.round(Math.log2(360 / lngSpan)), 0, CLOSEST_LEVEL);
+}
+
+/**
+ * Groups pins for one zoom level, which is far less work than preparing every level before the map can open.
+ * The result lists what to draw for a region, and half a screen past each edge, where a drag will look next.
+ */
+export function clusterPins<Pin extends Coordinates>(
+  pins: Pin[],
+  level: number,
+): (region: MapRegion) => (Pin | Cluster<Pin>)[] {
+  const index = new Supercluster<{pin: Pin}, {}>({
     radius: RADIUS,
-    maxZoom: CLOSEST_LEVEL,
-  });
-
-  constructor(pins: Pin[]) {
-    this.index.load(
-      pins.map(pin => ({
-        type: 'Feature',
-        properties: {pin},
-        geometry: {type: 'Point', coordinates: [pin.lng, pin.lat]},
-      })),
-    );
-  }
-
-  /** It reaches half a screen past each edge, so that a drag finds pins already there. */
-  around({lat, lng, latSpan, lngSpan}: MapRegion): (Pin | Cluster<Pin>)[] {
-    const level = Math.min(Math.round(Math.log2(360 / lngSpan)), CLOSEST_LEVEL);
-    return this.index
+    minZoom: level,
+    maxZoom: level,
+  }).load(
+    pins.map(pin => ({
+      type: 'Feature',
+      properties: {pin},
+      geometry: {type: 'Point', coordinates: [pin.lng, pin.lat]},
+    })),
+  );
+  return ({lat, lng, latSpan, lngSpan}) =>
+    index
       .getClusters(
         [lng - lngSpan, lat - latSpan, lng + lngSpan, lat + latSpan],
         level,
@@ -49,10 +56,9 @@ export class PinClusters<Pin extends Coordinates> {
           lng: east,
           size: properties.point_count,
           listPins: () =>
-            this.index
+            index
               .getLeaves(properties.cluster_id, Infinity)
               .map(leaf => leaf.properties.pin),
         };
       });
-  }
 }
