@@ -40,6 +40,13 @@ type TotalsRow = Counts &
     number
   >;
 
+const SHOW_MIXES = join([
+  showsBy('type', CONCERT_TYPES),
+  showsBy('rating', RATINGS),
+  showsBy('familiarity', FAMILIARITIES),
+]);
+const TIER_MIX = showsBy('tier', VENUE_TIERS);
+
 export async function readTotals(diary: Diary, scope: Scope): Promise<Totals> {
   const today = diary.today();
   const isCounted = showsIn(scope, today);
@@ -47,14 +54,14 @@ export async function readTotals(diary: Diary, scope: Scope): Promise<Totals> {
     ? sql`(SELECT count(*) FROM setlistSongs WHERE ${playsIn(scope, today)})`
     : sql`total(songs)`;
 
+  // Shows are grouped first, straight off an index, so that the many sums run over a few rows.
   const rows = await diary.db.query<TotalsRow>(sql`SELECT * FROM
     (SELECT total(shows) AS shows, ${songs} AS songs, total(shows * (rating > 0)) AS ratedShows,
-        total(shows * rating) AS stars, ${showsBy('type', CONCERT_TYPES)}, ${showsBy('rating', RATINGS)},
-        ${showsBy('familiarity', FAMILIARITIES)}
+        total(shows * rating) AS stars, ${SHOW_MIXES}
       FROM (SELECT rating, familiarity, type, count(*) AS shows, sum(liveSongCount) AS songs
         FROM concerts WHERE ${isCounted} GROUP BY rating, familiarity, type)),
     (SELECT count(*) AS venues, count(DISTINCT ${CITY_ID}) AS cities, count(DISTINCT country) AS countries,
-        ${showsBy('tier', VENUE_TIERS)}
+        ${TIER_MIX}
       FROM (SELECT venueId, count(*) AS shows FROM concerts WHERE ${isCounted} GROUP BY venueId)
       LEFT JOIN venues ON venues.id = venueId WHERE venueId IS NOT NULL),
     (SELECT count(*) AS artists FROM (SELECT DISTINCT artistId FROM acts WHERE ${rowsIn('acts', scope, today)}))`);
