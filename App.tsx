@@ -6,6 +6,7 @@ import {RootNavigator} from './src/navigation/RootNavigator';
 import {DiaryProvider} from './src/screens/launch/DiaryProvider';
 import {ThemeProvider} from './src/screens/launch/ThemeProvider';
 import {PaywallProvider} from './src/screens/paywall/PaywallProvider';
+import {TickCelebration} from './src/screens/plan/components/bucket/TickCelebration';
 import type {Services} from './src/services/Services';
 import {ServicesContext} from './src/services/ServicesContext';
 
@@ -19,6 +20,7 @@ export function App({services}: {services: Services}): ReactNode {
               <ThemeProvider>
                 <PaywallProvider>
                   <RootNavigator />
+                  <TickCelebration />
                 </PaywallProvider>
               </ThemeProvider>
             </DiaryProvider>

@@ -44,6 +44,12 @@ export const OPENERS =
     '|',
   );
 
+/** They play only the sample's coming festival. */
+export const FESTIVAL_ACTS =
+  'Stereolab|Yard Act|Kokoroko|Nubya Garcia|Floating Points|Kelly Lee Owens|Lankum|Mdou Moctar|Waxahatchee|Shame|Overmono|Cate Le Bon|Gwenno|Sudan Archives|Altın Gün|Yo La Tengo|Tirzah|Fat Dog|CMAT|The Orielles|Bdrmm|Mannequin Pussy|Arooj Aftab|Moor Mother|Nia Archives|Weyes Blood|Parquet Courts|Amyl and the Sniffers|Courtney Barnett|Aldous Harding|Tinariwen|Ibibio Sound Machine|Los Bitchos|Wednesday|Deerhoof|Protomartyr|Jessica Pratt|Kae Tempest'.split(
+    '|',
+  );
+
 export const FRIENDS = ['Priya', 'Tom', 'Zoë', 'Marcus', 'Dad', 'Aiko', 'Femi'];
 
 export const NOTES = [

@@ -2,6 +2,8 @@ import type {Diary} from '../../src/storage/Diary';
 import {stageNewConcert} from '../../src/storage/concerts/stageConcert';
 import {storePhoto} from '../../src/storage/photos';
 import {readRecords} from '../../src/storage/records/readRecords';
+import {stageSampleFestivals} from './sampleFestivals';
+import {stageSampleGoals} from './sampleGoals';
 import {sampleShows} from './sampleShows';
 
 const PHOTOGRAPHED_SHOWS = [2, 4, 5, 9, 14, 20];
@@ -9,7 +11,7 @@ const PHOTOS_PER_SHOW = 3;
 
 const sampleId = (index: number): string => `sample-${index}`;
 
-/** Adds the sample shows, unless they are there already. `drawPhoto` gives the address of a made-up picture. */
+/** Adds the sample shows and plans, unless they are there already. `drawPhoto` gives the address of a made-up picture. */
 export async function loadSample(
   diary: Diary,
   drawPhoto?: (seed: number) => string,
@@ -19,7 +21,10 @@ export async function loadSample(
     return;
   }
 
-  const shows = sampleShows(diary.today());
+  const shows = sampleShows(diary.today()).map((show, index) => ({
+    ...show,
+    id: sampleId(index),
+  }));
   for (const [index, show] of shows.entries()) {
     while (
       drawPhoto &&
@@ -36,13 +41,9 @@ export async function loadSample(
   }
   // A plain write, so that the sample also loads on the free tier.
   await diary.write(change => {
-    shows.forEach((show, index) =>
-      stageNewConcert(
-        change,
-        sampleId(index),
-        show,
-        diary.services.clock.now(),
-      ),
-    );
+    const now = diary.services.clock.now();
+    shows.forEach(show => stageNewConcert(change, show.id, show, now));
+    stageSampleFestivals(change, shows, diary.today());
+    stageSampleGoals(change, shows, now);
   });
 }

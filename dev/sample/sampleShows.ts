@@ -20,6 +20,7 @@ import {
   VENUES,
 } from './catalogue';
 import {Dice} from './Dice';
+import {pastFestivals, type PastFestival} from './sampleFestivals';
 
 const HEADLINERS = [...Object.keys(SONGS_BY_HEADLINER), ...OTHER_HEADLINERS];
 const CURRENCIES: Record<string, string> = {GB: 'GBP', US: 'USD', JP: 'JPY'};
@@ -56,8 +57,8 @@ export function sampleShows(today: Day): ConcertDraft[] {
       familiarity: 'casual',
       moodNote: 'The one that started it.',
     }),
-    ...[1, 3, 8].flatMap(yearsAgo =>
-      festivalWeekend(dice, `${thisYear - yearsAgo}-08-21`),
+    ...pastFestivals(today).flatMap(festival =>
+      festivalWeekend(dice, festival),
     ),
   ];
 }
@@ -110,15 +111,19 @@ function nightOut(dice: Dice, date: Day): ConcertDraft {
   };
 }
 
-function festivalWeekend(dice: Dice, firstDay: Day): ConcertDraft[] {
+function festivalWeekend(
+  dice: Dice,
+  {id, startDate}: PastFestival,
+): ConcertDraft[] {
   return dice
     .several([...OTHER_HEADLINERS, ...OPENERS], 8)
     .map((artist, index) =>
       concertDraft({
         type: 'festivalSet',
         artist,
+        festivalId: id,
         venue: FESTIVAL_FIELD,
-        date: shiftDay(firstDay, Math.floor(index / 3)),
+        date: shiftDay(startDate, Math.floor(index / 3)),
         setTime: `${16 + (index % 3) * 3}:00`,
         familiarity: dice.pick(['new', 'casual', 'fan']),
         rating: dice.pick([5, 4, 3, null]),

@@ -72,3 +72,19 @@ export function minutesIntoNight(time: ClockTime): number {
   const [hour = 0, minute = 0] = time.split(':').map(Number);
   return (hour < NIGHT_ENDS_AT_HOUR ? hour + 24 : hour) * 60 + minute;
 }
+
+/** The day whose night a time falls in: 00:30 on Sunday is still Saturday. */
+export function nightOf(day: Day, time: ClockTime): Day {
+  return parseInt(time, 10) < NIGHT_ENDS_AT_HOUR ? shiftDay(day, -1) : day;
+}
+
+/** What the clock shows this many minutes after a midnight. */
+export function clockTimeAt(minutes: number): ClockTime {
+  return [Math.floor(minutes / 60) % 24, minutes % 60]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+}
+
+export function isDay(text: string): boolean {
+  return precisionOf(text) === 'day' && isConcertDate(text);
+}

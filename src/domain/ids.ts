@@ -25,3 +25,14 @@ export function songIdOf(artistId: string, title: string): string {
 export function matchKeyInId(id: string): string {
   return id.slice(id.indexOf(':') + 1);
 }
+
+/** The matching keys of a venue's name and city. The city's is blank when it is not known. */
+export function keysInVenueId(id: string): {nameKey: string; cityKey: string} {
+  const [nameKey = '', cityKey = ''] = matchKeyInId(id).split(JOINER);
+  return {nameKey, cityKey};
+}
+
+/** Two devices that mark one set as seen make one show. */
+export function concertIdOfSet(setId: string): string {
+  return `seen-${setId}`;
+}

@@ -92,6 +92,8 @@ interface FestivalFields {
   venueId: string;
   priceMinor: number;
   currency: string;
+  /** In the order of the timetable's columns. */
+  stages: string[];
 }
 
 interface FestivalSetFields {
@@ -102,6 +104,10 @@ interface FestivalSetFields {
   start: ClockTime;
   end: ClockTime;
   planned: true;
+  /** It was planned, and a newer timetable no longer has it. */
+  dropped: true;
+  /** Only for a show that was in the diary first. Otherwise the show's id is `concertIdOfSet`. */
+  concertId: string;
 }
 
 interface FieldsByKind {

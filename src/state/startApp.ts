@@ -4,10 +4,15 @@ import {sweepLoosePhotos} from '../storage/photos';
 import type {AppContext, BackgroundTask} from './background/BackgroundTask';
 import {refreshEntitlement} from './background/refreshEntitlement';
 import {refreshQueries} from './background/refreshQueries';
+import {tickPassedShows} from './background/tickPassedShows';
 import {settingsApi} from './settingsApi';
 import {createStore} from './store';
 
-const BACKGROUND_TASKS: BackgroundTask[] = [refreshQueries, refreshEntitlement];
+const BACKGROUND_TASKS: BackgroundTask[] = [
+  refreshQueries,
+  refreshEntitlement,
+  tickPassedShows,
+];
 
 export interface RunningApp extends AppContext {
   stop(): void;

@@ -5,6 +5,7 @@ import {photosOf} from '../../domain/concertFields';
 import {Refusal} from '../../domain/Refusal';
 import type {Diary} from '../Diary';
 import {stageLoosePhotos, sweepPhotos} from '../photos';
+import {stageTicks} from '../plans/ticks';
 import type {Change, Transition} from '../records/Change';
 import {readTier} from '../settings';
 import {queryCount} from '../sql';
@@ -18,6 +19,7 @@ export async function changeConcerts<Result>(
     const result = await work(change);
     const concerts = await change.transitions('concert');
     await enforceFreeLimit(diary, concerts);
+    await stageTicks(change, concerts, diary.today());
 
     const droppedPhotoIds = concerts.flatMap(droppedPhotos);
     stageLoosePhotos(change, droppedPhotoIds);

@@ -1,12 +1,15 @@
-import sql, {type Sql} from 'sql-template-tag';
+import {compact, uniq} from 'es-toolkit/array';
+import sql, {join, type Sql} from 'sql-template-tag';
 import type {ConcertSummary, ConcertType} from '../../domain/concert';
 import {matchKey} from '../../domain/names';
+import type {Festival} from '../../domain/plans/festival';
 import type {Diary} from '../Diary';
-import {allOf} from '../sql';
+import {allOf, queryByIds} from '../sql';
 import {readSummaries, type SortedSummary} from './readSummaries';
 
 export const PAGE_SIZE = 30;
 const MAX_SEARCH_WORDS = 20;
+const NO_LIMIT = -1;
 
 export interface DiaryFilter {
   type: ConcertType | null;
@@ -19,11 +22,18 @@ export interface DiaryCursor {
   sortKey: string;
 }
 
+export type DiaryFestival = Pick<
+  Festival,
+  'id' | 'name' | 'startDate' | 'endDate'
+>;
+
 export interface DiaryPage {
   /** Soonest first. */
   upcoming: ConcertSummary[];
   /** Newest first. They begin once the upcoming shows have run out. */
   past: ConcertSummary[];
+  /** The festivals of the past shows. A festival's sets are all on the page that holds the latest of them. */
+  festivals: DiaryFestival[];
   next: DiaryCursor | null;
 }
 
@@ -45,19 +55,47 @@ export async function readDiaryPage(
         });
   const moreUpcoming = cursorAfter('upcoming', upcoming);
   if (moreUpcoming) {
-    return {upcoming, past: [], next: moreUpcoming};
+    return {upcoming, past: [], festivals: [], next: moreUpcoming};
   }
 
-  const past = await readSummaries(diary, {
-    where: allOf([
-      cursor?.section === 'past' && sql`sortKey < ${cursor.sortKey}`,
-      sql`(sortKey < ${today} OR markedSeen)`,
-      matches,
-    ]),
+  const isListed = sql`(sortKey < ${today} OR markedSeen) AND ${matches}`;
+  const from = cursor?.section === 'past' ? cursor.sortKey : null;
+  return {upcoming, ...(await readPast(diary, isListed, from))};
+}
+
+async function readPast(
+  diary: Diary,
+  isListed: Sql,
+  from: string | null,
+): Promise<Omit<DiaryPage, 'upcoming'>> {
+  const shows = await readSummaries(diary, {
+    where: allOf([from !== null && notYetListed(from, isListed), isListed]),
     order: 'newestFirst',
     limit: PAGE_SIZE,
   });
-  return {upcoming, past, next: cursorAfter('past', past)};
+  const next = cursorAfter('past', shows);
+  const festivals = await queryByIds<DiaryFestival>(
+    diary.db,
+    uniq(compact(shows.map(show => show.festivalId))),
+    ids =>
+      sql`SELECT id, name, startDate, endDate FROM festivals WHERE id IN ${ids}`,
+  );
+  if (!next || festivals.length === 0) {
+    return {past: shows, festivals, next};
+  }
+
+  // The plus sign keeps SQLite on the festivals' index, where it would walk every older show.
+  const remainingSets = await readSummaries(diary, {
+    where: sql`festivalId IN (${join(festivals.map(({id}) => id))}) AND +sortKey < ${next.sortKey} AND ${isListed}`,
+    order: 'newestFirst',
+    limit: NO_LIMIT,
+  });
+  return {past: [...shows, ...remainingSets], festivals, next};
+}
+
+function notYetListed(from: string, isListed: Sql): Sql {
+  return sql`sortKey < ${from} AND NOT EXISTS (SELECT 1 FROM festivals WHERE festivals.id = concerts.festivalId
+    AND EXISTS (SELECT 1 FROM concerts WHERE festivalId = festivals.id AND +sortKey >= ${from} AND ${isListed}))`;
 }
 
 function cursorAfter(
@@ -68,13 +106,18 @@ function cursorAfter(
   return lastOfFullPage ? {section, sortKey: lastOfFullPage.sortKey} : null;
 }
 
-/** A show matches when every searched word is somewhere in its acts, venue, songs, companions or note. */
+/** A show matches when every searched word is somewhere in its acts, venue, festival, songs, companions or note. */
 function filterCondition({type, search}: DiaryFilter): Sql {
   const words = matchKey(search)
     .split(' ')
     .filter(Boolean)
     .slice(0, MAX_SEARCH_WORDS);
-  const hasEveryWord = allOf(words.map(word => sql`instr(words, ${word}) > 0`));
+  const hasEveryWord = allOf(
+    words.map(
+      word =>
+        sql`(instr(words, ${word}) > 0 OR festivalId IN (SELECT id FROM festivals WHERE instr(nameKey, ${word}) > 0))`,
+    ),
+  );
   return allOf([
     type && sql`type = ${type}`,
     words.length > 0 &&

@@ -1,5 +1,6 @@
-import {songIdOf} from '../../domain/ids';
+import {concertIdOfSet, songIdOf} from '../../domain/ids';
 import {matchKey} from '../../domain/names';
+import {targetOfItem} from '../../domain/plans/targets';
 import type {Projection} from './Projection';
 
 export const bucketItemProjection: Projection<'bucketItem'> = {
@@ -11,6 +12,7 @@ export const bucketItemProjection: Projection<'bucketItem'> = {
           refId,
           label,
           labelKey: matchKey(label),
+          ...targetOfItem(kind, label, refId),
           targetYear,
           doneConcertId,
           createdAt,
@@ -42,7 +44,7 @@ export const matchResultProjection: Projection<'matchResult'> = {
 
 export const festivalProjection: Projection<'festival'> = {
   table: 'festivals',
-  row: ({name, startDate, endDate, venueId, priceMinor, currency}) =>
+  row: ({name, startDate, endDate, venueId, priceMinor, currency, stages}) =>
     name && startDate && endDate
       ? {
           name,
@@ -52,13 +54,17 @@ export const festivalProjection: Projection<'festival'> = {
           venueId,
           priceMinor,
           currency,
+          stages: JSON.stringify(stages ?? []),
         }
       : null,
 };
 
 export const festivalSetProjection: Projection<'festivalSet'> = {
   table: 'festivalSets',
-  row: ({festivalId, artistId, stage, day, start, end, planned}) =>
+  row: (
+    {festivalId, artistId, stage, day, start, end, planned, dropped, concertId},
+    id,
+  ) =>
     festivalId && artistId
       ? {
           festivalId,
@@ -68,6 +74,8 @@ export const festivalSetProjection: Projection<'festivalSet'> = {
           start,
           end,
           planned: Boolean(planned),
+          dropped: Boolean(dropped),
+          concertId: concertId ?? concertIdOfSet(id),
         }
       : null,
 };

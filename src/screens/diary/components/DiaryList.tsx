@@ -1,20 +1,23 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {xor} from 'es-toolkit/array';
 import {
+  useCallback,
   useEffect,
   useMemo,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {ConcertSummary} from '../../../domain/concert';
 import {useGetEarnedBadgesQuery} from '../../../state/diaryApi';
 import type {DiaryPage} from '../../../storage/concerts/readDiaryPage';
 import {space} from '../../../theme/metrics';
 import {LabelledDivider} from '../../../ui/LabelledDivider';
 import {useFormat} from '../../../ui/useFormat';
 import {ConcertCard} from './ConcertCard';
-import {diaryRows, type DiaryRow} from './diaryRows';
+import {diaryRows, type DiaryRow, type ShowRow} from './diaryRows';
+import {FoldedFestival} from './FoldedFestival';
 
 interface Props {
   pages: DiaryPage[];
@@ -34,11 +37,35 @@ export function DiaryList({
 }: Props): ReactNode {
   const format = useFormat();
   const list = useRef<FlashListRef<DiaryRow>>(null);
-  const rows = useMemo(() => diaryRows(pages, format), [pages, format]);
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+  const rows = useMemo(
+    () => diaryRows(pages, format, unfolded),
+    [pages, format, unfolded],
+  );
 
   useEffect(() => {
     list.current?.scrollToTop();
   }, [filterKey]);
+
+  const renderRow = useCallback(({item}: {item: DiaryRow}): ReactElement => {
+    switch (item.type) {
+      case 'divider':
+        return <LabelledDivider label={item.label} />;
+      case 'festival':
+        return (
+          <View style={styles.card}>
+            <FoldedFestival
+              festival={item.festival}
+              sets={item.sets}
+              isUnfolded={item.isUnfolded}
+              onToggle={() => setUnfolded(ids => xor(ids, [item.festival.id]))}
+            />
+          </View>
+        );
+      default:
+        return <BadgedCard row={item} />;
+    }
+  }, []);
 
   if (rows.length === 0) {
     return whenEmpty;
@@ -62,25 +89,12 @@ export function DiaryList({
   );
 }
 
-function renderRow({item}: {item: DiaryRow}): ReactElement {
-  return item.type === 'divider' ? (
-    <LabelledDivider label={item.label} />
-  ) : (
-    <BadgedCard concert={item.concert} pastIds={item.pastIds} />
-  );
-}
-
 /** Every card of a page asks with the same ids, so the page costs one query. */
-function BadgedCard({
-  concert,
-  pastIds,
-}: {
-  concert: ConcertSummary;
-  pastIds: string[];
-}): ReactNode {
+function BadgedCard({row}: {row: ShowRow}): ReactNode {
+  const {type, concert, pastIds} = row;
   const {data: badges} = useGetEarnedBadgesQuery(pastIds);
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, type === 'set' && styles.set]}>
       <ConcertCard
         isUnderItsMonth={pastIds.includes(concert.id)}
         concert={concert}
@@ -93,4 +107,5 @@ function BadgedCard({
 const styles = StyleSheet.create({
   list: {paddingHorizontal: space.gutter, paddingBottom: space.group},
   card: {paddingVertical: 6},
+  set: {paddingLeft: space.card},
 });

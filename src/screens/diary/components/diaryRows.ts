@@ -1,30 +1,76 @@
+import {groupBy} from 'es-toolkit/array';
 import type {ConcertSummary} from '../../../domain/concert';
 import {monthOf} from '../../../domain/dates';
 import type {Formatter} from '../../../domain/format';
-import type {DiaryPage} from '../../../storage/concerts/readDiaryPage';
+import type {
+  DiaryFestival,
+  DiaryPage,
+} from '../../../storage/concerts/readDiaryPage';
+
+export interface ShowRow {
+  /** A set is a show under its unfolded festival. */
+  type: 'concert' | 'set';
+  key: string;
+  concert: ConcertSummary;
+  pastIds: string[];
+}
 
 export type DiaryRow =
   | {type: 'divider'; key: string; label: string}
-  | {type: 'concert'; key: string; concert: ConcertSummary; pastIds: string[]};
+  | ShowRow
+  | {
+      type: 'festival';
+      key: string;
+      festival: DiaryFestival;
+      sets: ConcertSummary[];
+      isUnfolded: boolean;
+    };
 
-/** Lays pages out as one list: "Upcoming", then a divider wherever the month changes. */
-export function diaryRows(pages: DiaryPage[], format: Formatter): DiaryRow[] {
+/**
+ * Lays pages out as one list: "Upcoming", then a divider wherever the month changes.
+ * A festival with several sets is one row, with its sets under it if its id is in `unfolded`.
+ */
+export function diaryRows(
+  pages: DiaryPage[],
+  format: Formatter,
+  unfolded: string[],
+): DiaryRow[] {
   const rows: DiaryRow[] = [];
   let lastGroup = '';
-  for (const {upcoming, past} of pages) {
+  const startGroup = (group: string): void => {
+    if (group !== lastGroup) {
+      const label = group === 'upcoming' ? 'Upcoming' : format.month(group);
+      rows.push({type: 'divider', key: group, label});
+      lastGroup = group;
+    }
+  };
+
+  for (const {upcoming, past, festivals} of pages) {
     const pastIds = past.map(concert => concert.id);
-    for (const concert of [...upcoming, ...past]) {
-      const isUpcoming = upcoming.includes(concert);
-      const group = isUpcoming ? 'upcoming' : monthOf(concert.date);
-      if (group !== lastGroup) {
-        rows.push({
-          type: 'divider',
-          key: group,
-          label: isUpcoming ? 'Upcoming' : format.month(group),
-        });
-        lastGroup = group;
+    const rowOf = (
+      type: ShowRow['type'],
+      concert: ConcertSummary,
+    ): ShowRow => ({type, key: concert.id, concert, pastIds});
+    for (const concert of upcoming) {
+      startGroup('upcoming');
+      rows.push(rowOf('concert', concert));
+    }
+
+    const setsByFestival = groupBy(past, concert => concert.festivalId ?? '');
+    for (const concert of past) {
+      const festival = festivals.find(({id}) => id === concert.festivalId);
+      const sets = (festival && setsByFestival[festival.id]) ?? [];
+      if (!festival || sets.length === 1) {
+        startGroup(monthOf(concert.date));
+        rows.push(rowOf('concert', concert));
+      } else if (concert === sets[0]) {
+        const isUnfolded = unfolded.includes(festival.id);
+        startGroup(monthOf(concert.date));
+        rows.push(
+          {type: 'festival', key: festival.id, festival, sets, isUnfolded},
+          ...(isUnfolded ? sets.map(set => rowOf('set', set)) : []),
+        );
       }
-      rows.push({type: 'concert', key: concert.id, concert, pastIds});
     }
   }
   return rows;

@@ -22,6 +22,7 @@ import {TextBox} from '../../../../ui/form/TextBox';
 import {Touchable} from '../../../../ui/Touchable';
 import {useConcertForm} from './concertFormValues';
 import {useHandedBack} from './useHandedBack';
+import {useVenueSuggestions} from './useVenueSuggestions';
 
 export function VenueField(): ReactNode {
   const navigation = useNavigation();
@@ -29,15 +30,17 @@ export function VenueField(): ReactNode {
   const {field, fieldState} = useController({control, name: 'venue'});
   const {value: venue, onChange} = field;
   const typed = venue?.name ?? '';
-  const {data: suggested = [], currentData: matches = []} =
-    useSuggestVenuesQuery(typed, {skip: typed === ''});
-  // A saved venue carries its id. Typing over its name means another venue, so its details must not come along.
-  const isFromDiary = venue !== null && 'id' in venue;
+  const suggested = useVenueSuggestions(typed);
+  const {currentData: matches = []} = useSuggestVenuesQuery(typed, {
+    skip: typed === '',
+  });
+  // A saved or suggested venue carries its id. Typing over its name means another venue, so its details must not come along.
+  const isKnown = venue !== null && 'id' in venue;
 
   // Typing the whole name of the only venue called that is as good as picking it.
   const namesakes = matches.filter(match => isSameName(match.name, typed));
   const implied =
-    venue && !isFromDiary && !hasDetails(venue) && namesakes.length === 1
+    venue && !isKnown && !hasDetails(venue) && namesakes.length === 1
       ? namesakes[0]
       : undefined;
   useEffect(() => {
@@ -54,7 +57,7 @@ export function VenueField(): ReactNode {
   const handleType = (name: string): void => {
     if (name.trim() === '') {
       replaceVenue(null);
-    } else if (!venue || (isFromDiary && !isSameName(venue.name, name))) {
+    } else if (!venue || (isKnown && !isSameName(venue.name, name))) {
       replaceVenue(venueNamed(name));
     } else {
       onChange({...venue, name});

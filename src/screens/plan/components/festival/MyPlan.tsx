@@ -1,0 +1,47 @@
+import type {ReactNode} from 'react';
+import type {FestivalSet} from '../../../../domain/plans/festival';
+import {slotsOf} from '../../../../domain/plans/setTimes';
+import {Button} from '../../../../ui/Button';
+import {EmptyState} from '../../../../ui/EmptyState';
+import {useFormat} from '../../../../ui/useFormat';
+import {CardList} from '../CardList';
+import {NowAndNext} from './NowAndNext';
+import {SetCard} from './SetCard';
+
+export function MyPlan({
+  sets,
+  onBrowse,
+}: {
+  sets: FestivalSet[];
+  onBrowse(): void;
+}): ReactNode {
+  const format = useFormat();
+  const listed = sets.filter(set => !set.dropped);
+  const groupOf = ({dropped, day, start}: FestivalSet): string => {
+    if (dropped) {
+      return 'Gone from the timetable';
+    }
+    return day && start ? format.dayInYear(day) : 'Times to come';
+  };
+  return (
+    <CardList
+      items={[
+        ...sets.filter(set => set.dropped),
+        ...slotsOf(listed).map(slot => slot.set),
+        ...listed.filter(set => !set.day || !set.start),
+      ]}
+      keyOf={set => set.id}
+      groupOf={groupOf}
+      renderItem={set => <SetCard set={set} />}
+      header={<NowAndNext sets={sets} />}
+      whenEmpty={
+        <EmptyState
+          picture="star-outline"
+          title="Nothing planned yet"
+          message="Star the sets that you want to see, and any clashes will show here.">
+          <Button label="Browse the line-up" onPress={onBrowse} />
+        </EmptyState>
+      }
+    />
+  );
+}
