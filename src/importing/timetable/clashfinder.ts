@@ -1,11 +1,11 @@
 import {memoize} from 'es-toolkit/function';
-import Papa from 'papaparse';
 import {nightOf, shiftDay} from '../../domain/dates';
 import {
   daysOf,
   isDuring,
   type FestivalDates,
 } from '../../domain/plans/festival';
+import {csvCells} from './cells';
 import {readDay} from './days';
 import {
   OUTSIDE_FESTIVAL,
@@ -42,10 +42,7 @@ export function readClashfinder(
 
   const readRow = (line: Line): Finding => {
     // A line at a time, so that one stray quote cannot swallow the rows after it.
-    const [cells = []] = Papa.parse<string[]>(line.text, {
-      delimiter,
-      newline: '\n',
-    }).data;
+    const cells = csvCells(line.text, delimiter);
     const [from = '', to = '', artist, stage] = cells.map(cell => cell.trim());
     const [, date = '', startText = ''] = MOMENT.exec(from) ?? [];
     if (!artist || stage === undefined) {

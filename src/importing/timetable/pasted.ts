@@ -3,18 +3,10 @@ import {minutesIntoNight, type Day} from '../../domain/dates';
 import {daysOf, type FestivalDates} from '../../domain/plans/festival';
 import {cellsAround, readTitleRow, undecorated} from './cells';
 import {readDay, type DayReading} from './days';
+import {isStageHeading, readDayHeading} from './headings';
 import {problemAt, setAt, type Finding, type Line} from './Reading';
-import {
-  findTimes,
-  readClockTime,
-  readTimes,
-  shows24Hours,
-  type WrittenTimes,
-} from './times';
-
-interface Row extends Line {
-  times: WrittenTimes | null;
-}
+import {joinSplitSets, rowOf, type Row} from './rows';
+import {readTimes, shows24Hours, type WrittenTimes} from './times';
 
 /** What the lines so far have settled. */
 interface Context {
@@ -46,11 +38,11 @@ export function readPasted(
     dayIn,
   };
   return joinSplitSets(rows).flatMap((row, index, all): Finding | Finding[] => {
-    // "21.08" could be a time as well, but alone on a line it is a date.
-    const day = dayIn(row.text);
-    const titles = readTitleRow(row.text);
-    if (day) {
-      context.day = day;
+    const heading = readDayHeading(row, dayIn);
+    const titles = row.times ? null : readTitleRow(row.text);
+    if (heading) {
+      context.day = heading.day;
+      context.stage = heading.stage || context.stage;
     } else if (row.times) {
       return readSet(row, row.times, context);
     } else if (titles) {
@@ -62,10 +54,6 @@ export function readPasted(
     }
     return [];
   });
-}
-
-function rowOf({number, text}: Line): Row {
-  return {number, text, times: findTimes(text.replace(/[^\S\t]+/g, ' '))};
 }
 
 /** With no times anywhere, each line is an act. A weekday that the festival lacks is one too: Thursday are a band. */
@@ -107,41 +95,4 @@ function readSet(row: Row, written: WrittenTimes, context: Context): Finding {
   return artist
     ? setAt(row, {artist, stage, ...day, ...times})
     : problemAt(row, 'There is no act on this line.');
-}
-
-/** Between two sets, a line is a stage only if it says so, follows a gap, or the times start over after it. */
-function isStageHeading(row: Row, previous?: Row, next?: Row): boolean {
-  if (!next) {
-    return false;
-  }
-  if (
-    !previous?.times ||
-    previous.number < row.number - 1 ||
-    /\b(?:stage|tent|arena)\b|:$/i.test(row.text)
-  ) {
-    return true;
-  }
-  const [before, after] = [previous, next].map(({times}) =>
-    readClockTime(times?.start ?? ''),
-  );
-  return Boolean(
-    before && after && minutesIntoNight(after) <= minutesIntoNight(before),
-  );
-}
-
-/** Copied from a web page, a time often lands on the line above or below its act. The last line shows which. */
-function joinSplitSets(rows: Row[]): Row[] {
-  const isBareTime = (row?: Row): boolean =>
-    Boolean(row?.times && cellsAround(row.times).length === 0);
-  if (!rows.every(row => !row.times || isBareTime(row))) {
-    return rows;
-  }
-  const step = isBareTime(rows.at(-1)) ? -1 : 1;
-  return rows.flatMap((row, index) => {
-    const act = rows[index + step];
-    if (row.times && act && !act.times) {
-      return rowOf({number: row.number, text: `${row.text} ${act.text}`});
-    }
-    return !row.times && rows[index - step]?.times ? [] : row;
-  });
 }

@@ -52,7 +52,6 @@ export function readTimetable(
         `${artist}\t${stage}\t${day}\t${start}`.toLowerCase(),
     ),
     problems,
-    // A set on a line that could not be read has not gone.
-    isWhole: isExport && problems.length === 0,
+    isWhole: isExport && problems.length < findings.length,
   };
 }

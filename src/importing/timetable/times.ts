@@ -9,7 +9,7 @@ const MERIDIEM = String.raw` ?[ap]\.?m\.?(?![a-z])`;
 const TIME = String.raw`\d\d?(?:[:.h]\d\d(?::\d\d)?(?:${MERIDIEM})?|${MERIDIEM})`;
 const UNTIL = String.raw` ?(?:[-–—−~>|,;\t]|to|until|till) ?`;
 const standingAlone = (pattern: string): RegExp =>
-  new RegExp(String.raw`(?<![\w:.])${pattern}(?!\w)`, 'i');
+  new RegExp(String.raw`(?<![\w:.])${pattern}(?!\w|\.\d)`, 'i');
 
 const RANGE = standingAlone(`(${TIME})${UNTIL}(${TIME})`);
 /** "9-10pm" */
