@@ -14,8 +14,13 @@ export const tour: Tour = async (app, snap) => {
   const secondDay = shiftDay(dayOf(new Date()), DAYS_TO_FESTIVAL + 1);
   await app.page.clock.setSystemTime(momentOf(secondDay, '20:20'));
   await app.open('/?sample');
+  await app.tap(/^Ticked off/);
   await app.openTab('Plan');
   await app.tap(new RegExp(`^${COMING_FESTIVAL}`));
+  await app
+    .button(/min clash/)
+    .first()
+    .waitFor();
   await snap('timetable');
   await app.tap(/min clash/);
   await snap('set');
@@ -44,6 +49,7 @@ export const tour: Tour = async (app, snap) => {
   await snap('paste');
   await app.tap('Preview');
   await snap('preview');
+  await app.page.getByRole('switch').click();
   await app.tap(/^Import/);
   await app.choose('My plan');
   await snap('gone');

@@ -5,7 +5,7 @@ import {daysBetween, isDay, shiftDay, type Day} from '../dates';
 import type {Formatter} from '../format';
 import type {Venue} from '../venue';
 import {joinKnown} from '../words';
-import {problemWithTimes, timesLabel} from './setTimes';
+import {problemWithTimes, timesLabel, type SetTimes} from './setTimes';
 
 export const MAX_FESTIVAL_DAYS = 31;
 export const MAX_FESTIVAL_SETS = 10_000;
@@ -62,7 +62,7 @@ export const setSchema = z
   });
 export type SetDraft = z.infer<typeof setSchema>;
 
-export interface FestivalSet extends SetDraft {
+export interface FestivalSet extends SetDraft, SetTimes {
   id: string;
   festivalId: string;
   artistId: string;

@@ -9,20 +9,6 @@ export interface Clash {
 /** Each planned set's clashes, by its id, longest first. */
 export type Clashes = Map<string, Clash[]>;
 
-/** Like `slotsOf`, but a set with no end time is over once the next on its stage begins. */
-export function runningOrder(sets: FestivalSet[]): Slot<FestivalSet>[] {
-  const slots = slotsOf(sets);
-  const lastOnStage = new Map<string | null, Slot<FestivalSet>>();
-  for (const slot of slots) {
-    const previous = lastOnStage.get(slot.set.stage);
-    if (previous && !previous.set.end && previous.from < slot.from) {
-      previous.to = Math.min(previous.to, slot.from);
-    }
-    lastOnStage.set(slot.set.stage, slot);
-  }
-  return slots;
-}
-
 export function clashesIn(sets: FestivalSet[]): Clashes {
   const clashes: Clashes = new Map();
   const note = (
@@ -63,5 +49,5 @@ export function nowAndNext(
 }
 
 function plannedSlots(sets: FestivalSet[]): Slot<FestivalSet>[] {
-  return runningOrder(sets.filter(set => set.planned && !set.dropped));
+  return slotsOf(sets.filter(set => set.planned && !set.dropped));
 }

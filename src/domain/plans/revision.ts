@@ -1,9 +1,17 @@
-import {groupBy, partition} from 'es-toolkit/array';
+import {countBy, groupBy, partition} from 'es-toolkit/array';
 import {memoize} from 'es-toolkit/function';
 import {artistIdOf} from '../ids';
 import {matchKey} from '../names';
 import type {FestivalSet, SetDraft} from './festival';
 import {wallMinute} from './setTimes';
+
+export interface NewTimetable {
+  sets: SetDraft[];
+  /** Otherwise it speaks only for the stages and days that it names, so Saturday can be pasted after Friday. */
+  isWhole: boolean;
+  /** The lines that could not be read. An act named there has not gone. */
+  unreadText?: string;
+}
 
 export interface Move {
   set: FestivalSet;
@@ -23,21 +31,31 @@ export interface Revision {
 /** Further than any two times of one festival are apart. */
 const UNKNOWN_GAP = 1_000_000;
 
-/**
- * Unless it `isWhole`, a timetable speaks only for the stages and days that it names, so Saturday can be pasted
- * after Friday. A set that was seen is never taken away.
- */
+/** A set that was seen is never taken away. */
 export function reviseTimetable(
   existing: FestivalSet[],
-  incoming: SetDraft[],
-  isWhole: boolean,
+  {sets: incoming, isWhole, unreadText = ''}: NewTimetable,
 ): Revision {
   const stageKey = memoize((stage: string | null) => matchKey(stage ?? ''));
   const placeOf = (set: SetDraft): string =>
     `${set.day} ${stageKey(set.stage)}`;
-  const places = new Set(incoming.filter(set => set.start).map(placeOf));
+  const oldCounts = countBy(existing, placeOf);
+  const newCounts = countBy(
+    incoming.filter(set => set.start),
+    placeOf,
+  );
   const isCovered = (set: FestivalSet): boolean =>
-    isWhole || (set.start !== null && places.has(placeOf(set)));
+    isWhole || (set.start !== null && placeOf(set) in newCounts);
+
+  // A line or two for a full stage is a correction or a secret set, not that stage's new running order.
+  const isReplaced = (place: string): boolean =>
+    isWhole || (newCounts[place] ?? 0) > (oldCounts[place] ?? 0) / 2;
+  const unread = matchKey(unreadText);
+  const hasGone = (set: FestivalSet): boolean =>
+    !set.concertId &&
+    isCovered(set) &&
+    isReplaced(placeOf(set)) &&
+    !unread.includes(matchKey(set.artist));
 
   const setsByAct = groupBy(existing, set => set.artistId);
   const pairs = Object.entries(
@@ -57,9 +75,7 @@ export function reviseTimetable(
         placeOf(set) !== placeOf(to),
     );
   const [dropped, removed] = partition(
-    existing.filter(
-      set => !paired.has(set) && isCovered(set) && !set.concertId,
-    ),
+    existing.filter(set => !paired.has(set) && hasGone(set)),
     set => set.planned,
   );
   return {

@@ -17,6 +17,8 @@ export interface SetTimes {
   day: Day | null;
   start: ClockTime | null;
   end: ClockTime | null;
+  /** For a set with no end time: how soon after its start the next on its stage begins. */
+  minutesToNext?: number | null;
 }
 
 /** A set's place in time, in `wallMinute`s. */
@@ -49,7 +51,7 @@ export function slotsOf<Set extends SetTimes>(sets: Set[]): Slot<Set>[] {
       const from = wallMinute(set.day, set.start);
       const length = set.end
         ? minutesBetween(set.start, set.end)
-        : USUAL_SET_MINUTES;
+        : Math.min(USUAL_SET_MINUTES, set.minutesToNext ?? Infinity);
       slots.push({set, from, to: from + length});
     }
   }

@@ -1,6 +1,5 @@
 import type {FestivalSet} from './festival';
-import {runningOrder} from './myPlan';
-import type {Slot} from './setTimes';
+import {slotsOf, type Slot} from './setTimes';
 
 export interface Column {
   stage: string | null;
@@ -19,7 +18,7 @@ export function timetableOf(
   sets: FestivalSet[],
   stageOrder: string[],
 ): Timetable | null {
-  const slots = runningOrder(sets.filter(set => !set.dropped));
+  const slots = slotsOf(sets.filter(set => !set.dropped));
   if (!slots[0]) {
     return null;
   }

@@ -44,7 +44,10 @@ export async function readSet(
 async function readWhere({db}: Diary, condition: Sql): Promise<FestivalSet[]> {
   const rows =
     await db.query<SetRow>(sql`SELECT sets.id, sets.festivalId, sets.artistId, artists.name AS artist,
-      stage, day, start, "end", planned, dropped, seen.id AS concertId
+      stage, day, start, "end", planned, dropped, seen.id AS concertId,
+      CASE WHEN "end" IS NULL THEN (SELECT min(startMinute) - sets.startMinute FROM festivalSets
+        WHERE festivalId = sets.festivalId AND day = sets.day AND stage = sets.stage AND startMinute > sets.startMinute)
+      END AS minutesToNext
     FROM festivalSets AS sets
     LEFT JOIN concerts AS seen ON seen.id = sets.concertId AND seen.attendedAfter IS NOT NULL
     LEFT JOIN artists ON artists.id = sets.artistId

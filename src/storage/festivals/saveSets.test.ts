@@ -7,6 +7,7 @@ import {
   SATURDAY,
   SUNDAY,
 } from '../../../test/plans';
+import {clashesIn} from '../../domain/plans/myPlan';
 import {saveSettings} from '../settings';
 import {readSets} from './readSets';
 import {saveFestival} from './saveFestival';
@@ -44,6 +45,58 @@ test('of the acts that have gone, only the planned stay, flagged', async () => {
   expect(await importAndRead([aSet('Bicep', '19:00')])).toMatchObject([
     {artist: 'Bicep', dropped: false},
     {artist: 'Squid', dropped: true},
+  ]);
+});
+
+test('an act whose line could not be read has not gone', async () => {
+  const {diary, festivalId} = await planAmong(aSet('Squid', '19:00'));
+
+  await importTimetable(diary, {
+    festivalId,
+    sets: [],
+    isWhole: true,
+    unreadText: '19:75 SQUID',
+  });
+
+  expect(await readSets(diary)).toMatchObject([{dropped: false}]);
+});
+
+test('a stage’s new running order flags a planned act that it lacks', async () => {
+  const {importAndRead} = await planAmong(
+    aSet('Mogwai', '21:00'),
+    aSet('Squid', '19:00'),
+  );
+
+  const sets = await importAndRead(
+    [aSet('Bicep', '19:00'), aSet('Mogwai', '21:00')],
+    false,
+  );
+
+  expect(sets.at(-1)).toMatchObject({artist: 'Squid', dropped: true});
+});
+
+test('pasting one secret set takes nothing off its stage', async () => {
+  const {importAndRead} = await planAmong(
+    aSet('Mogwai', '21:00'),
+    aSet('Squid', '19:00'),
+  );
+
+  expect(await importAndRead([aSet('Pulp', '17:00')], false)).toHaveLength(3);
+});
+
+test('a set with no end clashes only until the next on its stage begins', async () => {
+  const {diary} = await planAmong(
+    aSet('Bicep', '19:20-21:00', {stage: 'Far Out'}),
+    aSet('Mogwai', '19:30'),
+    aSet('Squid', '19:00'),
+  );
+  await planSet(diary, (await readSets(diary))[0].id, true);
+
+  const clashes = clashesIn(await readSets(diary, {isMine: true}));
+
+  expect([...clashes.values()].flat()).toMatchObject([
+    {minutes: 10},
+    {minutes: 10},
   ]);
 });
 

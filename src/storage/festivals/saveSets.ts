@@ -8,7 +8,7 @@ import {
   type Festival,
   type SetDraft,
 } from '../../domain/plans/festival';
-import {reviseTimetable} from '../../domain/plans/revision';
+import {reviseTimetable, type NewTimetable} from '../../domain/plans/revision';
 import {artistIdOf} from '../../domain/ids';
 import type {Fields} from '../../domain/records';
 import {Refusal} from '../../domain/Refusal';
@@ -25,11 +25,8 @@ export interface SetRequest {
   draft: SetDraft;
 }
 
-export interface TimetableRequest {
+export interface TimetableRequest extends NewTimetable {
   festivalId: string;
-  sets: SetDraft[];
-  /** It stands for the whole festival, not only for the stages and days that it names. */
-  isWhole: boolean;
 }
 
 /** Correcting the day or time of a set that was seen corrects its show too. */
@@ -84,7 +81,7 @@ export function removeSet(diary: Diary, id: string): Promise<void> {
 
 export function importTimetable(
   diary: Diary,
-  {festivalId, sets, isWhole}: TimetableRequest,
+  {festivalId, ...timetable}: TimetableRequest,
 ): Promise<void> {
   return changePlans(diary, async change => {
     const [festival, existing] = await Promise.all([
@@ -93,8 +90,7 @@ export function importTimetable(
     ]);
     const {added, moved, dropped, removed} = reviseTimetable(
       existing,
-      sets,
-      isWhole,
+      timetable,
     );
     refuseTooMany(existing.length + added.length - removed.length);
 

@@ -59,10 +59,11 @@ export const planTables: string[] = [
     day TEXT,
     start TEXT,
     "end" TEXT,
+    startMinute INTEGER,
     planned INTEGER NOT NULL,
     dropped INTEGER NOT NULL,
     concertId TEXT NOT NULL
   ) WITHOUT ROWID`,
-  `CREATE INDEX setsByFestival ON festivalSets (festivalId, day)`,
+  `CREATE INDEX setsByFestival ON festivalSets (festivalId, day, stage, startMinute)`,
   `CREATE INDEX plannedSets ON festivalSets (festivalId, planned, dropped) WHERE planned = 1`,
 ];

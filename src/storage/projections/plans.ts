@@ -1,3 +1,4 @@
+import {minutesIntoNight} from '../../domain/dates';
 import {concertIdOfSet, songIdOf} from '../../domain/ids';
 import {matchKey} from '../../domain/names';
 import {targetOfItem} from '../../domain/plans/targets';
@@ -73,6 +74,7 @@ export const festivalSetProjection: Projection<'festivalSet'> = {
           day,
           start,
           end,
+          startMinute: start && minutesIntoNight(start),
           planned: Boolean(planned),
           dropped: Boolean(dropped),
           concertId: concertId ?? concertIdOfSet(id),

@@ -80,6 +80,8 @@ const styles = StyleSheet.create({
     padding: space.card,
     overflow: 'hidden',
     borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: PALETTES.dark.border,
   },
   narrow: {flex: 1, padding: space.md},
   overline: {flexDirection: 'row', alignItems: 'center', gap: space.xs},

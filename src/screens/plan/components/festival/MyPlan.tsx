@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit/array';
 import type {ReactNode} from 'react';
 import type {FestivalSet} from '../../../../domain/plans/festival';
 import {slotsOf} from '../../../../domain/plans/setTimes';
@@ -7,6 +8,7 @@ import {useFormat} from '../../../../ui/useFormat';
 import {CardList} from '../CardList';
 import {NowAndNext} from './NowAndNext';
 import {SetCard} from './SetCard';
+import {useFestivalClock} from './useFestivalClock';
 
 export function MyPlan({
   sets,
@@ -17,6 +19,12 @@ export function MyPlan({
 }): ReactNode {
   const format = useFormat();
   const listed = sets.filter(set => !set.dropped);
+  // In the field, today matters more than the days that are over.
+  const {today} = useFestivalClock();
+  const [over, ahead] = partition(
+    slotsOf(listed).map(slot => slot.set),
+    ({day}) => day !== null && day < today,
+  );
   const groupOf = ({dropped, day, start}: FestivalSet): string => {
     if (dropped) {
       return 'Gone from the timetable';
@@ -27,8 +35,9 @@ export function MyPlan({
     <CardList
       items={[
         ...sets.filter(set => set.dropped),
-        ...slotsOf(listed).map(slot => slot.set),
+        ...ahead,
         ...listed.filter(set => !set.day || !set.start),
+        ...over,
       ]}
       keyOf={set => set.id}
       groupOf={groupOf}

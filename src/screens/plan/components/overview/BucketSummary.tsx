@@ -43,7 +43,7 @@ export function BucketSummary(): ReactNode {
           subtitle={
             unheard > 0
               ? `${format.count(unheard, 'song')} still to catch live`
-              : 'The ones you’re waiting to catch live'
+              : 'The ones to catch live'
           }
           trailing={chevron}
           onPress={() => navigation.navigate('SongWishes')}

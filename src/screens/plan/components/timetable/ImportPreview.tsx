@@ -40,13 +40,19 @@ export function ImportPreview({
   const existing = useGetSetsQuery({festivalId});
   const [importTimetable, importing] = useImportTimetableMutation();
   const [isWhole, setIsWhole] = useState(reading.isWhole);
+  const unreadText = problems.map(problem => problem.text).join('\n');
   const revision = useMemo(
-    () => reviseTimetable(existing.data ?? [], sets, isWhole),
-    [existing.data, sets, isWhole],
+    () => reviseTimetable(existing.data ?? [], {sets, isWhole, unreadText}),
+    [existing.data, sets, isWhole, unreadText],
   );
 
   const handleImport = async (): Promise<void> => {
-    const {error} = await importTimetable({festivalId, sets, isWhole});
+    const {error} = await importTimetable({
+      festivalId,
+      sets,
+      isWhole,
+      unreadText,
+    });
     if (!error) {
       onImported();
     }
