@@ -57,6 +57,8 @@ export const festivalApi = api.injectEndpoints({
     }),
     getSets: build.query<FestivalSet[], SetFilter>({
       queryFn: run(({diary}, filter) => readSets(diary, filter)),
+      // Comparing thousands of sets with the last result costs more than redrawing the few in view.
+      structuralSharing: false,
       providesTags: FESTIVAL_TAGS,
     }),
     getActHistories: build.query<Record<string, ActHistory>, string>({

@@ -2,18 +2,18 @@ import {screen} from '@testing-library/react-native';
 import {
   choose,
   launchApp,
-  meanwhile,
+  mountApp,
   openTab,
   startShow,
   tap,
   type,
 } from '../app';
-import {addShows, manyShows} from '../diary';
+import {addShows, manyShows, openDiary} from '../diary';
 import {addGoal} from '../plans';
 
 async function openBucketList() {
   await openTab('Plan');
-  await tap(/^Bucket list/);
+  await tap(/^Bucket list, /);
 }
 
 test('check 5: logging a show of a listed artist marks the item done, linked to that show', async () => {
@@ -51,9 +51,10 @@ test('check 6: choosing one of two entries at 1000 gives 1016 and 984', async ()
 });
 
 test('check 10: deleting the show that ticked an item reopens it', async () => {
-  const {diary} = await launchApp({tier: 'free'});
-  await meanwhile(() => addGoal(diary, 'Wolf Alice'));
-  await meanwhile(() => addShows(diary, [{artist: 'Wolf Alice'}]));
+  const {diary, services} = await openDiary({tier: 'free'});
+  await addGoal(diary, 'Wolf Alice');
+  await addShows(diary, [{artist: 'Wolf Alice'}]);
+  await mountApp(services);
   await tap('Ticked off your list: Wolf Alice');
 
   await tap(/^Wolf Alice/);

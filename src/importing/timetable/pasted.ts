@@ -1,5 +1,5 @@
 import {memoize} from 'es-toolkit/function';
-import {minutesIntoNight, type Day} from '../../domain/dates';
+import type {Day} from '../../domain/dates';
 import {daysOf, type FestivalDates} from '../../domain/plans/festival';
 import {cellsAround, readTitleRow, undecorated} from './cells';
 import {readDay, type DayReading} from './days';

@@ -68,7 +68,7 @@ test('an iconic venue picked in the show form brings its tier and place', async 
 test('a song to hear is added to its list', async () => {
   await launchApp();
   await openTab('Plan');
-  await tap(/^Songs to hear/);
+  await tap(/^Songs to hear, /);
   await tap('Add a song');
   await type('Song', 'Roads');
   await type('Artist name', 'Portishead');

@@ -115,7 +115,8 @@ function filterCondition({type, search}: DiaryFilter): Sql {
   const hasEveryWord = allOf(
     words.map(
       word =>
-        sql`(instr(words, ${word}) > 0 OR festivalId IN (SELECT id FROM festivals WHERE instr(nameKey, ${word}) > 0))`,
+        sql`(instr(words, ${word}) > 0 OR (festivalId IS NOT NULL
+          AND festivalId IN (SELECT id FROM festivals WHERE instr(nameKey, ${word}) > 0)))`,
     ),
   );
   return allOf([

@@ -31,6 +31,13 @@ export function SwipePair({left, right, ratings, onChoose}: Props): ReactNode {
   const handleChoose = (side: Side): void =>
     side < 0 ? onChoose(left, right) : onChoose(right, left);
 
+  const handleTap = (side: Side): void => {
+    // Letting go of a swipe over a card is not a tap on it.
+    if (lean.get() === 0) {
+      handleChoose(side);
+    }
+  };
+
   const swipe = Gesture.Pan()
     .activeOffsetX([-SLACK, SLACK])
     .onUpdate(({translationX}) => {
@@ -51,7 +58,7 @@ export function SwipePair({left, right, ratings, onChoose}: Props): ReactNode {
       elo={ratingOf(ratings, contender.refId).elo}
       side={side}
       lean={lean}
-      onPress={() => handleChoose(side)}
+      onPress={() => handleTap(side)}
     />
   );
   return (

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import type {z} from 'zod';
 import {optionalNameSchema} from '../../../../domain/concertSchema';
 import {
   bucketItemSchema,
