@@ -28,6 +28,8 @@ export interface Revision {
   removed: FestivalSet[];
 }
 
+/** A name with more is a placeholder, such as "TBA", and is paired only within each stage and day. */
+const MOST_SETS_OF_AN_ACT = 50;
 /** Further than any two times of one festival are apart. */
 const UNKNOWN_GAP = 1_000_000;
 
@@ -57,12 +59,15 @@ export function reviseTimetable(
     isReplaced(placeOf(set)) &&
     !unread.includes(matchKey(set.artist));
 
-  const setsByAct = groupBy(existing, set => set.artistId);
+  const setCounts = countBy(existing, set => set.artistId);
+  const actOf = (artistId: string, set: SetDraft): string =>
+    (setCounts[artistId] ?? 0) > MOST_SETS_OF_AN_ACT
+      ? `${artistId} ${placeOf(set)}`
+      : artistId;
+  const setsByAct = groupBy(existing, set => actOf(set.artistId, set));
   const pairs = Object.entries(
-    groupBy(incoming, set => artistIdOf(set.artist)),
-  ).flatMap(([artistId, drafts]) =>
-    pairUp(setsByAct[artistId] ?? [], drafts, isCovered),
-  );
+    groupBy(incoming, set => actOf(artistIdOf(set.artist), set)),
+  ).flatMap(([act, drafts]) => pairUp(setsByAct[act] ?? [], drafts, isCovered));
   const paired = new Set<SetDraft>(pairs.flatMap(({set, to}) => [set, to]));
 
   const moved = pairs
