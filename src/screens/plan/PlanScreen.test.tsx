@@ -3,13 +3,14 @@ import {
   choose,
   launchApp,
   meanwhile,
+  mountApp,
   openTab,
   settle,
   startShow,
   tap,
   type,
 } from '../../../test/app';
-import {allShows, manyShows, TODAY} from '../../../test/diary';
+import {allShows, manyShows, openDiary, TODAY} from '../../../test/diary';
 import {addGoal} from '../../../test/plans';
 import {momentOf} from '../../domain/dates';
 import {readBucketList} from '../../storage/plans/bucketList';
@@ -33,6 +34,18 @@ test('tonight’s show ticks its item at midnight, with a celebration', async ()
 
   expect(
     screen.getByLabelText('Ticked off your list: Wolf Alice'),
+  ).toBeVisible();
+});
+
+test('a show that passed while the app was closed ticks its item at launch', async () => {
+  const {diary, services} = await openDiary({shows: [{date: TODAY}]});
+  await addGoal(diary, 'Wolf Alice');
+  services.clock.set(momentOf('2027-03-01'));
+
+  await mountApp(services);
+
+  expect(
+    await screen.findByLabelText('Ticked off your list: Wolf Alice'),
   ).toBeVisible();
 });
 

@@ -171,6 +171,9 @@ async function readGoalsAtStake(
   const goals = await (more.length > 0
     ? readAllGoals(change.db, today)
     : readGoalsAround(change.db, today, edit.id, targets));
+  if (goals.length === 0) {
+    return [];
+  }
 
   // A rename moves a goal along with its shows, and the goal's stored target is then out of date.
   const edited = [
