@@ -1,5 +1,7 @@
-import {songIdOf} from '../../domain/ids';
+import {minutesIntoNight} from '../../domain/dates';
+import {concertIdOfSet, songIdOf} from '../../domain/ids';
 import {matchKey} from '../../domain/names';
+import {targetOfItem} from '../../domain/plans/targets';
 import type {Projection} from './Projection';
 
 export const bucketItemProjection: Projection<'bucketItem'> = {
@@ -11,6 +13,7 @@ export const bucketItemProjection: Projection<'bucketItem'> = {
           refId,
           label,
           labelKey: matchKey(label),
+          ...targetOfItem(kind, label, refId),
           targetYear,
           doneConcertId,
           createdAt,
@@ -42,7 +45,7 @@ export const matchResultProjection: Projection<'matchResult'> = {
 
 export const festivalProjection: Projection<'festival'> = {
   table: 'festivals',
-  row: ({name, startDate, endDate, venueId, priceMinor, currency}) =>
+  row: ({name, startDate, endDate, venueId, priceMinor, currency, stages}) =>
     name && startDate && endDate
       ? {
           name,
@@ -52,13 +55,17 @@ export const festivalProjection: Projection<'festival'> = {
           venueId,
           priceMinor,
           currency,
+          stages: JSON.stringify(stages ?? []),
         }
       : null,
 };
 
 export const festivalSetProjection: Projection<'festivalSet'> = {
   table: 'festivalSets',
-  row: ({festivalId, artistId, stage, day, start, end, planned}) =>
+  row: (
+    {festivalId, artistId, stage, day, start, end, planned, dropped, concertId},
+    id,
+  ) =>
     festivalId && artistId
       ? {
           festivalId,
@@ -67,7 +74,10 @@ export const festivalSetProjection: Projection<'festivalSet'> = {
           day,
           start,
           end,
+          startMinute: start && minutesIntoNight(start),
           planned: Boolean(planned),
+          dropped: Boolean(dropped),
+          concertId: concertId ?? concertIdOfSet(id),
         }
       : null,
 };
