@@ -40,7 +40,7 @@ export const OTHER_HEADLINERS =
   );
 
 export const OPENERS =
-  'English Teacher|Wet Leg|Just Mustard|Sorry|Jockstrap|Dry Cleaning|Caroline|Squid|Porridge Radio|Goat Girl|Lime Garden|Bar Italia|Heartworms|Arlo Parks|Sprints|NewDad|おとぼけビ～バ～'.split(
+  'English Teacher|Just Mustard|Sorry|Jockstrap|Dry Cleaning|Caroline|Squid|Porridge Radio|Goat Girl|Lime Garden|Bar Italia|Heartworms|Arlo Parks|Sprints|NewDad|Pillow Queens|Yard Act|Shame|The Orielles|Folly Group|Katy J Pearson|Honeyglaze|Divorce|Blue Bendy|Gurriers|Mandy, Indiana|Fat Dog|Personal Trainer|Chalk|Hinds|Dream Wife|The Big Moon|Westerman|Nubya Garcia|Kokoroko|Billie Marten|Tirzah|Wunderhorse|Deadletter|おとぼけビ～バ～'.split(
     '|',
   );
 
@@ -72,6 +72,12 @@ function venue(
   return venueNamed(name, {city, country, capacity, lat, lng});
 }
 
+export const ARENA = venue('The O2', 'London', 'GB', 20000, 51.503, 0.003);
+export const UNPLACED_CLUB = venueNamed('The Old Malthouse', {
+  city: 'Bristol',
+  country: 'GB',
+});
+
 export const VENUES = [
   venue('Brixton Academy', 'London', 'GB', 4921, 51.465, -0.115),
   venue('The Windmill', 'London', 'GB', 150, 51.454, -0.123),
@@ -79,7 +85,7 @@ export const VENUES = [
   venue('Alexandra Palace', 'London', 'GB', 10400, 51.594, -0.13),
   venue('KOKO', 'London', 'GB', 1500, 51.535, -0.138),
   venue('Moth Club', 'London', 'GB', 300, 51.546, -0.054),
-  venue('The O2', 'London', 'GB', 20000, 51.503, 0.003),
+  ARENA,
   venue('Brudenell Social Club', 'Leeds', 'GB', 400, 53.812, -1.571),
   venue('Paradiso', 'Amsterdam', 'NL', 1500, 52.362, 4.884),
   venue('Barrowland', 'Glasgow', 'GB', 1900, 55.855, -4.237),
@@ -87,7 +93,6 @@ export const VENUES = [
   venue('Vicar Street', 'Dublin', 'IE', 1500, 53.343, -6.278),
   venue('L’Olympia', 'Paris', 'FR', 2000, 48.87, 2.328),
   venue('Columbiahalle', 'Berlin', 'DE', 3500, 52.485, 13.393),
-  venueNamed('The Old Malthouse', {city: 'Bristol', country: 'GB'}),
   venue('Bowery Ballroom', 'New York', 'US', 575, 40.72, -73.993),
   venue('Liquidroom', 'Tokyo', 'JP', 900, 35.649, 139.711),
 ];

@@ -1,4 +1,5 @@
 import {subYears} from 'date-fns/subYears';
+import {uniq} from 'es-toolkit/array';
 import {range} from 'es-toolkit/math';
 import {concertDraft, type ConcertDraft} from '../../src/domain/concert';
 import {
@@ -10,6 +11,7 @@ import {
 } from '../../src/domain/dates';
 import type {VenueDraft} from '../../src/domain/venue';
 import {
+  ARENA,
   CINEMA,
   FESTIVAL_FIELD,
   FRIENDS,
@@ -17,6 +19,7 @@ import {
   OPENERS,
   OTHER_HEADLINERS,
   SONGS_BY_HEADLINER,
+  UNPLACED_CLUB,
   VENUES,
 } from './catalogue';
 import {Dice} from './Dice';
@@ -57,6 +60,8 @@ export function sampleShows(today: Day): ConcertDraft[] {
       familiarity: 'casual',
       moodNote: 'The one that started it.',
     }),
+    ...openerWhoMadeIt(today, 'The Last Dinner Party', 1600),
+    ...openerWhoMadeIt(today, 'Sam Fender', 3200),
     ...pastFestivals(today).flatMap(festival =>
       festivalWeekend(dice, festival),
     ),
@@ -66,9 +71,9 @@ export function sampleShows(today: Day): ConcertDraft[] {
 function ticketFor(dice: Dice, date: Day): ConcertDraft {
   const artist = dice.favourite(HEADLINERS);
   const venue = dice.favourite(VENUES);
-  const openers = dice
-    .several(OPENERS, dice.between(0, 2))
-    .filter(name => name !== artist);
+  const openers = uniq(
+    range(dice.between(0, 2)).map(() => dice.pick(OPENERS)),
+  ).filter(name => name !== artist);
   return concertDraft({
     artist,
     date,
@@ -109,6 +114,30 @@ function nightOut(dice: Dice, date: Day): ConcertDraft {
       isCover: false,
     })),
   };
+}
+
+function openerWhoMadeIt(
+  today: Day,
+  name: string,
+  daysAgo: number,
+): ConcertDraft[] {
+  return [
+    concertDraft({
+      artist: 'Shame',
+      acts: [{name, role: 'support', setlist: []}],
+      venue: UNPLACED_CLUB,
+      date: shiftDay(today, -daysAgo),
+      familiarity: 'new',
+      rating: 4,
+    }),
+    concertDraft({
+      artist: name,
+      venue: ARENA,
+      date: shiftDay(today, -daysAgo / 8),
+      familiarity: 'fan',
+      rating: 5,
+    }),
+  ];
 }
 
 function festivalWeekend(

@@ -47,7 +47,7 @@ export const diaryApi = api.injectEndpoints({
     }),
     getEarnedBadges: build.query<Record<string, Badge[]>, string[]>({
       queryFn: run(({diary}, ids) => readEarnedBadges(diary, ids)),
-      providesTags: CONCERT_TAGS,
+      providesTags: [...CONCERT_TAGS, 'bucketItem'],
     }),
     canAddConcert: build.query<boolean, void>({
       queryFn: run(async ({diary}) => (await readRoomForConcerts(diary)) > 0),
