@@ -4,6 +4,7 @@ import type {CoreServices} from '../src/services/Services';
 import {openDiary, type DiarySetup} from './diary';
 import {FakeDateTimePicker} from './fakes/FakeDateTimePicker';
 import {FakeMapView} from './fakes/FakeMapView';
+import {FakePdfView} from './fakes/FakePdfView';
 
 // With fake timers, animations take no real time and a slow machine cannot make a test time out.
 beforeEach(() => jest.useFakeTimers());
@@ -23,6 +24,7 @@ export async function mountApp(services: CoreServices) {
         ...services,
         DateTimePicker: FakeDateTimePicker,
         MapView: FakeMapView,
+        PdfView: FakePdfView,
       }}
     />,
   );

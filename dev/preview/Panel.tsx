@@ -73,6 +73,9 @@ export function Panel({phone}: {phone: PreviewPhone}): ReactNode {
             Deny {permission}
           </label>
         ))}
+        <button onClick={() => phone.receiveFile()}>
+          Share a file to the app
+        </button>
       </fieldset>
     </>
   );

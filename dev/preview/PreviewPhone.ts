@@ -57,6 +57,16 @@ export class PreviewPhone {
     });
   }
 
+  /** As when another app opens a file in this one. */
+  async receiveFile(): Promise<void> {
+    const {filePicker, inbox, links} = this.services;
+    const file = await filePicker.pick();
+    if (file) {
+      inbox.waiting = {kind: 'file', file};
+      links.receive('content://another.app/file');
+    }
+  }
+
   async erase(): Promise<void> {
     localStorage.clear();
     await clear();

@@ -1,5 +1,3 @@
-import {countries} from 'countries-list';
-import {isCountry} from '../../src/domain/countries';
 import type {Locale} from '../../src/services/device';
 import type {Services} from '../../src/services/Services';
 import {
@@ -9,16 +7,22 @@ import {
   FakeNetwork,
 } from '../../test/fakes/device';
 import {FakeBilling} from '../../test/fakes/FakeBilling';
+import {FakeInbox} from '../../test/fakes/tickets';
 import {browserDatabaseFile} from './browserDatabaseFile';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
 import {browserFilePicker} from './browserFilePicker';
+import {BrowserPdfView} from './BrowserPdfView';
 import {openBrowserPhotoFiles} from './browserPhotoFiles';
 import {browserPhotoPicker} from './browserPhotoPicker';
+import {browserTextRecognizer} from './browserTextRecognizer';
+import {currencyOfLocale} from './currencyOfLocale';
 import {OutlineMapView} from './OutlineMapView';
+import {sampleCalendar} from './sampleCalendar';
 
 export interface StandIns extends Services {
   billing: FakeBilling;
   clock: FakeClock;
+  inbox: FakeInbox;
   lifecycle: FakeLifecycle;
   links: FakeLinks;
   network: FakeNetwork;
@@ -32,26 +36,26 @@ export async function createStandIns(): Promise<StandIns> {
 
   return {
     billing: new FakeBilling(network),
+    calendar: sampleCalendar,
     clock: new FakeClock(null),
     databaseFile: browserDatabaseFile,
     DateTimePicker: BrowserDateTimePicker,
     filePicker: browserFilePicker,
+    inbox: new FakeInbox(),
     lifecycle: new FakeLifecycle(),
     links,
     locale: browserLocale(),
     MapView: OutlineMapView,
     network,
+    PdfView: BrowserPdfView,
     photoFiles: await openBrowserPhotoFiles(),
     photoPicker: browserPhotoPicker,
     randomId: () => crypto.randomUUID(),
+    textRecognizer: browserTextRecognizer,
   };
 }
 
 function browserLocale(): Locale {
   const tag = new Intl.DateTimeFormat().resolvedOptions().locale;
-  const {region = ''} = new Intl.Locale(tag).maximize();
-  const [currency = 'USD'] = isCountry(region)
-    ? countries[region].currency
-    : [];
-  return {tag, currency};
+  return {tag, currency: currencyOfLocale(tag)};
 }

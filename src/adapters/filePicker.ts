@@ -8,7 +8,10 @@ import {
 import {File} from 'expo-file-system';
 import type {FilePicker, PickedFile} from '../services/files';
 
-async function copyToCache(uri: string, name: string): Promise<PickedFile> {
+export async function copyToCache(
+  uri: string,
+  name: string,
+): Promise<PickedFile> {
   // The copy's address comes back percent-encoded, which a plain name makes harmless.
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: 'picked'}],

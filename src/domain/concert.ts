@@ -12,7 +12,9 @@ export const CONCERT_SOURCES = [
   'calendar',
   'email',
   'screenshot',
+  'pdf',
   'pass',
+  'history',
 ] as const;
 export type ConcertSource = (typeof CONCERT_SOURCES)[number];
 

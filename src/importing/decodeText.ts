@@ -1,5 +1,14 @@
-import {strFromU8} from 'fflate';
+import {legacyHookDecode} from '@exodus/bytes/encoding.js';
+import {detect} from 'chardet';
+import isUtf8 from 'isutf8';
+
+/** The detector is slow, and a longer sample tells it no more. */
+const SAMPLE_BYTES = 16_384;
 
 export function decodeText(bytes: Uint8Array): string {
-  return strFromU8(bytes);
+  // On its own, chardet takes English UTF-8 with a single accent for Latin-1.
+  const encoding = isUtf8(bytes)
+    ? 'utf-8'
+    : detect(bytes.subarray(0, SAMPLE_BYTES));
+  return legacyHookDecode(bytes, encoding ?? undefined);
 }

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {targetOfLink} from '../domain/links';
 import {useAddConcert} from '../screens/diary/useAddConcert';
@@ -16,6 +16,8 @@ export function useIncomingLinks(): void {
       navigation.navigate('Concert', {concertId: target.concertId});
     } else if (target?.screen === 'add') {
       addConcert();
+    } else if (target?.screen === 'import') {
+      navigation.dispatch(StackActions.push('Import', {incomingUrl: url}));
     }
   });
 

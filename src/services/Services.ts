@@ -1,4 +1,5 @@
 import type {Billing} from './billing';
+import type {CalendarSource} from './calendar';
 import type {DatabaseFile} from './database';
 import type {
   Clock,
@@ -11,13 +12,16 @@ import type {
 import type {FilePicker} from './files';
 import type {MapView} from './map';
 import type {PhotoFiles, PhotoPicker} from './photos';
+import type {Inbox, PdfView, TextRecognizer} from './tickets';
 
 /** What the layers below the screens need from the device. */
 export interface CoreServices {
   billing: Billing;
+  calendar: CalendarSource;
   clock: Clock;
   databaseFile: DatabaseFile;
   filePicker: FilePicker;
+  inbox: Inbox;
   lifecycle: Lifecycle;
   links: Links;
   locale: Locale;
@@ -26,6 +30,7 @@ export interface CoreServices {
   photoPicker: PhotoPicker;
   /** A random UUID. */
   randomId(): string;
+  textRecognizer: TextRecognizer;
 }
 
 /** An entry point builds this and hands it to `App`. It adds the views that only a phone can draw. */
@@ -33,4 +38,5 @@ export interface Services extends CoreServices {
   DateTimePicker: DateTimePicker;
   /** Null in an Android build that has no map key. */
   MapView: MapView | null;
+  PdfView: PdfView;
 }

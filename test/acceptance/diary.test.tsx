@@ -9,6 +9,7 @@ test('check 1: a fresh install opens on an empty Diary with Add and Import', asy
     screen.getByRole('heading', {name: 'Log your first show'}),
   ).toBeVisible();
   expect(screen.getByRole('button', {name: 'Add a show'})).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Import'})).toBeVisible();
 });
 
 test('check 2: a show logged for yesterday is attended, and Stats counts 1', async () => {

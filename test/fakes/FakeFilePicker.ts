@@ -1,4 +1,8 @@
-import type {FilePicker, PickedFile} from '../../src/services/files';
+import type {
+  FilePicker,
+  PickedFile,
+  TemporaryFile,
+} from '../../src/services/files';
 
 export class FakeFilePicker implements FilePicker {
   /** The temporary copies that have not been discarded, by address. */
@@ -24,7 +28,7 @@ export class FakeFilePicker implements FilePicker {
     return bytes;
   }
 
-  async discard({uri}: PickedFile): Promise<void> {
+  async discard({uri}: TemporaryFile): Promise<void> {
     this.copies.delete(uri);
   }
 }

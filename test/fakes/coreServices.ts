@@ -4,8 +4,10 @@ import type {DatabaseFile} from '../../src/services/database';
 import type {CoreServices} from '../../src/services/Services';
 import {FakeClock, FakeLifecycle, FakeLinks, FakeNetwork} from './device';
 import {FakeBilling} from './FakeBilling';
+import {FakeCalendar} from './FakeCalendar';
 import {FakeFilePicker} from './FakeFilePicker';
 import {FakePhotoFiles, FakePhotoPicker} from './photos';
+import {FakeInbox, FakeTextRecognizer} from './tickets';
 
 export const TODAY = '2027-01-07';
 
@@ -13,14 +15,17 @@ export interface FakeCoreServices<
   File extends DatabaseFile,
 > extends CoreServices {
   billing: FakeBilling;
+  calendar: FakeCalendar;
   clock: FakeClock;
   databaseFile: File;
   filePicker: FakeFilePicker;
+  inbox: FakeInbox;
   lifecycle: FakeLifecycle;
   links: FakeLinks;
   network: FakeNetwork;
   photoFiles: FakePhotoFiles;
   photoPicker: FakePhotoPicker;
+  textRecognizer: FakeTextRecognizer;
 }
 
 /** A British phone, online, at noon on `TODAY`. */
@@ -30,9 +35,11 @@ export function fakeCoreServices<File extends DatabaseFile>(
   const network = new FakeNetwork();
   return {
     billing: new FakeBilling(network),
+    calendar: new FakeCalendar(),
     clock: new FakeClock(momentOf(TODAY, '12:00')),
     databaseFile,
     filePicker: new FakeFilePicker(),
+    inbox: new FakeInbox(),
     lifecycle: new FakeLifecycle(),
     links: new FakeLinks(),
     locale: {tag: 'en-GB', currency: 'GBP'},
@@ -40,5 +47,6 @@ export function fakeCoreServices<File extends DatabaseFile>(
     photoFiles: new FakePhotoFiles(),
     photoPicker: new FakePhotoPicker(),
     randomId: randomUUID,
+    textRecognizer: new FakeTextRecognizer(),
   };
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ConcertType} from '../../domain/concert';
@@ -25,6 +26,7 @@ const TYPE_FILTERS: Choice<ConcertType | null>[] = [
 ];
 
 export function DiaryScreen(): ReactNode {
+  const navigation = useNavigation();
   const addConcert = useAddConcert();
   const [type, setType] = useState<ConcertType | null>(null);
   const [isSearching, setIsSearching] = useState(false);
@@ -37,6 +39,7 @@ export function DiaryScreen(): ReactNode {
     firstPage !== undefined &&
     firstPage.upcoming.length + firstPage.past.length > 0;
 
+  const handleImport = (): void => navigation.navigate('Import');
   const handleToggleSearch = (): void => {
     setIsSearching(!isSearching);
     setSearch('');
@@ -54,6 +57,13 @@ export function DiaryScreen(): ReactNode {
             icon={isSearching ? 'close' : 'magnify'}
             label={isSearching ? 'Close search' : 'Search'}
             onPress={handleToggleSearch}
+          />
+        )}
+        {hasShows && (
+          <RoundButton
+            icon="tray-arrow-down"
+            label="Import"
+            onPress={handleImport}
           />
         )}
         {hasShows && (
@@ -111,7 +121,7 @@ export function DiaryScreen(): ReactNode {
               }
             />
           ) : (
-            <FirstShowPrompt onAdd={addConcert} />
+            <FirstShowPrompt onAdd={addConcert} onImport={handleImport} />
           )
         }
       </Loaded>

@@ -16,6 +16,8 @@ export type DiaryRoutes = {
     concertId?: string;
     /** What a new show starts with. */
     prefill?: Partial<ConcertDraft>;
+    /** The form is the last step of an import, whose screens close once it is saved. */
+    endsImport?: boolean;
     /** Handed back by DraftVenue. */
     editedVenue?: VenueDraft;
     /** Handed back by DraftSetlist. */

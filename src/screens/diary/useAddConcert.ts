@@ -6,16 +6,19 @@ import {useOpenPaywall} from '../paywall/PaywallProvider';
 /** Opens the form for a new show, or first the paywall if the free diary is full. */
 export function useAddConcert(): (
   prefill?: Partial<ConcertDraft>,
+  options?: {endsImport: boolean},
 ) => Promise<void> {
   const navigation = useNavigation();
   const openPaywall = useOpenPaywall();
   const [canAddConcert] = useLazyCanAddConcertQuery();
 
-  return async prefill => {
+  return async (prefill, options) => {
     // A prefilled form goes on top of one that is already open. A blank one does not, so a double tap opens one.
     const openForm = (): void =>
       prefill
-        ? navigation.dispatch(StackActions.push('ConcertForm', {prefill}))
+        ? navigation.dispatch(
+            StackActions.push('ConcertForm', {prefill, ...options}),
+          )
         : navigation.navigate('ConcertForm', {}, {merge: true});
     const {data: canAdd} = await canAddConcert();
     if (canAdd === false) {

@@ -6,7 +6,12 @@ import {Button} from '../../../ui/Button';
 import {EmptyState} from '../../../ui/EmptyState';
 import {StageArt} from '../../../ui/StageArt';
 
-export function FirstShowPrompt({onAdd}: {onAdd(): void}): ReactNode {
+interface Props {
+  onAdd(): void;
+  onImport(): void;
+}
+
+export function FirstShowPrompt({onAdd, onImport}: Props): ReactNode {
   return (
     <EmptyState
       picture={
@@ -17,6 +22,12 @@ export function FirstShowPrompt({onAdd}: {onAdd(): void}): ReactNode {
       title="Log your first show"
       message="Start with last night, or the one you’ll never forget. It all stays on this phone, with no account.">
       <Button icon="plus" label="Add a show" onPress={onAdd} />
+      <Button
+        kind="secondary"
+        icon="tray-arrow-down"
+        label="Import"
+        onPress={onImport}
+      />
     </EmptyState>
   );
 }

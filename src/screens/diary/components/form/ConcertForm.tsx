@@ -24,6 +24,7 @@ import {
   type ConcertFormValues,
 } from './concertFormValues';
 import {DateField} from './DateField';
+import {ImportedNotice} from './ImportedNotice';
 import {MoreFields} from './MoreFields';
 import {RatingField} from './RatingField';
 import {useConcertSaver} from './useConcertSaver';
@@ -91,6 +92,7 @@ export function ConcertForm({concert, prefill}: Props): ReactNode {
             />
           </>
         }>
+        {prefill && <ImportedNotice prefill={prefill} />}
         <TypeField />
         <ArtistField autoFocus={known === undefined} />
         <VenueField />

@@ -1,6 +1,7 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation, useRoute} from '@react-navigation/native';
 import {useRef, useState, type ReactNode} from 'react';
 import type {Concert} from '../../../../domain/concert';
+import type {ScreenProps} from '../../../../navigation/routes';
 import {useServices} from '../../../../services/ServicesContext';
 import {
   useMergeIntoConcertMutation,
@@ -8,6 +9,7 @@ import {
 } from '../../../../state/diaryApi';
 import type {SaveRequest} from '../../../../storage/concerts/saveConcert';
 import {useSheet} from '../../../../ui/useSheet';
+import {endImportOn} from '../../../import/endImportOn';
 import {useOpenPaywall} from '../../../paywall/PaywallProvider';
 import type {ConcertFormResult} from './concertFormValues';
 import {DuplicateSheet} from './DuplicateSheet';
@@ -26,6 +28,7 @@ export function useConcertSaver(
   allowLeaving: () => void,
 ): ConcertSaver {
   const navigation = useNavigation();
+  const {endsImport} = useRoute<ScreenProps<'ConcertForm'>['route']>().params;
   const {randomId} = useServices();
   const openPaywall = useOpenPaywall();
   const sheet = useSheet();
@@ -45,10 +48,9 @@ export function useConcertSaver(
     if (!hasLeft.current) {
       hasLeft.current = true;
       allowLeaving();
+      const openShow = endsImport ? endImportOn : StackActions.replace;
       navigation.dispatch(
-        target.original
-          ? StackActions.pop()
-          : StackActions.replace('Concert', {concertId}),
+        target.original ? StackActions.pop() : openShow('Concert', {concertId}),
       );
     }
   };

@@ -1,0 +1,79 @@
+import {anEvent} from '../../../test/fakes/FakeCalendar';
+import {candidatesIn, IN_BRITAIN, NO_NAMES} from '../../../test/importing';
+import {readEvents} from './readEvents';
+
+async function judge(details, known = NO_NAMES) {
+  const [candidate] = await readEvents(
+    [anEvent({title: 'Low', ...details})],
+    known,
+    IN_BRITAIN,
+  );
+  return candidate;
+}
+
+test.each([
+  [{title: 'Low (AXS)'}, 'AXS'],
+  [{notes: 'https://www.seetickets.com/event/1'}, 'See Tickets'],
+  [{organizer: 'mailto:orders@eventim.de'}, 'Eventim'],
+])('a seller in %j ticks the event', async (details, seller) => {
+  expect(await judge(details)).toMatchObject({
+    group: 'new',
+    reason: `Mentions ${seller}`,
+  });
+});
+
+test.each([
+  ['a seller inside a word', {notes: 'Ask Candice'}],
+  ['a game of dice', {title: 'Games night', notes: 'bring dice'}],
+  ['sport', {title: 'Leeds vs Derby', organizer: 'Ticketmaster'}],
+  ['travel', {title: 'Train to Leeds', notes: 'AXS tickets'}],
+  [
+    'a presale',
+    {
+      title: 'Low presale',
+      start: '2026-05-01T09:00',
+      organizer: 'Ticketmaster',
+    },
+  ],
+  ['a chore', {title: 'Buy Low tickets', notes: 'ticketmaster.com'}],
+])('%s is left out', async (_, details) => {
+  expect(await judge(details)).toBeUndefined();
+});
+
+test('an artist from the diary is a maybe', async () => {
+  expect(
+    await judge({}, {...NO_NAMES, artists: new Set(['low'])}),
+  ).toMatchObject({group: 'maybe'});
+});
+
+test('a show that is only tracked is a maybe', async () => {
+  expect(await judge({notes: 'You might go. songkick.com'})).toMatchObject({
+    group: 'maybe',
+  });
+});
+
+const ics = (lines, calendarLines = '') =>
+  `BEGIN:VCALENDAR\n${calendarLines}BEGIN:VEVENT\n${lines}\nEND:VEVENT\nEND:VCALENDAR\n`;
+
+test.each([
+  ['DTSTART:20270312', ''],
+  ['DTSTART;TZID=Asia/Tokyo:20270312T010000', ''],
+  ['DTSTART:20270313T040000Z', ''],
+  ['DTSTART:20270311T200000Z', 'X-WR-TIMEZONE:Asia/Tokyo\n'],
+])('a calendar file’s %s falls on its local day', async (start, zone) => {
+  const [{show}] = await candidatesIn(
+    'a.ics',
+    ics(`${start}\nSUMMARY:Low\nURL:https://dice.fm/1`, zone),
+  );
+
+  expect(show.date).toBe('2027-03-12');
+});
+
+test('a calendar file accounts for an event that is not a show', async () => {
+  expect(
+    await candidatesIn(
+      'a.ics',
+      ics('DTSTART:20270312T090000\nSUMMARY:Dentist'),
+    ),
+  ).toMatchObject([{group: 'skipped', reason: 'Does not look like a show'}]);
+});

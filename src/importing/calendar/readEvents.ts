@@ -1,0 +1,94 @@
+import {compact, uniqBy} from 'es-toolkit/array';
+import type {Day} from '../../domain/dates';
+import {isSameName} from '../../domain/names';
+import type {CalendarEvent} from '../../services/calendar';
+import {
+  firstKnown,
+  supportActs,
+  type Candidate,
+  type FoundShow,
+  type ReadContext,
+} from '../found';
+import {mapInSlices} from '../inSlices';
+import {readPlace, venueFrom, type Place} from '../text/places';
+import {cleanLines, isHtml, textOfHtml} from '../text/plainText';
+import {findTicketPrice} from '../text/prices';
+import {findDoorsTime} from '../text/times';
+import {readTimestamp} from '../text/timestamps';
+import {readSupportLine, readTitle, splitActs} from '../text/titles';
+import {inlineLabel} from '../ticket/pairLabels';
+import {VENUE_WORD} from '../words/places';
+import {judgeEvent, type KnownNames} from './judgeEvent';
+
+/** A seller's details come first. Meeting invitations run on for pages. */
+const MAX_NOTES_LENGTH = 4000;
+
+/** Picks the shows out of a calendar. */
+export async function readEvents(
+  events: CalendarEvent[],
+  known: KnownNames,
+  context: ReadContext,
+): Promise<Candidate[]> {
+  const candidates = await mapInSlices(events, whole => {
+    const event = {...whole, notes: whole.notes.slice(0, MAX_NOTES_LENGTH)};
+    const verdict = judgeEvent(event, known);
+    return (
+      verdict && {
+        ...verdict,
+        key: keyOfEvent(event),
+        show: showOf(event, context),
+      }
+    );
+  });
+  return uniqBy(compact(candidates), candidate => candidate.key);
+}
+
+export function keyOfEvent(event: CalendarEvent): string {
+  return `${event.start.slice(0, 'yyyy-mm-dd'.length)} ${event.id}`;
+}
+
+export function dayOfEvent({start}: CalendarEvent): Day | undefined {
+  return readTimestamp(start).date;
+}
+
+function showOf(event: CalendarEvent, {currency}: ReadContext): FoundShow {
+  const sentences = cleanLines(
+    isHtml(event.notes) ? textOfHtml(event.notes) : event.notes,
+  ).flatMap(line => line.split(/(?<=\S{3})\.(?: |$)/));
+  const labelled = sentences.map(inlineLabel);
+  const noted = (label: string): string =>
+    labelled.find(line => line?.label === label)?.text ?? '';
+
+  const location = readPlace(event.location);
+  const title = readTitle(event.title, location.name);
+  const support = noted('support')
+    ? splitActs(noted('support'))
+    : sentences.flatMap(line => readSupportLine(line) ?? []);
+  return firstKnown(
+    title.show,
+    {
+      date: dayOfEvent(event),
+      acts: supportActs(support),
+      venue: venueFrom(
+        readPlace(noted('venue')),
+        besideVenue(location, title.place),
+        title.place,
+      ),
+      doorsTime: findDoorsTime([...sentences, event.title].join('\n')),
+    },
+    findTicketPrice(sentences, currency),
+  );
+}
+
+/** When the title names the venue, a location of one other word is its town. */
+function besideVenue(location: Place, {name: venue}: Place): Place {
+  const {name, city} = location;
+  const isTown =
+    venue &&
+    name &&
+    !city &&
+    !name.includes(' ') &&
+    !VENUE_WORD.test(name) &&
+    !venue.split(' ').some(word => isSameName(word, name));
+  return isTown ? {city: name} : location;
+}

@@ -1,0 +1,148 @@
+import {maxBy} from 'es-toolkit/array';
+import {matchKey} from '../../domain/names';
+import {wholeText} from '../words/patterns';
+
+/** What a column can hold: its name in the app, and the headings that suggest it, without accents. */
+export const COLUMNS = {
+  artist: {
+    label: 'Artist',
+    headings: `(?:main )?(?:artists?|bands?|acts?)(?: name| seen)?, headliners?, performers?, line ?up, who, kunstler(?:in)?, interpret, artistes?, groupes?, artistas?, grupo, banda, artiest(?:en)?, アーティスト名?, 出演者?`,
+  },
+  support: {
+    label: 'Support acts',
+    headings: `supports?, support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, vorgruppe, premiere partie, teloneros?, voorprogramma`,
+  },
+  date: {
+    label: 'Date',
+    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when, datum, wann, termin, fecha, wanneer, 日付, 公演日, 日程, 日時`,
+  },
+  year: {label: 'Year', headings: `year, yr, jahr, annee, ano, jaar, 年`},
+  month: {label: 'Month', headings: `month, monat, mois, mes, maand, 月`},
+  day: {label: 'Day of the month', headings: `day, tag, jour, dia, dag, 日`},
+  venue: {
+    label: 'Venue',
+    headings: `venue(?: name)?, hall, club, halle, veranstaltungsort, spielstatte, salle, recinto, sala, zaal, podium, 会場`,
+  },
+  city: {
+    label: 'City',
+    headings: `(?:venue )?(?:city|town)(?: name| state| country| town)?, stadt, ville, ciudad, stad, plaats, 都市`,
+  },
+  country: {
+    label: 'Country',
+    headings: `country(?: code)?, land, pays, pais, 国`,
+  },
+  festival: {label: 'Festival', headings: `festival(?: name)?, フェス`},
+  type: {
+    label: 'Kind of show',
+    headings: `(?:nonstandard concert |event |show )?type, kind, typ, tipo, soort`,
+  },
+  status: {label: 'Status', headings: `status, statut, estado`},
+  doors: {
+    label: 'Doors time',
+    headings: `doors?(?: time| open)?, einlass, portes, puertas, 開場`,
+  },
+  rating: {
+    label: 'Rating',
+    headings: `(?:my )?(?:rating|score|stars)(?: out of)?(?: \\d+)*, bewertung, sterne, etoiles, valoracion, puntuacion, nota, cijfer, waardering, 評価`,
+  },
+  price: {
+    label: 'Price',
+    headings: `(?:ticket ?)?(?:price|cost|preis|prix|precio|prijs)(?: paid| per ticket| (?:in )?(?:[a-z]{3}|[$£€¥]))?, [$£€¥], (?:amount )?paid, spent, face value, kosten, cout, tarif, coste, 料金, 価格, チケット代`,
+  },
+  currency: {
+    label: 'Currency',
+    headings: `currency, wahrung, devise, moneda, valuta, 通貨`,
+  },
+  companions: {
+    label: 'Companions',
+    headings: `companions?, (?:went |who |seen |attended |who i went )?with(?: whom?)?, friends?, company, begleitung, mit(?: wem)?, avec(?: qui)?, con(?: quien)?, acompanantes?, met(?: wie)?, 同行者`,
+  },
+  notes: {
+    label: 'Notes',
+    headings: `notes?, comments?, review, memories, remarks, thoughts, notiz(?:en)?, bemerkung(?:en)?, kommentar, commentaires?, remarques?, notas, comentarios?, opmerking(?:en)?, notities?, メモ, 感想`,
+  },
+  lat: {
+    label: 'Latitude',
+    headings: `(?:venue )?lat(?:itude)?, breitengrad, latitud`,
+  },
+  lng: {
+    label: 'Longitude',
+    headings: `(?:venue )?(?:lng|lon|long|longitude), langengrad, longitud`,
+  },
+};
+
+export type Column = keyof typeof COLUMNS;
+
+/** Headings that mean a column only when no plainer heading does, in order of preference. */
+const VAGUE_PLACE = wholeText(
+  `location, place, where, ort, wo, lieu, lugar, locatie, waar, 場所`,
+);
+const VAGUE_HEADINGS: [Column, RegExp][] = [
+  ['artist', wholeText(`name, nom, nombre, naam`)],
+  [
+    'artist',
+    wholeText(
+      `(?:concert|event|show|gig)(?: name| title)?, title, konzert, concierto, evento, 公演名`,
+    ),
+  ],
+  ['venue', VAGUE_PLACE],
+  ['city', VAGUE_PLACE],
+];
+const HEADINGS: [Column, RegExp][] = [
+  ...Object.entries(COLUMNS).map(([column, {headings}]): [Column, RegExp] => [
+    column as Column,
+    wholeText(headings),
+  ]),
+  ...VAGUE_HEADINGS,
+];
+
+export const HEADER_SEARCH_ROWS = 30;
+
+/** What each column holds, going by its heading. Null is a column that is not imported. */
+export function columnsNamed(headings: string[]): (Column | null)[] {
+  const keys = headings.map(heading =>
+    matchKey(heading.slice(0, 60).replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
+      .replace(/\(.*\)|\[.*\]/g, '')
+      .replace(/[^\p{L}\p{N}$£€¥]+/gu, ' ')
+      .trim(),
+  );
+  const columns: (Column | null)[] = keys.map(() => null);
+  for (const [column, pattern] of HEADINGS) {
+    const index = keys.findIndex(
+      (key, position) => !columns[position] && pattern.test(key),
+    );
+    if (index >= 0 && !columns.includes(column)) {
+      columns[index] = column;
+    }
+  }
+  return columns.map(
+    (column, position) => column ?? numberedColumn(keys[position] ?? ''),
+  );
+}
+
+/** "Opener 1", "Opener 2". After "Band 1", the other bands are support. */
+function numberedColumn(key: string): Column | null {
+  const [, name = '', number] = /^(.+?) ?(\d+)$/.exec(key) ?? [];
+  const [column] = HEADINGS.find(([, pattern]) => pattern.test(name)) ?? [];
+  if (column === 'artist') {
+    return number === '1' ? column : 'support';
+  }
+  return column && canRepeat(column) ? column : null;
+}
+
+export function canRepeat(column: Column | null): boolean {
+  return column === 'support' || column === 'companions' || column === 'notes';
+}
+
+export function findHeader(
+  rows: string[][],
+): {index: number; matches: number} | undefined {
+  const scored = rows.slice(0, HEADER_SEARCH_ROWS).map((row, index) => ({
+    index,
+    matches: columnsNamed(row).filter(Boolean).length,
+  }));
+  return maxBy(
+    scored.filter(({matches}) => matches >= 2),
+    ({matches}) => matches,
+  );
+}

@@ -1,0 +1,138 @@
+import {range} from 'es-toolkit/math';
+import type {Day} from '../../domain/dates';
+import {Refusal} from '../../domain/Refusal';
+import type {ReadContext} from '../found';
+import {
+  findDate,
+  findNumericDate,
+  usualDateOrder,
+  type DateOrder,
+  type WrittenDate,
+} from '../text/dates';
+import {hasMoney} from '../text/prices';
+import {isKnownCity} from '../words/places';
+import {withYear} from './cellDates';
+import {columnsNamed, findHeader, type Column} from './columns';
+import type {Table} from './parseTable';
+
+/** How to read a table. It starts as a guess, which the user can correct. */
+export interface Layout {
+  /** -1 if there is no header. */
+  headerIndex: number;
+  columns: (Column | null)[];
+  dateOrder: DateOrder;
+}
+
+const SAMPLE_ROWS = 50;
+const MAX_COLUMNS = 100;
+
+export function guessLayout(table: Table, context: ReadContext): Layout {
+  const headerIndex = findHeader(table)?.index ?? -1;
+  const sample = filledRows(table, headerIndex).slice(0, SAMPLE_ROWS);
+  if (sample.length === 0) {
+    throw new Refusal('invalid', 'That spreadsheet has no rows to import.');
+  }
+  const named = columnsNamed(table[headerIndex] ?? []);
+  const width = Math.min(
+    MAX_COLUMNS,
+    Math.max(named.length, ...sample.map(row => row.length)),
+  );
+  const columns = range(width).map(index => named[index] ?? null);
+
+  const guessFromCells = (
+    column: Column,
+    fits: (cell: string) => boolean,
+  ): void => {
+    const index = columns.findIndex(
+      (taken, position) =>
+        (!taken || taken === 'day') &&
+        sample.filter(row => fits(row[position] ?? '')).length >
+          sample.length / 2,
+    );
+    if (index >= 0 && !columns.includes(column)) {
+      columns[index] = column;
+    }
+  };
+  if (!columns.includes('date')) {
+    guessFromCells('date', cell => findDate(cell, context.today) !== undefined);
+  }
+  if (headerIndex < 0) {
+    const isWords = (cell: string): boolean => /\p{L}/u.test(cell);
+    guessFromCells('price', hasMoney);
+    guessFromCells('city', isKnownCity);
+    (['artist', 'venue', 'city'] as const).forEach(column =>
+      guessFromCells(column, isWords),
+    );
+  }
+  return withColumns(
+    table,
+    {headerIndex, columns, dateOrder: usualDateOrder(context.locale)},
+    columns,
+    context.today,
+  );
+}
+
+/** Another date column may settle the order of day and month another way. */
+export function withColumns(
+  table: Table,
+  layout: Layout,
+  columns: Layout['columns'],
+  today: Day,
+): Layout {
+  const changed = {...layout, columns};
+  return {
+    ...changed,
+    dateOrder: weighDateOrder(table, changed, today).proven ?? layout.dateOrder,
+  };
+}
+
+export function filledRows(table: Table, headerIndex: number): Table {
+  return table
+    .slice(headerIndex + 1)
+    .filter(row => row.some(cell => cell.trim()));
+}
+
+export function cellsOf(
+  table: Table,
+  {headerIndex, columns}: Layout,
+  column: Column,
+): string[] {
+  const index = columns.indexOf(column);
+  return index < 0
+    ? []
+    : table.slice(headerIndex + 1).map(row => row[index] ?? '');
+}
+
+/** The order that the file's own dates prove, or else a date that could be read both ways. */
+export function weighDateOrder(
+  table: Table,
+  layout: Layout,
+  today: Day,
+): {proven?: DateOrder; unclear?: WrittenDate} {
+  const proofs = new Set<DateOrder>();
+  const years = cellsOf(table, layout, 'year');
+  let unclear: WrittenDate | undefined;
+  for (const [index, cell] of cellsOf(table, layout, 'date').entries()) {
+    const date = findNumericDate(withYear(cell, years[index] ?? ''), today);
+    const {day: first = 0, month: second = 0} = date?.readings.dayFirst ?? {};
+    if (!first || !second || first === date?.readings.monthFirst.day) {
+      continue;
+    }
+    if (first <= 12 && second <= 12) {
+      unclear ??= date;
+    } else if (first <= 12 || second <= 12) {
+      proofs.add(second <= 12 ? 'dayFirst' : 'monthFirst');
+    }
+  }
+  return proofs.size === 1 ? {proven: [...proofs][0]} : {unclear};
+}
+
+/** What still has to be chosen before the table can be read. */
+export function layoutProblem({columns}: Layout): string | undefined {
+  if (!columns.includes('artist')) {
+    return 'Choose the column that holds the artist.';
+  }
+  return columns.includes('date') || columns.includes('year')
+    ? undefined
+    : 'Choose the column that holds the date or the year.';
+}

@@ -1,0 +1,178 @@
+import type {ConcertType} from '../../domain/concert';
+import {countryNamed} from '../../domain/countries';
+import {isCurrency} from '../../domain/money';
+import type {VenueDraft} from '../../domain/venue';
+import {joinKnown} from '../../domain/words';
+import {firstKnown, supportActs, type FoundShow} from '../found';
+import {countryOfRegion, venueFrom, type Place} from '../text/places';
+import {currencyOfSign, findMoney, priceFrom, type Price} from '../text/prices';
+import {findDoorsTime} from '../text/times';
+import {NOBODY} from '../text/titles';
+import {wholeText, wholeWord} from '../words/patterns';
+import type {Column} from './columns';
+import type {Habits} from './habits';
+
+export type Cells = Partial<Record<Column, string>>;
+
+/** One row of a history, before rows of the same night are put together. */
+export interface HistoryRow {
+  number: number;
+  show: FoundShow;
+  isSupport?: boolean;
+  /** What could not be read. */
+  problem?: string;
+  /** Why the row is not a show. */
+  skipReason?: string;
+}
+
+/** Readers that a file shares between its rows, since the same dates and places come up again and again. */
+export interface CellReaders {
+  date(cells: Cells): string | undefined;
+  city(text: string): Place;
+  venue(text: string): Place;
+}
+
+const FREE = wholeText(
+  `free, comp, guest ?list, gift, gratis, gratuit, kostenlos, frei, 無料`,
+);
+const NO = wholeText(`no?, nein, non, nee, false, 0`);
+const YES = wholeText(`y(?:es)?, x, ja, oui, s[ií], true, 1`);
+const CANCELLED = wholeWord(
+  `cancell?ed, abgesagt, annul[ée]e?, cancelado, geannuleerd, afgelast, 中止`,
+);
+const MISSED = wholeWord(
+  `missed, did(?: not|n['’]t) (?:go|attend), not attended, sold(?! out), skipped, wish ?list, interested, verpasst`,
+);
+const SUPPORT =
+  /^(?:support(?:ing)?|opener|opening|opened|vorband|première partie|telonero|voorprogramma)(?: act| slot| for .*)?$/i;
+const FILM = wholeWord(`screening, film, movie, cinema, kino, live ?stream`);
+
+export function readRow(
+  number: number,
+  cells: Cells,
+  habits: Habits,
+  read: CellReaders,
+): HistoryRow {
+  const {notes = '', status = '', festival = ''} = cells;
+  const [artist, ...sharing] = splitList(cells.artist, habits.actSeparator);
+  const date = read.date(cells);
+  const price = cells.price ? readPrice(cells, habits) : undefined;
+  const rating = cells.rating
+    ? readRating(cells.rating, habits.ratingScale)
+    : undefined;
+  const festivalName = NO.test(festival) || YES.test(festival) ? '' : festival;
+  const isNotedSupport = SUPPORT.test(notes);
+
+  return {
+    number,
+    isSupport: isNotedSupport || SUPPORT.test(cells.type ?? ''),
+    skipReason: MISSED.test(status) ? `Marked “${status}”` : undefined,
+    problem: joinKnown(
+      [
+        cells.date && !date && `“${cells.date}” is not a full date.`,
+        cells.price && !price && `The price “${cells.price}” was left out.`,
+        cells.rating &&
+          rating === undefined &&
+          `The rating “${cells.rating}” was left out.`,
+      ],
+      ' ',
+    ),
+    show: firstKnown({
+      artist,
+      date,
+      acts: supportActs([...sharing, ...splitSupport(cells.support)]),
+      type: typeOf(cells),
+      venue: readVenue({...cells, venue: cells.venue ?? festivalName}, read),
+      doorsTime: cells.doors && findDoorsTime(`doors ${cells.doors}`),
+      rating,
+      companions: splitList(
+        cells.companions,
+        /[,;/&+、\n]| (?:and|und|et|y|en) /,
+      ).filter(name => !/^(?:alone|solo|myself|nobody|allein)$/i.test(name)),
+      moodNote: joinKnown(
+        [cells.venue && festivalName, !isNotedSupport && notes],
+        '\n',
+      ),
+      cancelled: CANCELLED.test(status) || undefined,
+      ...price,
+    }),
+  };
+}
+
+function splitList(
+  cell: string | undefined,
+  separator: string | RegExp | undefined,
+): string[] {
+  if (!cell) {
+    return [];
+  }
+  return (separator ? cell.split(separator) : [cell])
+    .map(name => name.trim())
+    .filter(Boolean);
+}
+
+/** Commas split a cell only when it has no plainer separator. */
+function splitSupport(cell: string = ''): string[] {
+  const plain = /;| \/ |\||\n|---/;
+  return splitList(cell, plain.test(cell) ? plain : /,| \+ (?!the )/i).filter(
+    name => !NOBODY.test(name),
+  );
+}
+
+function typeOf({type = '', festival}: Cells): ConcertType | undefined {
+  if ((festival && !NO.test(festival)) || /festival/i.test(type)) {
+    return 'festivalSet';
+  }
+  return FILM.test(type) ? 'screening' : undefined;
+}
+
+function readPrice(
+  {price = '', currency: sign}: Cells,
+  habits: Habits,
+): Price | undefined {
+  const currency = sign
+    ? currencyOfSign(sign, habits.currency)
+    : habits.currency;
+  if (!isCurrency(currency) || /^[-−(]/.test(price)) {
+    return undefined;
+  }
+  const amount = FREE.test(price)
+    ? '0'
+    : price.normalize('NFKC').replace(/(?<=\d) (?=\d{3})|[.,]-+/g, '');
+  return priceFrom(amount, currency) ?? findMoney(amount, currency);
+}
+
+/** Null is "not rated", and undefined a cell that makes no sense. */
+function readRating(
+  cell: string,
+  usualScale: number,
+): number | null | undefined {
+  const stars = cell.match(/[★⭐*]/g)?.length;
+  const [, written, outOf] =
+    /^(\d+(?:[.,]\d+)?)(?: ?(?:\/|out of|of) ?(\d+))?/.exec(cell) ?? [];
+  const value = written ? Number(written.replace(',', '.')) : stars;
+  const scale = written ? Number(outOf ?? usualScale) : 5;
+  if (value === undefined || value > scale) {
+    return undefined;
+  }
+  return Math.ceil((value * 5) / scale) || null;
+}
+
+function readVenue(cells: Cells, read: CellReaders): VenueDraft | undefined {
+  const venue = venueFrom(
+    {
+      country:
+        cells.country &&
+        (countryNamed(cells.country) ?? countryOfRegion(cells.country)),
+    },
+    cells.city
+      ? {...read.city(cells.city), name: cells.venue}
+      : read.venue(cells.venue ?? ''),
+  );
+  const [lat = NaN, lng = NaN] = [cells.lat, cells.lng].map(cell =>
+    Number(cell?.replace(',', '.').replace('−', '-')),
+  );
+  return venue && Math.abs(lat) <= 90 && Math.abs(lng) <= 180
+    ? {...venue, lat, lng}
+    : venue;
+}

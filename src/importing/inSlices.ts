@@ -1,0 +1,20 @@
+import {delay} from 'es-toolkit/promise';
+
+const SLICE_MS = 40;
+
+/** `map` for long lists. It pauses now and then, so that the screen can draw and take a tap. */
+export async function mapInSlices<Item, Result>(
+  items: Item[],
+  transform: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  let sliceStart = Date.now();
+  for (const item of items) {
+    results.push(transform(item));
+    if (Date.now() - sliceStart > SLICE_MS) {
+      await delay(0);
+      sliceStart = Date.now();
+    }
+  }
+  return results;
+}

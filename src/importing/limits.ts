@@ -1,0 +1,53 @@
+import {Refusal} from '../domain/Refusal';
+
+const MEGABYTE = 1024 * 1024;
+const MAX_TEXT_LENGTH = MEGABYTE;
+const MAX_FILE_BYTES = 25 * MEGABYTE;
+export const MAX_ROWS = 50_000;
+
+export function checkTextLength(text: string): void {
+  if (text.length > MAX_TEXT_LENGTH) {
+    throw new Refusal(
+      'invalid',
+      'That is more than 1 MB of text. Use just the part that names the show.',
+    );
+  }
+}
+
+export function checkFileSize(
+  bytes: number,
+  subject: string = 'That file',
+): void {
+  if (bytes > MAX_FILE_BYTES) {
+    throw new Refusal(
+      'invalid',
+      `${subject} is over 25 MB, which is the most that can be imported.`,
+    );
+  }
+}
+
+export function checkRowCount(count: number): void {
+  if (count > MAX_ROWS) {
+    throw new Refusal(
+      'invalid',
+      'That file has more than 50,000 rows. Split it and import each part.',
+    );
+  }
+}
+
+/** Runs a library's parser, and turns its failure into a message that names the kind of file. */
+export function parseOrRefuse<Result>(
+  kindOfFile: string,
+  parse: () => Result,
+): Result {
+  try {
+    return parse();
+  } catch (error) {
+    throw error instanceof Refusal
+      ? error
+      : new Refusal(
+          'invalid',
+          `That ${kindOfFile} is damaged or incomplete. Save or download it again.`,
+        );
+  }
+}

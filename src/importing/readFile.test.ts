@@ -1,0 +1,39 @@
+import {zipSync} from 'fflate';
+import {read} from '../../test/importing';
+import {aPass} from '../../test/tickets';
+
+const OVER_LIMIT = new Uint8Array(25 * 1024 * 1024 + 1);
+
+test.each([
+  ['a.csv', 'is empty', () => ''],
+  ['a.csv', 'no rows', () => 'Artist,Date\n'],
+  [
+    'a.csv',
+    'Row 2 opens a quotation mark',
+    () => 'Artist,Date\n"Low,2018\nSuede,2019',
+  ],
+  [
+    'a.csv',
+    'more than 50,000 rows',
+    () => `Artist,Date\n${'Low,2018\n'.repeat(50_001)}`,
+  ],
+  ['a.csv', 'over 25 MB', () => OVER_LIMIT],
+  ['a.txt', 'more than 1 MB', () => 'a'.repeat(1024 * 1024 + 1)],
+  [
+    'a.xlsx',
+    'Unpacked, that file is over 25 MB',
+    () => zipSync({'xl/a.xml': OVER_LIMIT}, {level: 1}),
+  ],
+  ['a.xlsx', 'not a real .xlsx file', () => 'Not found'],
+  ['a.pkpass', 'file is damaged', () => aPass().slice(0, 60)],
+  ['a.pkpass', 'wallet pass is damaged', () => aPass('{"eventTicket":')],
+  ['a.ics', 'calendar file is damaged', () => 'BEGIN:VCALENDAR\nBEGIN:VEVENT'],
+  ['a.json', 'no setlist.fm setlists', () => '{"a": 1}'],
+  [
+    'a.mp3',
+    'can’t read that kind of file',
+    () => new Uint8Array([73, 68, 51, 0, 0, 1]),
+  ],
+])('%s is refused with "%s"', async (name, message, content) => {
+  await expect(read(name, content())).rejects.toThrow(message);
+});

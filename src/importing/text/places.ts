@@ -1,0 +1,123 @@
+import {countryNamed} from '../../domain/countries';
+import {tidyName} from '../../domain/names';
+import {venueNamed, type VenueDraft} from '../../domain/venue';
+import {trimMarks} from '../words/patterns';
+import {isKnownCity, REGIONS, STREET_WORD, VENUE_WORD} from '../words/places';
+import {calmCapitals} from './capitals';
+
+export interface Place {
+  name?: string;
+  city?: string;
+  country?: string;
+}
+
+const SEPARATOR = /[,\n()]| [-–—|·•/] | (?=\d{5} \p{Lu})/u;
+/** "LEEDS: The Venue" */
+const TOWN_FIRST = /^([\p{Lu} -]{4,}): (.*\p{Ll}.*)/u;
+const POSTCODE =
+  /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}|(?<=[Ll]ondon |LONDON )[A-Z]{1,2}\d\w?$|[A-Z]\d[A-Z] ?\d[A-Z]\d|\d{4} ?[A-Z]{2}(?= \p{Lu}\p{Ll}+$|$)|(?:D-)?\d{5}(?:-\d{4})?|(?<=[A-Z]{2} )\d{4}$)\b/u;
+const TRAILING_STATE = /(?<=\p{L}{3}) (?=[A-Z]{2,3}(?: \d{4,5})?$)/u;
+
+function isStreet(part: string): boolean {
+  const bare = part.replace(POSTCODE, '').trim();
+  return /\d/.test(bare) || (STREET_WORD.test(bare) && !/^st\b/i.test(bare));
+}
+
+/** A street with a number. A number alone is not enough, since many venues have one in their name. */
+function isStreetAddress(part: string): boolean {
+  return (
+    /^\d+\w? [NSEW]\.? /.test(part) ||
+    (/^\d|\d ?\w?$/.test(part) && STREET_WORD.test(part))
+  );
+}
+
+export function countryOfRegion(part: string): string | undefined {
+  return Object.keys(REGIONS).find(country => REGIONS[country]?.test(part));
+}
+
+function partsOf(text: string): string[] {
+  return text
+    .replace(TOWN_FIRST, '$2, $1')
+    .split(SEPARATOR)
+    .map(part => trimMarks(tidyName(part)))
+    .filter(Boolean)
+    .flatMap(part => {
+      const [city = '', state = ''] = part.split(TRAILING_STATE);
+      return countryOfRegion(withoutPostcode(state)) ? [city, state] : [part];
+    });
+}
+
+function withoutPostcode(part: string): string {
+  return part
+    .replace(POSTCODE, '')
+    .replace(/^\d{4} (?=\p{L}+$)/u, '')
+    .replace(/(?<=^paris) \d+\S*$/i, '')
+    .trim();
+}
+
+/** Reads "Venue, street, postcode City, Region, Country", of which any part may be missing. */
+export function readPlace(text: string): Place {
+  const parts = partsOf(text);
+  let country: string | undefined;
+  let hasRegion = false;
+  while (parts.length > 1) {
+    const last = withoutPostcode(parts.at(-1) ?? '');
+    const previous = parts.at(-2) ?? '';
+    // "New York" and "Washington" are cities unless a city comes before them.
+    const isCity =
+      isKnownCity(last) &&
+      (hasRegion ||
+        isStreet(previous) ||
+        (parts.length === 2 && !isKnownCity(previous) && !country));
+    const region = countryOfRegion(last);
+    const named = region ?? countryNamed(last);
+    if (isCity || (last !== '' && !named)) {
+      break;
+    }
+    country ??= named;
+    hasRegion ||= region !== undefined;
+    parts.pop();
+  }
+
+  const [first = ''] = parts;
+  const isOnlyCity =
+    parts.length === 1 &&
+    !VENUE_WORD.test(first) &&
+    (country !== undefined || isKnownCity(first) || POSTCODE.test(first));
+  const hasName = !isOnlyCity && !isStreetAddress(first);
+  const towns = parts
+    .slice(isOnlyCity ? 0 : 1)
+    .map(withoutPostcode)
+    .filter(part => part && !isStreet(part))
+    .reverse();
+  const city =
+    towns.find(isKnownCity) ??
+    towns.find(part => country !== undefined || !VENUE_WORD.test(part));
+  return {
+    name: (hasName && first) || undefined,
+    city: city && calmCapitals(city, 1),
+    country,
+  };
+}
+
+/** Reads text that is known to name a city, with or without a street, a region and a country. */
+export function readCity(text: string): Place {
+  const {name, city, country} = readPlace(text);
+  return {
+    city:
+      city && isKnownCity(city) && !isKnownCity(name ?? '')
+        ? city
+        : (name ?? city),
+    country,
+  };
+}
+
+/** One venue from several accounts of it, the most trusted first. */
+export function venueFrom(...places: Place[]): VenueDraft | undefined {
+  const known = (field: keyof Place): string | null =>
+    places.find(place => place[field])?.[field] ?? null;
+  const name = known('name');
+  return name
+    ? venueNamed(name, {city: known('city'), country: known('country')})
+    : undefined;
+}

@@ -1,0 +1,48 @@
+import {decodeHTML} from 'entities';
+import {convert} from 'html-to-text';
+import {tidyName} from '../../domain/names';
+
+/** Longer lines are small print. Cutting them keeps every pattern quick. */
+const MAX_LINE_LENGTH = 400;
+
+export function isHtml(text: string): boolean {
+  return /<(?:html|body|div|p|br|table|span|script|h\d|a href)\b[^<>@]*>/i.test(
+    text,
+  );
+}
+
+/** Each table cell gets a line of its own, which is also how text recognition reads a table. */
+export function textOfHtml(html: string): string {
+  return convert(html, {
+    wordwrap: false,
+    limits: {maxDepth: 200},
+    selectors: [
+      {selector: 'a', options: {ignoreHref: true}},
+      ...['img', 'title', 'hr'].map(selector => ({selector, format: 'skip'})),
+      ...'h1 h2 h3 h4 h5 h6 td th dt dd ul ol li'
+        .split(' ')
+        .map(selector => ({selector, format: 'block'})),
+    ],
+  });
+}
+
+/** The lines that hold words, without links, quote marks, bullets and bold marks. */
+export function cleanLines(text: string): string[] {
+  return decodeHTML(text)
+    .normalize('NFKC')
+    .split(/[\r\n\u2028]+/)
+    .map(line =>
+      tidyName(
+        line
+          .slice(0, MAX_LINE_LENGTH)
+          .replace(/<?https?:\/\/\S+|\[image:.*?\]|\*/g, '')
+          .replace(
+            /^(?:[\s>•·■-◿\u{1F000}-\u{1FAFF}\u2300-\u27BF]|\uFE0F|[-#]+ )+/u,
+            '',
+          )
+          .replace(/^[【[](.{1,12}?)[】\]]:?/, '$1: ')
+          .replace(/^([^\t:\d]{2,24}?)(?:\t+| {3,}|\.{3,}:?)(?=.*\S)/, '$1: '),
+      ),
+    )
+    .filter(line => /[\p{L}\p{N}]|^!+$/u.test(line));
+}

@@ -1,0 +1,57 @@
+import {isClockTime, type ClockTime} from '../../domain/dates';
+import {DOORS} from '../words/labels';
+import {anyOf} from '../words/patterns';
+
+const TWELVE_HOUR = String.raw`\d{1,2}(?:[:.]\d\d){0,2} ?[ap]\.?m\b\.?`;
+const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hrs|h)\b`;
+const TWENTY_FOUR_HOUR = String.raw`\d{1,2}[:h時]\d\d(?::\d\d)?(?!\d)`;
+const TIME = String.raw`(?<![\d:])(?:${TWELVE_HOUR}|${WITH_UNIT}|${TWENTY_FOUR_HOUR})`;
+const ZONE = String.raw`(?: ?\b(?:GMT|UTC|BST|CES?T|[ECMP][SD]?T|AE[SD]T|JST)\b)?`;
+
+const ANY_TIME = new RegExp(TIME + ZONE, 'gi');
+const DOORS_WORD = String.raw`(?<![a-z])${anyOf(`${DOORS}, open(?=.*start)`)}`;
+const DOORS_THEN_TIME = new RegExp(
+  String.raw`${DOORS_WORD}(?:[ :@.-]|at|from|ab|um|à|dès|a las|om|vanaf){0,5}(${TIME}|\d{1,2}(?:\.\d\d)?(?![\d/+]))`,
+  'i',
+);
+const TIME_THEN_DOORS = new RegExp(
+  String.raw`(${TIME}) ?\(?${DOORS_WORD}(?! ?:? ?\d)`,
+  'i',
+);
+
+/** In "7pm doors 8pm show", each word follows its time. */
+const WORDS_FOLLOW = new RegExp(
+  String.raw`(${TIME}) ?${DOORS_WORD} ${TIME} ?(?:show|start|開演)(?! ?:? ?\d)`,
+  'i',
+);
+
+function clockTimeFrom(written: string): ClockTime | undefined {
+  const [hour = 0, minute = 0] = written.match(/\d+/g)?.map(Number) ?? [];
+  const half = /([ap])\.?m\b/i.exec(written)?.[1]?.toLowerCase();
+  const fullHour = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  const time = [fullHour, minute]
+    .map(part => String(part).padStart(2, '0'))
+    .join(':');
+  return isClockTime(time) ? time : undefined;
+}
+
+export function findTime(text: string): ClockTime | undefined {
+  const [written] = text.match(ANY_TIME) ?? [];
+  return written ? clockTimeFrom(written) : undefined;
+}
+
+export function withoutTimes(text: string): string {
+  return text.replace(ANY_TIME, ' ');
+}
+
+/** Only a time that is called doors: a start time is not one. */
+export function findDoorsTime(text: string): ClockTime | undefined {
+  const written = (WORDS_FOLLOW.exec(text) ??
+    DOORS_THEN_TIME.exec(text) ??
+    TIME_THEN_DOORS.exec(text))?.[1];
+  if (!written) {
+    return undefined;
+  }
+  const meansEvening = /^[1-9](?:[:.]\d\d)?$/.test(written);
+  return clockTimeFrom(meansEvening ? `${written}pm` : written);
+}

@@ -1,0 +1,92 @@
+import type {Day} from '../../domain/dates';
+import {ANY_WEEKDAY, findDate, type WrittenDate} from '../text/dates';
+import {withoutTimes} from '../text/times';
+import type {Label} from '../words/labels';
+import {trimMarks} from '../words/patterns';
+import {LEAD_IN, LEAD_OUT, OTHER_DATE} from '../words/ticketPhrases';
+import {pairLabels} from './pairLabels';
+
+/** A line of a ticket, with the label that stood before or above it. */
+export interface Line {
+  text: string;
+  /** `mention` is the show's name as a sentence gives it. */
+  label?: Label | 'mention';
+  date?: WrittenDate;
+}
+
+const BEFORE_DATE = new RegExp(
+  String.raw`(?:(?:^|[ ,.·•|-]+)(?:${ANY_WEEKDAY}|scheduled|on|the|am|den|le|el|op))*[ ,.·•|-]*$`,
+  'i',
+);
+const AFTER_DATE =
+  /^(?:\(.{1,3}\)|[ ,.·•|+@«–—-]|(?:at|um|à|a las|om|from|to)(?= |$))*/i;
+
+/** A line break in the middle of a name. */
+const WRAP =
+  /(?<=[^\n] (?:of|the|and|with|w\/|[&+]))\n|\n(?=& |(?:and|\+) the )/gi;
+
+export function labelLines(texts: string[], today: Day): Line[] {
+  const lines = pairLabels(texts.join('\n').replace(WRAP, ' ').split('\n'));
+  return lines
+    .map((line, index): Line => {
+      const isInMailHeader = [lines[index - 1], lines[index + 1]].some(
+        other => other?.label === 'header' || other?.label === 'subject',
+      );
+      return line.label === 'date' && isInMailHeader
+        ? {...line, label: 'header'}
+        : line;
+    })
+    .flatMap(line => splitSentence(line, today));
+}
+
+/** Gives a date, and the show's name in "Your tickets for X on 5 March", lines of their own. */
+function splitSentence(line: Line, today: Day): Line[] {
+  const {label} = line;
+  if (label === 'header' || label === 'other') {
+    return [{...line, date: findDate(line.text, today)}];
+  }
+  if (
+    label &&
+    !['subject', 'date', 'start', 'doors', 'event'].includes(label)
+  ) {
+    return [line];
+  }
+
+  const mentioned = LEAD_IN.exec(line.text)?.groups?.rest;
+  const isMention =
+    mentioned !== undefined && !/^\p{Ll}+ \p{Ll}/u.test(mentioned);
+  const text = isMention ? mentioned : line.text;
+  const nameLabel = isMention ? 'mention' : label;
+  const nameLine = (name: string): Line => ({
+    label: nameLabel,
+    text: isMention ? name.replace(LEAD_OUT, '') : name,
+  });
+
+  const date = findDate(text, today);
+  if (!date) {
+    return [nameLine(text)];
+  }
+  const [before = '', after = ''] = text.includes(date.text)
+    ? text.split(date.text)
+    : [];
+  if (OTHER_DATE.test(isMention || after.length > 60 ? before : text)) {
+    return [{text, date, label: 'other'}];
+  }
+  const dateLine: Line = {
+    text,
+    date,
+    label: label === 'event' || label === 'subject' ? undefined : label,
+  };
+  if (dateLine.label) {
+    return [dateLine];
+  }
+  return [
+    nameLine(trimMarks(before.replace(BEFORE_DATE, ''))),
+    dateLine,
+    {
+      text: trimMarks(
+        withoutTimes(after).replace(AFTER_DATE, '').replace(LEAD_OUT, ''),
+      ),
+    },
+  ].filter(part => part.text !== '');
+}

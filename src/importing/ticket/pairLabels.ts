@@ -1,0 +1,99 @@
+import {hasMoney} from '../text/prices';
+import {findTime} from '../text/times';
+import {labelNamed, type Label} from '../words/labels';
+
+interface Pair {
+  label?: Label;
+  text: string;
+}
+
+/** Labels stand before their value, above it, or in a row above one or more rows of values. */
+export function pairLabels(texts: string[]): Pair[] {
+  const lines: Pair[] = [];
+  let waiting: Label[] = [];
+  let headings: Label[] = [];
+  let isInRowOfLabels = false;
+  for (const [index, text] of texts.entries()) {
+    const alone = labelNamed(text) ?? firstOfLabelRow(text);
+    if (alone) {
+      waiting = isInRowOfLabels ? [...waiting, alone] : [alone];
+      headings = waiting;
+    } else {
+      const inline = inlineLabel(text);
+      const fitting = inline
+        ? -1
+        : waiting.findIndex(label => canHold(label, text));
+      lines.push(inline ?? {text, label: waiting[fitting]});
+      waiting = fitting < 0 ? [] : waiting.slice(fitting + 1);
+      if (
+        fitting >= 0 &&
+        waiting.length === 0 &&
+        isAnotherShow(headings, texts.slice(index + 1))
+      ) {
+        waiting = headings;
+      }
+    }
+    isInRowOfLabels = alone !== undefined;
+  }
+  return lines;
+}
+
+function isAnotherShow(headings: Label[], following: string[]): boolean {
+  return (
+    headings.length > 2 &&
+    headings.includes('event') &&
+    headings.includes('date') &&
+    headings.every((label, index) => {
+      const text = following[index] ?? '';
+      return (
+        !labelNamed(text) &&
+        canHold(label, text) &&
+        (label === 'price' || !hasMoney(text))
+      );
+    })
+  );
+}
+
+/** Of "DOORS SECTION ROW", only the first value can be told apart in the line below. */
+function firstOfLabelRow(text: string): Label | undefined {
+  const words = text.split(' ');
+  return words.length <= 5 && words.every(labelNamed)
+    ? labelNamed(words[0] ?? '')
+    : undefined;
+}
+
+export function inlineLabel(text: string): Pair | undefined {
+  const [, name, value] =
+    /^(.{1,30}?) ?: ?(.+)/.exec(text) ??
+    /^(\p{Lu}{4,}(?= .*\p{Ll})|[一-龠]{2,4}) (.+)/u.exec(text) ??
+    [];
+  const label = name && labelNamed(name);
+  if (!label || !value) {
+    return undefined;
+  }
+  // "Show" labels either the start time or the event.
+  return {
+    label: label === 'start' && !/\d/.test(value) ? 'event' : label,
+    text: value,
+  };
+}
+
+/** Text recognition drops lone digits, so a label's value may be missing and the next line something else. */
+function canHold(label: Label, text: string): boolean {
+  switch (label) {
+    case 'doors':
+    case 'start':
+      return findTime(text) !== undefined || /^\d\d?\.\d\d$/.test(text);
+    case 'price':
+      return hasMoney(text);
+    case 'date':
+    case 'quantity':
+      return /\d/.test(text);
+    case 'other':
+      return text.split(' ').length <= 3 || /\d/.test(text);
+    case 'header':
+      return text.includes('@');
+    default:
+      return true;
+  }
+}

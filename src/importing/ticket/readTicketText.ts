@@ -1,0 +1,189 @@
+import {uniqBy} from 'es-toolkit/array';
+import type {Day} from '../../domain/dates';
+import {matchKey} from '../../domain/names';
+import {joinKnown} from '../../domain/words';
+import {
+  firstKnown,
+  supportActs,
+  type FoundShow,
+  type ReadContext,
+} from '../found';
+import {calmCapitals} from '../text/capitals';
+import {settleDate, usualDateOrder} from '../text/dates';
+import {readCity, readPlace, venueFrom} from '../text/places';
+import {cleanLines} from '../text/plainText';
+import {findTicketPrice} from '../text/prices';
+import {findDoorsTime, findTime} from '../text/times';
+import {readSupportLine, readTitle, splitActs} from '../text/titles';
+import {ADVERTS, PURCHASE} from '../words/ticketPhrases';
+import {FIXTURE, PARCEL, SALE, TICKET, TRAVEL} from '../words/topics';
+import {findBilling, isAddress, type Billing} from './findBilling';
+import {labelLines, type Line} from './labelLines';
+
+/** An order comes first in its mail. What lies beyond this is terms and conditions. */
+const MAX_LINES = 600;
+
+/** The shows of one order or ticket, whether its text was pasted, mailed or recognised in a picture. */
+export function readTicketText(
+  text: string,
+  context: ReadContext,
+): FoundShow[] {
+  const texts = cleanLines(text).slice(0, MAX_LINES);
+  return isAboutSomethingElse(texts.join('\n'))
+    ? []
+    : readTicketLines(
+        withoutAdverts(labelLines(texts, context.today)),
+        context,
+      );
+}
+
+export function readTicketLines(
+  lines: Line[],
+  context: ReadContext,
+): FoundShow[] {
+  const order = usualDateOrder(context.locale);
+  const sent = lines.find(
+    line => isOtherDate(line) && line.date?.readings.dayFirst.year,
+  )?.date;
+  const near =
+    (sent && settleDate(sent, order, context.today)) ?? context.today;
+
+  const shows = splitIntoShows(lines).map(({block, dateLine}) =>
+    readShow(
+      block,
+      findBilling(block, dateLine),
+      dateLine?.date && settleDate(dateLine.date, order, near),
+      context,
+    ),
+  );
+  const named = uniqBy(
+    shows.filter(show => show.artist),
+    show => `${show.date} ${matchKey(show.artist ?? '')}`,
+  );
+  return (named.length > 0 ? named : shows.slice(0, 1)).filter(
+    show => Object.keys(show).length > 0 && !FIXTURE.test(show.artist ?? ''),
+  );
+}
+
+function isAboutSomethingElse(text: string): boolean {
+  const isJourney =
+    new Set(text.toLowerCase().match(TRAVEL)).size >= 2 && !findDoorsTime(text);
+  const isNewsletter = SALE.test(text) && !PURCHASE.test(text);
+  const isParcel = PARCEL.test(text) && !TICKET.test(text);
+  return isJourney || isNewsletter || isParcel;
+}
+
+function withoutAdverts(lines: Line[]): Line[] {
+  const firstDate = lines.findIndex(line => line.date && !isOtherDate(line));
+  const start = lines.findIndex(
+    (line, index) => index > firstDate && ADVERTS.test(line.text),
+  );
+  return start < 0 ? lines : lines.slice(0, start);
+}
+
+function isOtherDate({label}: Line): boolean {
+  return label === 'header' || label === 'other';
+}
+
+/** Shows start at round times, and purchases happen at any. */
+function dateScore({text, label, date}: Line): number {
+  const time = findTime(text);
+  const timeScore = time && /[05]$/.test(time) ? 1 : -4;
+  return (
+    (label === 'date' ? 2 : 0) +
+    (date?.weekday === undefined ? 0 : 2) +
+    (time ? timeScore : 0)
+  );
+}
+
+/** The shows of one order are laid out alike: their dates look the same, and each starts as far above its date as the first. */
+function splitIntoShows(lines: Line[]): {block: Line[]; dateLine?: Line}[] {
+  const dated = lines.filter(line => line.date && !isOtherDate(line));
+  const best = Math.max(...dated.map(dateScore));
+  const dateLines = uniqBy(
+    dated.filter(line => dateScore(line) === best),
+    line => JSON.stringify(line.date?.readings),
+  );
+  const positions = dateLines.map(line => lines.indexOf(line));
+  const [first = 0, second] = positions;
+  if (second === undefined) {
+    return [{block: lines, dateLine: dateLines[0]}];
+  }
+
+  const {title, venue} = findBilling(
+    lines.slice(0, first + 1).filter(line => line.label !== 'mention'),
+    dateLines[0],
+  );
+  const lead = Math.max(
+    0,
+    ...[title, venue].map(line => (line ? first - lines.indexOf(line) : 0)),
+  );
+  const starts = positions.map((position, index) => {
+    const previous = positions[index - 1];
+    return previous === undefined
+      ? 0
+      : startOfShow(lines, Math.max(previous + 1, position - lead));
+  });
+  return dateLines.map((dateLine, index) => ({
+    dateLine,
+    block: lines.slice(starts[index], starts[index + 1]),
+  }));
+}
+
+/** A show with a support act is a line taller than one without. */
+function startOfShow(lines: Line[], expected: number): number {
+  const line = lines[expected];
+  return line && actsOf(line).length > 0 ? expected - 1 : expected;
+}
+
+function actsOf({label, text, date}: Line): string[] {
+  if (label === 'support') {
+    return splitActs(text);
+  }
+  return label || date || /\p{Ll}{3}[.!]$|\d[.,]\d\d/u.test(text)
+    ? []
+    : (readSupportLine(text) ?? []);
+}
+
+function readShow(
+  block: Line[],
+  billing: Billing,
+  date: Day | undefined,
+  {currency}: ReadContext,
+): FoundShow {
+  const place = readPlace(billing.venue?.text ?? '');
+  const title = readTitle(billing.title?.text ?? '', place.name);
+  const venueAt = billing.venue ? block.indexOf(billing.venue) : Infinity;
+  const addresses = block
+    .filter(
+      (line, index) =>
+        (line.label || (index > venueAt && index <= venueAt + 2)) &&
+        isAddress(line),
+    )
+    .map(({label, text}) => ({
+      ...(label === 'city' ? readCity(text) : readPlace(text)),
+      name: undefined,
+    }));
+  const support = [
+    ...billing.support.flatMap(line => splitActs(line.text)),
+    ...block.flatMap(actsOf),
+  ];
+  const labelledTexts = block.map(line =>
+    joinKnown([line.label, line.text], ': '),
+  );
+
+  return firstKnown(
+    title.show,
+    {
+      date,
+      acts: supportActs(uniqBy(support, matchKey)),
+      venue: venueFrom(
+        {...place, name: place.name && calmCapitals(place.name)},
+        title.place,
+        ...addresses,
+      ),
+      doorsTime: findDoorsTime(labelledTexts.join('\n')),
+    },
+    findTicketPrice(labelledTexts, currency),
+  );
+}

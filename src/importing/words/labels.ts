@@ -1,0 +1,42 @@
+import {matchKey} from '../../domain/names';
+import {wholeText} from './patterns';
+
+export const DOORS = `doors?(?: opens?| time| opening)?, gates?(?: opens?), einlass(?:beginn|zeit)?, t[üu]r[öo]ffnung,
+  ouverture(?: des portes)?, portes, apertura(?: de)?(?: puertas)?, puertas, (?:zaal|deuren|deur) open, deuren, 開場(?:時間)?`;
+
+/** What a ticket calls its fields, without accents. `other` lists the labels whose values are of no use. */
+const LABEL_WORDS = {
+  event: `event(?: name| title)?, artists?, artiste, artista, artiest, headliner, performer, act, band, title, what, concert,
+    veranstaltung, kunstler, konzert, evenement, spectacle, evento, concierto, espectaculo, voorstelling, 公演名?,
+    イベント名?, アーティスト名?, 出演者?`,
+  venue: `venue(?: name)?, (?:event )?location, where, place, ort, veranstaltungsort, spielstatte, spielort, wo, salle, lieu, ou,
+    recinto, lugar, sala, donde, locatie, zaal, waar, 会場名?, 場所`,
+  address: `(?:venue )?address, adresse, anschrift, direccion, adres, 住所`,
+  city: `city, town, stadt, ville, ciudad, stad`,
+  date: `(?:event |show |concert )?date(?: ?(?:&|and|/) ?time)?, when, termin, wann, (?:veranstaltungs)?datum(?: ?(?:&|und|en|/) ?(?:uhrzeit|zeit|tijd))?,
+    date et heure, quand, seance, fecha(?: y hora| del evento)?, cuando, wanneer, 公演日時?, 開催日時?, 日時, 日程`,
+  doors: DOORS,
+  start: `(?:start |show ?)?time, starts?, show, beginn, uhrzeit, debut, heure, inicio, hora, aanvang, tijd, 開演`,
+  support: `support(?:ing)?(?: acts?)?, openers?, opening act, special guests?, vorband, vorgruppe, (?:premiere|1ere) partie,
+    teloner[oa]s?, artista invitad[oa], voorprogramma, ゲスト`,
+  price: `(?:ticket |unit )?price, face value, cost, (?:einzel|ticket)?preis, prix(?: unitaire)?, precio, prijs, (?:チケット)?料金`,
+  quantity: `qty, quantity, (?:number of )?tickets, anzahl, menge, quantite, cantidad, entradas, aantal, 枚数`,
+  subject: `subject, betreff, objet, asunto, onderwerp, 件名`,
+  header: `from, to, cc, sent, reply-to, von, an, gesendet, de, a, envoye, para, enviado, van, aan, verzonden`,
+  other: `(?:customer |guest )?name, attendee, customer, (?:ticket ?)?holder, buyer, promoter, organi[sz]er, sec, section, row, seats?, block,
+    gate, entrance, level, (?:ticket )?type, (?:order|booking|purchase|payment|delivery|transaction)(?: date| number| reference| id| no\\.?)?,
+    (?:ordered|purchased|booked)(?: on)?, reference, bereich, reihe, platz, veranstalter, bestell(?:datum|nummer), kaufdatum, nom, rang,
+    date (?:de commande|d'achat), nombre, fila, asiento, fecha de compra, naam, rij, stoel, besteldatum, 購入日時?, 申込日時?`,
+};
+
+export type Label = keyof typeof LABEL_WORDS;
+
+const LABELS = Object.entries(LABEL_WORDS).map(([label, words]) => ({
+  label: label as Label,
+  pattern: wholeText(words),
+}));
+
+export function labelNamed(text: string): Label | undefined {
+  const key = matchKey(text).replace(/ ?:$/, '');
+  return LABELS.find(({pattern}) => pattern.test(key))?.label;
+}

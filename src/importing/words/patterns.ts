@@ -1,0 +1,21 @@
+// A word table is a string of regular expressions with commas between them.
+
+const LETTER = '[a-z0-9À-ÖØ-öø-ž]';
+
+export function anyOf(table: string): string {
+  return `(?:${table.trim().split(/,\s+/).join('|')})`;
+}
+
+/** Finds one of the words, but not inside another: "Candice" does not hold "dice". */
+export function wholeWord(table: string, flags: string = 'i'): RegExp {
+  return new RegExp(`(?<!${LETTER})${anyOf(table)}(?!${LETTER})`, flags);
+}
+
+export function wholeText(table: string): RegExp {
+  return new RegExp(`^${anyOf(table)}$`, 'i');
+}
+
+/** Removes the punctuation that is left at the ends when a line is cut up. */
+export function trimMarks(text: string): string {
+  return text.replace(/^[\s,;:|·•–—/+-]+|[\s,;:|·•–—/(@-]+$/g, '');
+}

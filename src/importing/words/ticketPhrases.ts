@@ -1,0 +1,50 @@
+import {anyOf, wholeText, wholeWord} from './patterns';
+
+/** What comes before the show's name in a subject line or a sentence. */
+export const LEAD_IN = new RegExp(
+  `${anyOf(`you['’]?(?:re| are) (?:going|off|all set) (?:to(?: see)?|for), you['’]re seeing, (?:tickets?|passes) (?:to see|to(?! (?:you|your|a|the (?:event|wait|show|venue|door)))|for),
+    (?:order|booking|purchase|confirmation|receipt|reservation)(?: details| confirmed)? for, (?:tickets?|karten|bestellung) für,
+    (?:billets?|places?|commande|réservation) pour(?: le concert de)?, (?:entradas?|compra) para(?: ver a| el concierto de)?, vas a ver a,
+    (?:tickets?|kaarten|bestelling) voor, je gaat naar`)}:? (?<rest>.+)`,
+  'i',
+);
+
+/** What follows the show's name in such a sentence. */
+export const LEAD_OUT = new RegExp(
+  `(?: ${anyOf(`(?:is|are|has been|have been) (?:now )?(?:here|confirmed|attached|ready|booked|complete|on (?:its|their|the) way), have arrived,
+    (?:sind|ist) (?:da|bestätigt), (?:sont|est) (?:confirm|disponible|prêt)\\S*, est[áa]n? (?:confirmad|list)\\S*, (?:zijn|is) (?:bevestigd|binnen), staan klaar`)}.*|(?<=[^!.]{3})[!.])$`,
+  'i',
+);
+
+/** Marks a date as that of the order, the payment or the delivery. */
+export const OTHER_DATE =
+  wholeWord(`order(?:ed)?, placed, purchased?, bought, booked, paid, payment, charged, invoice, issued, printed, sent, wrote, deliver(?:y|ed),
+  dispatched, available, until, before, expires?, deadline, refunds?, originally, on-? ?sale, will, you['’]ll, bestell\\w*, gekauft, kauf\\w*, rechnung\\w*, abgebucht,
+  versand\\w*, commande, achat, disponibles?, [àa] partir, compra, pedido, bestel\\w*, betaald, uiterlijk, 購入, 発券, 申込, 支払, 入金`);
+
+/** Tells an order or a ticket from a newsletter. */
+export const PURCHASE = wholeWord(
+  `order, booking, confirm\\w*, receipt, total, admission, your tickets?, sec(?:tion)?, seats?, doors, bestell\\w*, einlass, commande, compra, pedido, bestel\\w*, 購入, 当選`,
+);
+
+/** The heading over a list of other shows. */
+export const ADVERTS =
+  wholeWord(`(?:fans|customers|people) also, you (?:may|might) (?:also )?(?:like|enjoy|love), recommended(?: for you| events| shows), more (?:events|shows|gigs),
+  also (?:coming|on sale), coming (?:soon|up), upcoming (?:shows|events) (?:at|near), don['’]t miss, könnte (?:ihnen|dir|sie|dich) (?:auch )?\\S+, unsere (?:tipps|empfehlungen),
+  vous aimerez, [àa] découvrir, te (?:puede|podría) (?:interesar|gustar), ook (?:leuk|interessant), おすすめ`);
+
+/** Words of the shop, the app or the phone, which a show's name hardly ever holds. */
+export const SHOP_TALK =
+  wholeWord(`\\w*tickets?\\w*, orders?, booking, confirm\\w*, receipt, purchase, payment, reference, ref, account, (?:sub)?total, fees?, admission, admit,
+  standing, seated, stalls, seats?, row, section, ga, barcode, qr, wallet, thanks?, thank you, your, you['’](?:re|ve|ll), details, information, summary, privacy, terms, unsubscribe,
+  refunds?, all ages, (?:view|add to|get|open in|send to|show) (?:a |the )?(?:map|calendar|directions|app|friend|code|in browser|online), lte, [45]g, inbox, visa, mastercard, paypal,
+  ihre?, deine?, bestell\\w*, \\w*bestätigung, danke?, \\w*platz(?!,? \\d), platzwahl, innenraum, meine, votre, vos, merci, commande, (?:e-)?billet\\w*, mes, fosse, placement, tarif, cat[ée]gorie, récapitulatif,
+  tus?, mis, gracias, compra, pedido, entradas?, resumen, je, jouw, uw, mijn, bedankt, bestel\\w*, \\w+plaats, チケット, 購入, ありがとう, 様, 番号`);
+
+export const GREETING =
+  /^(?:hi|hey|hello|dear|hallo|guten tag|liebe[r]?|sehr geehrter?|bonjour|salut|¡?hola|hoi|beste)\b(?:.*[,!:]| \S+)?$/i;
+
+export const BUTTON =
+  wholeText(`done, back, close, share, help, more, menu, home, search, transfer, sell, resell, info, (?:event|venue|more) info(?:rmation)?, directions, map, upcoming, past, plans, going, interested, saved, discover, explore, profile, settings, overview, line-?up,
+  (?:my )?(?:events|shows|gigs|plans), music, sports?, concerts, theat(?:re|er), adult, floor, balcony, vip, early bird, free, reply, forward, today, tonight, fertig, zurück, teilen, suche, mehr,
+  retour, partager, ok, volver, listo, compartir, terug, delen, gereed, 完了, 戻る`);

@@ -1,0 +1,90 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {joinKnown} from '../../../domain/words';
+import type {CheckedCandidate, Decision} from '../../../importing/review';
+import {space} from '../../../theme/metrics';
+import {AppText} from '../../../ui/AppText';
+import {Card} from '../../../ui/Card';
+import {Chip} from '../../../ui/Chip';
+import {ChoiceChips, type Choice} from '../../../ui/ChoiceChips';
+import {FoundShowSummary} from './FoundShowSummary';
+
+interface Props {
+  candidate: CheckedCandidate;
+  decision: Decision | undefined;
+  onDecide(decision: Decision): void;
+  /** Opens it in the form. */
+  onFinish(): void;
+}
+
+const NEW_CHOICES: Choice<Decision>[] = [
+  {value: 'skip', label: 'Skip'},
+  {value: 'add', label: 'Accept', icon: 'check'},
+];
+const DUPLICATE_CHOICES: Choice<Decision>[] = [
+  {value: 'skip', label: 'Skip'},
+  {value: 'add', label: 'Keep both'},
+  {value: 'merge', label: 'Merge'},
+];
+
+export function CandidateCard({
+  candidate,
+  decision,
+  onDecide,
+  onFinish,
+}: Props): ReactNode {
+  const {show, group, reason, rows, canSave} = candidate;
+  const origin =
+    rows && `${rows.length === 1 ? 'Row' : 'Rows'} ${rows.join(', ')}`;
+  const canFinish =
+    group === 'needsLook' || (group === 'skipped' && show.date !== undefined);
+
+  return (
+    <Card style={styles.card}>
+      {(group !== 'skipped' || show.artist !== undefined) && (
+        <FoundShowSummary
+          show={show}
+          isPassedOver={decision === 'skip' || group === 'skipped'}
+        />
+      )}
+      <View style={styles.foot}>
+        <AppText
+          variant="caption"
+          tone={group === 'needsLook' ? 'warning' : 'secondary'}
+          numberOfLines={5}
+          style={styles.reason}>
+          {joinKnown([origin, reason])}
+        </AppText>
+        {canSave ? (
+          <ChoiceChips
+            label={show.artist ?? ''}
+            choices={group === 'duplicate' ? DUPLICATE_CHOICES : NEW_CHOICES}
+            value={decision}
+            onChange={onDecide}
+          />
+        ) : (
+          canFinish && (
+            <Chip
+              aria-label={`Open ${show.artist ?? origin} in the form`}
+              icon="pencil-outline"
+              label={group === 'skipped' ? 'Add anyway' : 'Finish'}
+              onPress={onFinish}
+            />
+          )
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingVertical: space.sm},
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  reason: {flexGrow: 1, flexBasis: 100, paddingVertical: space.sm},
+});

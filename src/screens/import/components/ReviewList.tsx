@@ -1,0 +1,110 @@
+import {FlashList} from '@shopify/flash-list';
+import {groupBy} from 'es-toolkit/array';
+import {sumBy} from 'es-toolkit/math';
+import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {CANDIDATE_GROUPS, type CandidateGroup} from '../../../importing/found';
+import type {CheckedCandidate} from '../../../importing/review';
+import type {Batch} from '../../../state/readInput';
+import {space} from '../../../theme/metrics';
+import {AppText} from '../../../ui/AppText';
+import {ChoiceChips} from '../../../ui/ChoiceChips';
+import {useFormat} from '../../../ui/useFormat';
+import {useAddConcert} from '../../diary/useAddConcert';
+import type {Decisions} from '../useDecisions';
+import {CandidateCard} from './CandidateCard';
+import {GROUP_LABELS, GroupHeading} from './GroupHeading';
+
+type Row = CandidateGroup | CheckedCandidate;
+
+export function ReviewList({
+  batch,
+  decisions,
+}: {
+  batch: Batch;
+  decisions: Decisions;
+}): ReactNode {
+  const format = useFormat();
+  const addConcert = useAddConcert();
+  const [filter, setFilter] = useState<CandidateGroup | null>(null);
+  const members = useMemo(
+    () => groupBy(batch.candidates, candidate => candidate.group),
+    [batch],
+  );
+  const groups = useMemo(
+    () => CANDIDATE_GROUPS.filter(group => group in members),
+    [members],
+  );
+  const rows = useMemo(
+    () =>
+      (filter ? [filter] : groups).flatMap((group): Row[] => [
+        group,
+        ...members[group],
+      ]),
+    [filter, groups, members],
+  );
+  const rowCount = sumBy(
+    batch.candidates,
+    candidate => candidate.rows?.length ?? 0,
+  );
+
+  const renderRow = ({item}: {item: Row}): ReactElement =>
+    typeof item === 'string' ? (
+      <GroupHeading
+        group={item}
+        candidates={members[item]}
+        decisions={decisions}
+      />
+    ) : (
+      <View style={styles.card}>
+        <CandidateCard
+          candidate={item}
+          decision={decisions.on(item)}
+          onDecide={decision => decisions.decide([item], decision)}
+          onFinish={() => addConcert({...item.show, source: batch.source})}
+        />
+      </View>
+    );
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <AppText variant="secondary" tone="secondary" numberOfLines={2}>
+          {rowCount > 0
+            ? `${format.count(rowCount, 'row')} from ${batch.name}`
+            : batch.name}
+          . Nothing is saved yet.
+        </AppText>
+        {groups.length > 1 && (
+          <ChoiceChips
+            scrolls
+            label="Show only"
+            choices={[
+              {value: null, label: 'All'},
+              ...groups.map(value => ({
+                value,
+                label: `${GROUP_LABELS[value]} ${format.number(members[value].length)}`,
+              })),
+            ]}
+            value={filter}
+            onChange={setFilter}
+          />
+        )}
+      </View>
+      <FlashList
+        key={filter}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={row => (typeof row === 'string' ? row : row.key)}
+        getItemType={row => typeof row}
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {gap: space.xs, paddingHorizontal: space.gutter},
+  list: {paddingHorizontal: space.gutter, paddingBottom: space.group},
+  card: {paddingBottom: space.md},
+});

@@ -1,0 +1,34 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {space} from '../../../theme/metrics';
+import {BarHeader} from '../../../ui/BarHeader';
+import {PinnedBar} from '../../../ui/PinnedBar';
+import {Screen} from '../../../ui/Screen';
+
+interface Props {
+  title: string;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function ScrollPage({title, footer, children}: Props): ReactNode {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Screen>
+      <BarHeader title={title} />
+      <ScrollView
+        contentContainerStyle={[
+          styles.content,
+          !footer && {paddingBottom: bottom + space.gutter},
+        ]}>
+        {children}
+      </ScrollView>
+      {footer ? <PinnedBar>{footer}</PinnedBar> : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: space.card, padding: space.gutter, paddingTop: space.sm},
+});

@@ -1,0 +1,127 @@
+import {keyBy} from 'es-toolkit/array';
+import type {
+  ConcertDraft,
+  ConcertSource,
+  Familiarity,
+} from '../../domain/concert';
+import type {Day} from '../../domain/dates';
+import {mergeDrafts} from '../../domain/mergeDrafts';
+import {isSameName} from '../../domain/names';
+import type {AnyFields} from '../../domain/records';
+import {changedFields} from '../../domain/stamps';
+import type {FoundShow} from '../../importing/found';
+import {mapInSlices} from '../../importing/inSlices';
+import {draftOf} from '../../importing/review';
+import {changeConcerts} from '../concerts/changeConcerts';
+import {duplicateKey, findDuplicates} from '../concerts/findDuplicates';
+import {readConcerts} from '../concerts/readConcerts';
+import {stageConcertEdit, stageNewConcert} from '../concerts/stageConcert';
+import type {Diary} from '../Diary';
+import type {Change} from '../records/Change';
+import {putRows} from '../sql';
+import {markReviewed} from './reviewedEvents';
+
+export interface ImportRequest {
+  /** What the list of past imports calls it. */
+  name: string;
+  source: ConcertSource;
+  /** Needed unless every show is merged. */
+  familiarity?: Familiarity;
+  add: FoundShow[];
+  /** These fill the blanks of the saved show with the same artist and date. */
+  merge: FoundShow[];
+  /** The calendar events not to offer again. */
+  eventKeys: string[];
+}
+
+export interface PastImport {
+  id: string;
+  name: string;
+  day: Day;
+  addedCount: number;
+  mergedCount: number;
+}
+
+/** The fields that a merge changed, as they were on each side of it. */
+export interface MergedFields {
+  before: AnyFields;
+  after: AnyFields;
+}
+
+/** One transaction: every show is saved, along with what it takes to undo that, or nothing is. */
+export function saveImport(
+  diary: Diary,
+  request: ImportRequest,
+): Promise<PastImport> {
+  const {name, source, familiarity = 'new', eventKeys} = request;
+  const {clock, randomId} = diary.services;
+  const asDraft = (show: FoundShow): ConcertDraft =>
+    draftOf({...show, source, familiarity});
+
+  return changeConcerts(diary, async change => {
+    const unmatched = await stageMerges(
+      diary,
+      change,
+      request.merge.map(asDraft),
+    );
+    const added = [...request.add, ...unmatched];
+    await mapInSlices(added, show =>
+      stageNewConcert(change, randomId(), asDraft(show), clock.now()),
+    );
+
+    const done = {
+      id: randomId(),
+      name,
+      day: diary.today(),
+      addedCount: added.length,
+      mergedCount: request.merge.length - unmatched.length,
+    };
+    const concerts = (await change.transitions('concert')).map(
+      ({id, before, after}) => ({
+        importId: done.id,
+        concertId: id,
+        merged: before && after && JSON.stringify(mergedFields(before, after)),
+      }),
+    );
+    change.runLocally([
+      ...putRows('imports', [done]),
+      ...putRows('importedConcerts', concerts),
+      ...markReviewed(eventKeys, done.id),
+    ]);
+    return done;
+  });
+}
+
+function mergedFields(before: AnyFields, after: AnyFields): MergedFields {
+  return {
+    before: changedFields(after, before),
+    after: changedFields(before, after),
+  };
+}
+
+/** Gives back the drafts whose show has been deleted since the preview. */
+async function stageMerges(
+  diary: Diary,
+  change: Change,
+  drafts: ConcertDraft[],
+): Promise<ConcertDraft[]> {
+  const duplicates = await findDuplicates(diary.db, drafts);
+  const concerts = await readConcerts(diary, [...duplicates.values()].flat());
+  const saved = keyBy(concerts, concert => concert.id);
+
+  const unmatched = await mapInSlices(drafts, draft => {
+    const twins = (duplicates.get(duplicateKey(draft)) ?? []).flatMap(
+      id => saved[id] ?? [],
+    );
+    const twin =
+      twins.find(({venue}) =>
+        isSameName(venue?.name ?? '', draft.venue?.name ?? ''),
+      ) ?? twins[0];
+    if (!twin) {
+      return [draft];
+    }
+    stageConcertEdit(change, twin.id, twin, mergeDrafts(twin, draft));
+    return [];
+  });
+  return unmatched.flat();
+}
