@@ -19,7 +19,9 @@ export const tour: Tour = async (app, snap) => {
   await app.tap(/^Import \d/);
   await app.choose('Fan');
   await snap('save');
-  await app.tap(/^Save only/);
+  await app.tap('Make room for all');
+  await app.tap('Start 14-day free trial');
+  await app.tap('Save to my diary');
   await app.button('Import more').waitFor();
   await snap('done');
   await app.tap('Import more');
@@ -30,7 +32,7 @@ export const tour: Tour = async (app, snap) => {
   await app.tap('Read it');
   await snap('draft');
   await app.tap('Close');
-  await app.tap('Back');
+  await app.tap('Close');
 
   await pickFile(
     app,
@@ -63,9 +65,9 @@ export const tour: Tour = async (app, snap) => {
   await app.tap('Back');
 
   await pickFile(app, /^Wallet pass/, 'ticket.pkpass', 'Not found');
-  await app.button(/10 added/).scrollIntoViewIfNeeded();
+  await app.button(/\d added/).scrollIntoViewIfNeeded();
   await snap('broken-file');
-  await app.tap(/10 added/);
+  await app.tap(/\d added/);
   await snap('undo');
   await app.tap('Keep it');
 

@@ -74,7 +74,7 @@ export async function scanCalendar(
     status: 'done',
     eventCount,
     batch: {
-      name: 'Calendar scan',
+      name: 'Your calendar',
       source: 'calendar',
       isScan: true,
       candidates,

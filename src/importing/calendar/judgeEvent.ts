@@ -12,6 +12,7 @@ import {
   SALE,
   SHOW,
   SPORT,
+  TEAM,
   TICKET,
   TOUR,
   TRAVEL,
@@ -137,6 +138,7 @@ function isSomethingElse(event: CalendarEvent, known: KnownNames): boolean {
     known.artists.has(matchKey(nameIn(title)));
   const isSport =
     FIXTURE.test(title) ||
+    (title.match(TEAM)?.length ?? 0) >= (/ (?:at|@) /.test(title) ? 1 : 2) ||
     (SPORT.test(`${title} ${notes}`) && !findDoorsTime(notes));
   // "Artist - Presale" at a venue in the evening is a kind of ticket, and not a reminder to buy one.
   const isSaleReminder =

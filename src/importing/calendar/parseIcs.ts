@@ -1,17 +1,20 @@
-import {TZDate} from '@date-fns/tz';
+import {memoize} from 'es-toolkit/function';
+import {attempt} from 'es-toolkit/util';
 import ICAL from 'ical.js';
-import {clockTimeOf, dayOf} from '../../domain/dates';
 import {joinKnown} from '../../domain/words';
 import type {CalendarEvent} from '../../services/calendar';
 import {checkRowCount, parseOrRefuse} from '../limits';
+import {readTimestamp} from '../text/timestamps';
 
 type Component = InstanceType<typeof ICAL.Component>;
 
 export function parseIcs(text: string): CalendarEvent[] {
   return parseOrRefuse('calendar file', () => {
-    // Feeds leave out VALUE=DATE, without which the library expects a time.
+    // The library takes no spaces after a value, and expects a time where a feed leaves out VALUE=DATE.
     const mended = text
       .trim()
+      .replace(/\r\n?/g, '\n')
+      .replace(/(?<![ \t])[ \t]+\n(?![ \t])/g, '\n')
       .replace(/^DTSTART:(?=\d{8}\s*$)/gm, 'DTSTART;VALUE=DATE:');
     const parsed = ICAL.parse(mended);
     const calendars: unknown[][] =
@@ -64,8 +67,29 @@ function wallClockOf(start: string, zone: string): string {
   if (!start.endsWith('Z')) {
     return start.slice(0, 'yyyy-mm-ddThh:mm'.length);
   }
-  const zoned = zone ? new TZDate(start, zone) : undefined;
-  const moment =
-    zoned && !Number.isNaN(zoned.getTime()) ? zoned : new Date(start);
-  return `${dayOf(moment)}T${clockTimeOf(moment)}`;
+  const parts = zone && clockIn(zone)?.formatToParts(new Date(start));
+  if (!parts) {
+    const {date, time} = readTimestamp(start);
+    return `${date}T${time}`;
+  }
+  const {year, month, day, hour, minute} = Object.fromEntries(
+    parts.map(({type, value}) => [type, value]),
+  );
+  return `${year}-${month}-${day}T${hour}:${minute}`;
 }
+
+/** Null for a zone that the phone does not know. */
+const clockIn = memoize(
+  (timeZone: string) =>
+    attempt(
+      () =>
+        new Intl.DateTimeFormat('en-GB', {
+          timeZone,
+          year: 'numeric',
+          month: '2-digit',
+          day: '2-digit',
+          hour: '2-digit',
+          minute: '2-digit',
+        }),
+    )[1],
+);

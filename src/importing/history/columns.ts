@@ -1,4 +1,5 @@
 import {maxBy} from 'es-toolkit/array';
+import {mapValues} from 'es-toolkit/object';
 import {matchKey} from '../../domain/names';
 import {wholeText} from '../words/patterns';
 
@@ -88,13 +89,24 @@ const VAGUE_HEADINGS: [Column, RegExp][] = [
   ['venue', VAGUE_PLACE],
   ['city', VAGUE_PLACE],
 ];
+const PLAIN_HEADINGS = mapValues(COLUMNS, ({headings}) => wholeText(headings));
 const HEADINGS: [Column, RegExp][] = [
-  ...Object.entries(COLUMNS).map(([column, {headings}]): [Column, RegExp] => [
-    column as Column,
-    wholeText(headings),
-  ]),
+  ...(Object.entries(PLAIN_HEADINGS) as [Column, RegExp][]),
   ...VAGUE_HEADINGS,
 ];
+
+const FOUND_BY_WORD: Column[] = [
+  'support',
+  'companions',
+  'rating',
+  'price',
+  'date',
+  'city',
+  'artist',
+  'venue',
+];
+const ABOUT_SOMETHING_ELSE =
+  /\b(?:not|id|url|link|count|times|genre|added|created|updated|end|bought|purchased?|origin)\b/;
 
 export const HEADER_SEARCH_ROWS = 30;
 
@@ -106,23 +118,36 @@ export function columnsNamed(headings: string[]): (Column | null)[] {
       .replace(/[^\p{L}\p{N}$£€¥]+/gu, ' ')
       .trim(),
   );
-  const columns: (Column | null)[] = keys.map(() => null);
-  for (const [column, pattern] of HEADINGS) {
+  const columns: (Column | null)[] = keys.map(numberedColumn);
+  const assign = (column: Column, isMatch: (key: string) => boolean): void => {
     const index = keys.findIndex(
-      (key, position) => !columns[position] && pattern.test(key),
+      (key, position) => !columns[position] && isMatch(key),
     );
     if (index >= 0 && !columns.includes(column)) {
       columns[index] = column;
     }
-  }
-  return columns.map(
-    (column, position) => column ?? numberedColumn(keys[position] ?? ''),
+  };
+
+  HEADINGS.forEach(([column, pattern]) =>
+    assign(column, key => pattern.test(key)),
   );
+  // In a row that has one plain heading, a telling word is enough for the others: "Total cost".
+  if (columns.some(Boolean)) {
+    FOUND_BY_WORD.forEach(column =>
+      assign(
+        column,
+        key =>
+          !ABOUT_SOMETHING_ELSE.test(key) &&
+          key.split(' ').some(word => PLAIN_HEADINGS[column].test(word)),
+      ),
+    );
+  }
+  return columns;
 }
 
 /** "Opener 1", "Opener 2". After "Band 1", the other bands are support. */
 function numberedColumn(key: string): Column | null {
-  const [, name = '', number] = /^(.+?) ?(\d+)$/.exec(key) ?? [];
+  const [, name = '', number] = /^(.+?) ?(\d\d?)$/.exec(key) ?? [];
   const [column] = HEADINGS.find(([, pattern]) => pattern.test(name)) ?? [];
   if (column === 'artist') {
     return number === '1' ? column : 'support';

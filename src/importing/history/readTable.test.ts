@@ -31,6 +31,14 @@ test('rows of one night are one show, with the rating out of 10 halved upwards',
   });
 });
 
+test('a row of totals does not change the rating scale', async () => {
+  const [show] = await showsIn(
+    'Artist,Date,Rating\nLow,2018,5\nSuede,2019,4\nTotal,,9',
+  );
+
+  expect(show.rating).toBe(5);
+});
+
 test('rows of a festival stay separate sets', async () => {
   expect(
     await showsIn(

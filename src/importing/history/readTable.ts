@@ -30,7 +30,13 @@ export async function readTable(
   layout: Layout,
   context: ReadContext,
 ): Promise<Candidate[]> {
-  const habits = findHabits(table, layout, context);
+  const habits = findHabits(
+    table.filter(
+      (texts, index) => index <= layout.headerIndex || !isTotals(texts),
+    ),
+    layout,
+    context,
+  );
   const header = table[layout.headerIndex]?.join();
   const headingCount = table[layout.headerIndex]?.length;
   const readers: CellReaders = {
@@ -90,6 +96,10 @@ function cellsByColumn(texts: string[], {columns}: Layout): Cells {
   return cells;
 }
 
+function isTotals(texts: string[]): boolean {
+  return texts.some(text => TOTALS.test(text.trim()));
+}
+
 function whyNotAShow(
   texts: string[],
   {show}: HistoryRow,
@@ -98,7 +108,7 @@ function whyNotAShow(
   if (texts.join() === header) {
     return 'Repeats the headings';
   }
-  if (texts.some(text => TOTALS.test(text.trim()))) {
+  if (isTotals(texts)) {
     return 'A row of totals';
   }
   return show.artist ? undefined : 'Has no artist and no date';

@@ -7,7 +7,7 @@ import {
   type FoundShow,
   type ReadContext,
 } from '../found';
-import {findDate} from '../text/dates';
+import {ANY_WEEKDAY, findDate} from '../text/dates';
 import {readCity, readPlace, venueFrom} from '../text/places';
 import {cleanLines} from '../text/plainText';
 import {findMoney} from '../text/prices';
@@ -24,6 +24,7 @@ import {openPass, type PassField, type Semantics} from './openPass';
 
 const NOT_A_SHOW = /Sports|Conference|Convention|Workshop/;
 const SMALL_PRINT = /^(?:id|code|number|url|terms|policy)$/i;
+const WEEKDAY = new RegExp(`^${ANY_WEEKDAY}\\.?$`, 'i');
 const CUT_SHORT = /\.\.\.$/;
 
 export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
@@ -168,6 +169,9 @@ function linesOf(field: PassField, {today}: ReadContext): Line[] {
   const caption = labelNamed(field.label ?? '')
     ? []
     : cleanLines(field.label ?? '');
+  if (WEEKDAY.test(field.label ?? '')) {
+    return labelLines([`${field.label} ${first}`], today);
+  }
   if (!label) {
     return labelLines([...caption, ...texts], today);
   }

@@ -27,7 +27,7 @@ function isStreet(part: string): boolean {
 function isStreetAddress(part: string): boolean {
   return (
     /^\d+\w? [NSEW]\.? /.test(part) ||
-    (/^\d|\d ?\w?$/.test(part) && STREET_WORD.test(part))
+    (/^\d+\w?[ -]|\d ?\w?$/.test(part) && STREET_WORD.test(part))
   );
 }
 
@@ -98,6 +98,22 @@ export function readPlace(text: string): Place {
     city: city && calmCapitals(city, 1),
     country,
   };
+}
+
+/** Reads text that is known to name a venue: "the Town Hall in Leeds". */
+export function readVenue(written: string): Place {
+  const text = written
+    .replace(/^the (?=\p{Lu})/u, '')
+    .replace(/ in (?=\p{Lu}\S+(?: \p{Lu}\S+)?(?:,|$))/u, ', ');
+  const place = readPlace(text);
+  const {name, city = '', country} = place;
+  return !name && city && text.startsWith(city) && !isKnownCity(city)
+    ? {name: city, country}
+    : place;
+}
+
+export function hasPostcode(text: string): boolean {
+  return POSTCODE.test(text);
 }
 
 /** Reads text that is known to name a city, with or without a street, a region and a country. */

@@ -11,7 +11,7 @@ const ZONE = String.raw`(?: ?\b(?:GMT|UTC|BST|CES?T|[ECMP][SD]?T|AE[SD]T|JST)\b)
 const ANY_TIME = new RegExp(TIME + ZONE, 'gi');
 const DOORS_WORD = String.raw`(?<![a-z])${anyOf(`${DOORS}, open(?=.*start)`)}`;
 const DOORS_THEN_TIME = new RegExp(
-  String.raw`${DOORS_WORD}(?:[ :@.-]|at|from|ab|um|à|dès|a las|om|vanaf){0,5}(${TIME}|\d{1,2}(?:\.\d\d)?(?![\d/+]))`,
+  String.raw`${DOORS_WORD}(?: ?/ ?(?:show|start|beginn|開演))?(?:[ :@.-]|at|from|ab|um|à|dès|a las|om|vanaf){0,5}(${TIME}|\d{1,2}(?:\.\d\d)?(?![\d/+]))`,
   'i',
 );
 const TIME_THEN_DOORS = new RegExp(

@@ -15,7 +15,7 @@ export interface Title {
 
 const EMOJI = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D/gu;
 const PREFIX = new RegExp(
-  `^(?:${anyOf(`${SHOW_WORDS}, show, event, live, tickets?, tix, sold out, new date, rescheduled, screening, fwd?, re`)} ?(?::| [-–] )|${anyOf(
+  `^(?:${anyOf(`${SHOW_WORDS}, (?:your )?(?:show|event|booking), reminder, live, tickets?, tix, sold out, new date, rescheduled, screening, fwd?, re`)} ?(?::| [-–] )|${anyOf(
     `an? (?:\\w+ )?(?:evening|night) with, (?:your )?tickets? (?:for|to), (?:going to )?see(?:ing)?(?! you), concert d[eu], concierto de, konzert(?: von)?, concert`,
   )} ) ?`,
   'i',
@@ -84,7 +84,9 @@ export function readTitle(text: string, knownVenue?: string): Title {
   const headline = mark?.index ? billing.slice(0, mark.index) : billing;
   const support = mark?.index ? billing.slice(mark.index + mark[0].length) : '';
   const [name = ''] = trimMarks(headline.replace(ASIDE, '')).split(SUBTITLE);
-  const [artist = '', ...sharing] = name.split(/ \/ | \+ (?!the )/i);
+  const [artist = '', ...sharing] = name.split(
+    isCommaList(name) ? /, / : / \/ | \+ (?!the )/i,
+  );
 
   return {
     show: {
@@ -97,6 +99,11 @@ export function readTitle(text: string, knownVenue?: string): Title {
     },
     place,
   };
+}
+
+/** Three or more names. A band with commas in its name has only one, or an "&" before its last word. */
+function isCommaList(name: string): boolean {
+  return name.split(', ').length > 2 && !/(?:&|and) \S+$/.test(name);
 }
 
 function withoutSeller(title: string): string {
@@ -121,7 +128,7 @@ function splitOffPlace(
 ): {billing: string; place: Place} {
   const marks = [...title.matchAll(AT)]
     .reverse()
-    .concat([...title.matchAll(/ [-–—|·•] |, /g)]);
+    .concat([...title.matchAll(/ [-–—|·•] |, | \(/g)]);
   for (const {0: mark, index} of marks) {
     const tail = title.slice(index + mark.length);
     const place = readPlace(tail.replace(ASIDE, ''));

@@ -1,194 +1,192 @@
-import {maxBy} from 'es-toolkit/array';
+import {maxBy, minBy} from 'es-toolkit/array';
 import {matchKey} from '../../domain/names';
 import {readPlace} from '../text/places';
-import {hasMoney} from '../text/prices';
-import {findDoorsTime, findTime} from '../text/times';
-import {
-  looksLikeBilling,
-  PRESENTS,
-  readSupportLine,
-  readTitle,
-} from '../text/titles';
+import {looksLikeBilling, readTitle} from '../text/titles';
 import {isKnownCity, VENUE_WORD} from '../words/places';
-import {findSeller} from '../words/sellers';
-import {BUTTON, GREETING, SHOP_TALK} from '../words/ticketPhrases';
 import {TOUR} from '../words/topics';
 import type {Line} from './labelLines';
+import {isAddress, isName, isPromoter, isSupport} from './lineKinds';
+
+export interface PlacedLine extends Line {
+  position: number;
+  above?: Line;
+  below?: Line;
+}
 
 /** The lines that name a show and its venue. */
 export interface Billing {
-  title?: Line;
-  venue?: Line;
+  title?: PlacedLine;
+  venue?: PlacedLine;
   /** Bare names under a headliner that a promoter presents. */
-  support: Line[];
+  support: PlacedLine[];
 }
 
 /** How many lines from its date a show's unlabelled name or venue may stand. */
 const REACH = 9;
-const CODE =
-  /\d{5}|[#©=<>_]|\S@\S|www\.|\.com\b|\d ?%|^\d+ (?:of|von|sur|de|van) \d+$|^[\d\W]*\d[\d\W]*[+)]$|^\d+(?:\/\d+)?$|^\W*[a-z]{0,2}\W*$(?<![^ -~]|[A-Z\d].|!)/;
-const SENTENCE =
-  /^\(.*\)$|[,:?。]$|\S+ \S+ \p{Ll}\S*[.!]$|(?:(?:^| )\p{Ll}+){5}/u;
-const CREDIT = /^(?:(?:presented|promoted|organi[sz]ed|hosted|powered) )?by /i;
-
-/** Whether the line could be the name of something, and is not a sentence, a button or a code. */
-function isName({text, label, date}: Line): boolean {
-  const [opening = ''] = text.split(/, | [-–—] /);
-  const isTimetable =
-    findDoorsTime(text) !== undefined ||
-    (findTime(text) !== undefined && !VENUE_WORD.test(text));
-  return (
-    !label &&
-    !date &&
-    text.length > 1 &&
-    text.length <= 140 &&
-    !isTimetable &&
-    !hasMoney(text) &&
-    !CODE.test(opening) &&
-    !isSentence(text) &&
-    !GREETING.test(text) &&
-    !BUTTON.test(text) &&
-    !SHOP_TALK.test(opening) &&
-    !isPromoter(text) &&
-    !readSupportLine(text) &&
-    (!findSeller(text) || PRESENTS.test(text))
-  );
-}
-
-function isSentence(text: string): boolean {
-  return SENTENCE.test(text) || CREDIT.test(text);
-}
-
-function isPromoter(text: string = ''): boolean {
-  return text.split(PRESENTS)[1] === '';
-}
-
-function isSupport(line: Line | undefined): boolean {
-  return (
-    line?.label === 'support' || readSupportLine(line?.text ?? '') !== undefined
-  );
-}
-
-export function isAddress(line: Line | undefined): boolean {
-  if (!line || line.label || line.date) {
-    return line?.label === 'address' || line?.label === 'city';
-  }
-  const {name, city} = readPlace(line.text);
-  return (
-    !name ||
-    (city !== undefined &&
-      /^\d+\w? |\s\d+\w?$/.test(name) &&
-      !VENUE_WORD.test(name))
-  );
-}
-
-function venueScore(line: Line, next: Line | undefined): number {
-  const {name, city, country} = readPlace(line.text);
-  if (!name || looksLikeBilling(line.text) || TOUR.test(name)) {
-    return 0;
-  }
-  const hasCity =
-    country !== undefined ||
-    isKnownCity(city ?? name.split(' ').slice(1).at(-1) ?? '');
-  return (
-    (VENUE_WORD.test(name) ? 3 : 0) +
-    (hasCity && !isAddress(line) ? 4 : 0) +
-    (isAddress(next) ? 4 : 0)
-  );
-}
 
 /** Labels decide where there are any. Otherwise the venue is the line most like a place, and the title the name nearest to it and the date. */
 export function findBilling(
-  lines: Line[],
+  block: Line[],
   dateLine: Line | undefined,
 ): Billing {
-  const at = (line: Line | undefined): number =>
-    line ? lines.indexOf(line) : -1;
-  const dateAt = at(dateLine);
-  const labelled = (label: Line['label']): Line | undefined =>
-    lines.find(line => line.label === label);
-  const names = (
-    dateLine ? lines.slice(Math.max(0, dateAt - REACH), dateAt + REACH) : lines
-  ).filter(isName);
-  const stated =
-    labelled('event') ??
-    maxBy(
-      lines.filter(line => line.label === 'mention'),
-      line => -Math.abs(at(line) - dateAt),
-    );
-  const statedArtist = matchKey(
-    readTitle(stated?.text ?? '').show.artist ?? '',
-  );
-  const repeated = names.find(
-    line => statedArtist !== '' && matchKey(line.text).includes(statedArtist),
+  const lines = block.map((line, position): PlacedLine => ({
+    ...line,
+    position,
+    above: block[position - 1],
+    below: block[position + 1],
+  }));
+  const date = dateLine && lines[block.indexOf(dateLine)];
+  const names = lines.filter(
+    line => distance(line, date) <= REACH && isName(line),
   );
 
-  const asVenue = (line: Line): number =>
-    venueScore(line, lines[at(line) + 1]) - Math.abs(at(line) - dateAt) / 4;
+  const stated = statedTitle(lines, date);
+  const printed = stated && names.find(line => repeats(line, stated));
   const venue =
-    labelled('venue') ??
-    maxBy(
-      names.filter(line => line !== repeated && asVenue(line) > 0),
-      asVenue,
+    lines.find(line => line.label === 'venue') ??
+    likeliestVenue(
+      names.filter(line => line !== printed),
+      date,
     );
-
   const titles = names.filter(
     line =>
-      line !== venue &&
-      !(isAddress(line) && (at(line) > at(venue) || /\d/.test(line.text))),
+      matchKey(line.text) !== matchKey(venue?.text ?? '') &&
+      !isAddressOf(venue, line),
   );
-  const asTitle = (line: Line): number => {
-    const above = lines[at(line) - 1];
-    const anchors = [dateAt, at(venue)].filter(index => index >= 0);
-    const isSubtitle =
-      above !== undefined &&
-      titles.includes(above) &&
-      !looksLikeBilling(line.text);
-    return (
-      (isPromoter(above?.text) ? 5 : 0) +
-      (looksLikeBilling(line.text) || isSupport(lines[at(line) + 1]) ? 3 : 0) +
-      (at(line) < Math.max(...anchors) ? 3 : 0) -
-      (isSubtitle ? 2.5 : 0) -
-      Math.min(...anchors.map(index => Math.abs(at(line) - index)))
-    );
-  };
-  const nearest =
-    dateLine || venue
-      ? maxBy(titles, asTitle)
-      : titles.find(line => looksLikeBilling(line.text));
-  const title =
-    stated?.label === 'mention'
-      ? repeated && venue
-        ? repeated
-        : stated
-      : (stated ?? nearest);
+  // A sentence may shorten the name that the ticket below it prints in full.
+  const fuller = stated?.label === 'mention' && venue ? printed : undefined;
+  const title = fuller ?? stated ?? likeliestTitle(titles, date, venue);
 
-  if (
-    venue &&
-    !venue.label &&
-    !stated &&
-    readTitle(venue.text).place.name &&
-    (!title || / (?:at|@) /.test(venue.text))
-  ) {
+  if (!stated && venue && isWholeBilling(venue, title)) {
     return {title: venue, support: []};
   }
-  const printedAt = at(repeated ?? title);
-  const below = titles.filter(
-    line =>
-      title &&
-      at(line) > printedAt &&
-      at(line) <= printedAt + 4 &&
-      !TOUR.test(line.text),
-  );
-  const isPresented = isPromoter(lines[printedAt - 1]?.text);
+  const heading = printed ?? title;
+  const under = titles.filter(line => heading && isJustUnder(heading, line));
+  if (!venue) {
+    return {
+      title,
+      venue: readTitle(title?.text ?? '').place.name ? undefined : under[0],
+      support: [],
+    };
+  }
+  const billEnd = Math.min(venue.position, date?.position ?? Infinity);
   return {
     title,
-    venue:
-      venue ??
-      (title && readTitle(title.text).place.name ? undefined : below[0]),
-    support:
-      isPresented && venue
-        ? below.filter(line => at(line) < Math.min(at(venue), dateAt))
-        : [],
+    venue,
+    support: isPromoter(heading?.above)
+      ? under.filter(line => line.position < billEnd)
+      : [],
   };
+}
+
+function distance(line: PlacedLine, other: PlacedLine | undefined): number {
+  return other ? Math.abs(line.position - other.position) : 0;
+}
+
+function statedTitle(
+  lines: PlacedLine[],
+  date: PlacedLine | undefined,
+): PlacedLine | undefined {
+  return (
+    lines.find(line => line.label === 'event') ??
+    minBy(
+      lines.filter(line => line.label === 'mention'),
+      line => distance(line, date),
+    )
+  );
+}
+
+function repeats(line: Line, title: Line): boolean {
+  const {artist} = readTitle(title.text).show;
+  return Boolean(artist && matchKey(line.text).includes(matchKey(artist)));
+}
+
+/** A city's name above the venue may be a band's. */
+function isAddressOf(venue: PlacedLine | undefined, line: PlacedLine): boolean {
+  return (
+    isAddress(line) &&
+    (line.position > (venue?.position ?? -1) || /\d/.test(line.text))
+  );
+}
+
+/** "Artist at Venue" on one line. */
+function isWholeBilling(venue: Line, otherTitle: Line | undefined): boolean {
+  return (
+    !venue.label &&
+    readTitle(venue.text).place.name !== undefined &&
+    (!otherTitle || / (?:at|@) /.test(venue.text))
+  );
+}
+
+function isJustUnder(heading: PlacedLine, line: PlacedLine): boolean {
+  return (
+    line.position > heading.position &&
+    distance(line, heading) <= 4 &&
+    !TOUR.test(line.text)
+  );
+}
+
+const pointsIf = (isTrue: boolean, points: number): number =>
+  isTrue ? points : 0;
+
+function likeliestVenue(
+  names: PlacedLine[],
+  date: PlacedLine | undefined,
+): PlacedLine | undefined {
+  const score = (line: PlacedLine): number => {
+    const {name, city, country} = readPlace(line.text);
+    if (
+      !name ||
+      isAddress(line) ||
+      looksLikeBilling(line.text) ||
+      TOUR.test(name)
+    ) {
+      return 0;
+    }
+    const lastWord = name.split(' ').slice(1).at(-1) ?? '';
+    return (
+      pointsIf(VENUE_WORD.test(name), 3) +
+      pointsIf(country !== undefined || isKnownCity(city ?? lastWord), 4) +
+      pointsIf(isAddress(line.below), 4) -
+      distance(line, date) / 4
+    );
+  };
+  // Many a band sounds like a venue, but it is named first.
+  return maxBy(
+    names.filter(line => score(line) > 0),
+    line => score(line) + pointsIf(line !== names[0], 1),
+  );
+}
+
+function likeliestTitle(
+  titles: PlacedLine[],
+  date: PlacedLine | undefined,
+  venue: PlacedLine | undefined,
+): PlacedLine | undefined {
+  const anchors = [date, venue].filter(line => line !== undefined);
+  if (anchors.length === 0) {
+    return titles.find(line => looksLikeBilling(line.text));
+  }
+  const isCheer = (line: Line): boolean => line.text.endsWith('!');
+  return maxBy(titles, line => {
+    const isBilling = looksLikeBilling(line.text);
+    const isSubtitle =
+      !isBilling &&
+      titles.some(
+        other => other.position === line.position - 1 && !isCheer(other),
+      );
+    return (
+      pointsIf(isPromoter(line.above), 5) +
+      pointsIf(
+        isBilling || (isSupport(line.below) && !TOUR.test(line.text)),
+        3,
+      ) +
+      pointsIf(
+        anchors.some(anchor => line.position < anchor.position),
+        3,
+      ) -
+      pointsIf(isSubtitle, 2.5) -
+      Math.min(...anchors.map(anchor => distance(line, anchor)))
+    );
+  });
 }

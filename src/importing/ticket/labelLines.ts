@@ -25,6 +25,8 @@ const AFTER_DATE =
 const WRAP =
   /(?<=[^\n] (?:of|the|and|with|w\/|[&+]))\n|\n(?=& |(?:and|\+) the )/gi;
 
+const SOON = /^(?:tonight|today|tomorrow|(?:this|next) \w+day)\b/i;
+
 export function labelLines(texts: string[], today: Day): Line[] {
   const lines = pairLabels(texts.join('\n').replace(WRAP, ' ').split('\n'));
   return lines
@@ -54,7 +56,9 @@ function splitSentence(line: Line, today: Day): Line[] {
 
   const mentioned = LEAD_IN.exec(line.text)?.groups?.rest;
   const isMention =
-    mentioned !== undefined && !/^\p{Ll}+ \p{Ll}/u.test(mentioned);
+    mentioned !== undefined &&
+    !/^\p{Ll}+ \p{Ll}/u.test(mentioned) &&
+    !SOON.test(mentioned);
   const text = isMention ? mentioned : line.text;
   const nameLabel = isMention ? 'mention' : label;
   const nameLine = (name: string): Line => ({
@@ -80,8 +84,9 @@ function splitSentence(line: Line, today: Day): Line[] {
   if (dateLine.label) {
     return [dateLine];
   }
+  const opening = withoutTimes(before).replace(BEFORE_DATE, '');
   return [
-    nameLine(trimMarks(before.replace(BEFORE_DATE, ''))),
+    nameLine(opening.endsWith(':') ? '' : trimMarks(opening)),
     dateLine,
     {
       text: trimMarks(

@@ -10,15 +10,16 @@ import {
 } from '../found';
 import {calmCapitals} from '../text/capitals';
 import {settleDate, usualDateOrder} from '../text/dates';
-import {readCity, readPlace, venueFrom} from '../text/places';
+import {readCity, readPlace, readVenue, venueFrom} from '../text/places';
 import {cleanLines} from '../text/plainText';
 import {findTicketPrice} from '../text/prices';
 import {findDoorsTime, findTime} from '../text/times';
 import {readSupportLine, readTitle, splitActs} from '../text/titles';
-import {ADVERTS, PURCHASE} from '../words/ticketPhrases';
-import {FIXTURE, PARCEL, SALE, TICKET, TRAVEL} from '../words/topics';
-import {findBilling, isAddress, type Billing} from './findBilling';
+import {ADVERTS, PURCHASE, SALES_PITCH} from '../words/ticketPhrases';
+import {FIXTURE, OTHER_ORDER, SALE, TICKET, TRAVEL} from '../words/topics';
+import {findBilling, type Billing} from './findBilling';
 import {labelLines, type Line} from './labelLines';
+import {isAddress} from './lineKinds';
 
 /** An order comes first in its mail. What lies beyond this is terms and conditions. */
 const MAX_LINES = 600;
@@ -68,9 +69,10 @@ export function readTicketLines(
 function isAboutSomethingElse(text: string): boolean {
   const isJourney =
     new Set(text.toLowerCase().match(TRAVEL)).size >= 2 && !findDoorsTime(text);
-  const isNewsletter = SALE.test(text) && !PURCHASE.test(text);
-  const isParcel = PARCEL.test(text) && !TICKET.test(text);
-  return isJourney || isNewsletter || isParcel;
+  const isNewsletter =
+    (SALE.test(text) || SALES_PITCH.test(text)) && !PURCHASE.test(text);
+  const isOtherOrder = OTHER_ORDER.test(text) && !TICKET.test(text);
+  return isJourney || isNewsletter || isOtherOrder;
 }
 
 function withoutAdverts(lines: Line[]): Line[] {
@@ -88,9 +90,9 @@ function isOtherDate({label}: Line): boolean {
 /** Shows start at round times, and purchases happen at any. */
 function dateScore({text, label, date}: Line): number {
   const time = findTime(text);
-  const timeScore = time && /[05]$/.test(time) ? 1 : -4;
+  const timeScore = time && /[05]$/.test(time) ? 1.5 : -4;
   return (
-    (label === 'date' ? 2 : 0) +
+    (label === 'date' ? 1 : 0) +
     (date?.weekday === undefined ? 0 : 2) +
     (time ? timeScore : 0)
   );
@@ -111,12 +113,16 @@ function splitIntoShows(lines: Line[]): {block: Line[]; dateLine?: Line}[] {
   }
 
   const {title, venue} = findBilling(
-    lines.slice(0, first + 1).filter(line => line.label !== 'mention'),
+    lines
+      .slice(0, first + 1)
+      .map((line): Line =>
+        line.label === 'mention' ? {...line, label: 'other'} : line,
+      ),
     dateLines[0],
   );
   const lead = Math.max(
     0,
-    ...[title, venue].map(line => (line ? first - lines.indexOf(line) : 0)),
+    ...[title, venue].map(line => (line ? first - line.position : 0)),
   );
   const starts = positions.map((position, index) => {
     const previous = positions[index - 1];
@@ -151,9 +157,9 @@ function readShow(
   date: Day | undefined,
   {currency}: ReadContext,
 ): FoundShow {
-  const place = readPlace(billing.venue?.text ?? '');
+  const place = readVenue(billing.venue?.text ?? '');
   const title = readTitle(billing.title?.text ?? '', place.name);
-  const venueAt = billing.venue ? block.indexOf(billing.venue) : Infinity;
+  const venueAt = billing.venue?.position ?? Infinity;
   const addresses = block
     .filter(
       (line, index) =>

@@ -1,11 +1,11 @@
-import {anyOf, wholeText, wholeWord} from './patterns';
+import {anyOf, wholeWord} from './patterns';
 
 /** What comes before the show's name in a subject line or a sentence. */
 export const LEAD_IN = new RegExp(
   `${anyOf(`you['’]?(?:re| are) (?:going|off|all set) (?:to(?: see)?|for), you['’]re seeing, (?:tickets?|passes) (?:to see|to(?! (?:you|your|a|the (?:event|wait|show|venue|door)))|for),
     (?:order|booking|purchase|confirmation|receipt|reservation)(?: details| confirmed)? for, (?:tickets?|karten|bestellung) für,
     (?:billets?|places?|commande|réservation) pour(?: le concert de)?, (?:entradas?|compra) para(?: ver a| el concierto de)?, vas a ver a,
-    (?:tickets?|kaarten|bestelling) voor, je gaat naar`)}:? (?<rest>.+)`,
+    (?:tickets?|kaarten|bestelling)(?: gekocht)? voor, je gaat naar`)}:? (?<rest>.+)`,
   'i',
 );
 
@@ -39,12 +39,21 @@ export const SHOP_TALK =
   standing, seated, stalls, seats?, row, section, ga, barcode, qr, wallet, thanks?, thank you, your, you['’](?:re|ve|ll), details, information, summary, privacy, terms, unsubscribe,
   refunds?, all ages, (?:view|add to|get|open in|send to|show) (?:a |the )?(?:map|calendar|directions|app|friend|code|in browser|online), lte, [45]g, inbox, visa, mastercard, paypal,
   ihre?, deine?, bestell\\w*, \\w*bestätigung, danke?, \\w*platz(?!,? \\d), platzwahl, innenraum, meine, votre, vos, merci, commande, (?:e-)?billet\\w*, mes, fosse, placement, tarif, cat[ée]gorie, récapitulatif,
-  tus?, mis, gracias, compra, pedido, entradas?, resumen, je, jouw, uw, mijn, bedankt, bestel\\w*, \\w+plaats, チケット, 購入, ありがとう, 様, 番号`);
+  tus?, mis, gracias, compra, pedido, orden, boletos?, entradas?, resumen, je, jouw, uw, mijn, bedankt, bestel\\w*, \\w+plaats, チケット, 購入, ありがとう, 様, 番号`);
 
 export const GREETING =
-  /^(?:hi|hey|hello|dear|hallo|guten tag|liebe[r]?|sehr geehrter?|bonjour|salut|¡?hola|hoi|beste)\b(?:.*[,!:]| \S+)?$/i;
+  /^(?:congrat\w+|glückwunsch|félicitations|¡?enhorabuena|gefeliciteerd|hi|hey|hello|dear|hallo|guten tag|liebe[r]?|sehr geehrter?|bonjour|salut|¡?hola|hoi|beste)\b(?:.*[,!:]| \S+)?$/i;
 
-export const BUTTON =
-  wholeText(`done, back, close, share, help, more, menu, home, search, transfer, sell, resell, info, (?:event|venue|more) info(?:rmation)?, directions, map, upcoming, past, plans, going, interested, saved, discover, explore, profile, settings, overview, line-?up,
+const BUTTON =
+  anyOf(`done, back, close, share, help, more, menu, home, search, transfer, sell, resell, info, (?:event|venue|more) info(?:rmation)?, directions, map, upcoming, past, plans, going, interested, saved, discover, explore, profile, settings, overview, line-?up,
   (?:my )?(?:events|shows|gigs|plans), music, sports?, concerts, theat(?:re|er), adult, floor, balcony, vip, early bird, free, reply, forward, today, tonight, fertig, zurück, teilen, suche, mehr,
   retour, partager, ok, volver, listo, compartir, terug, delen, gereed, 完了, 戻る`);
+/** One or a row of them, perhaps with counts: "Upcoming (1) Past (14)". */
+export const BUTTONS = new RegExp(
+  String.raw`^(?:${BUTTON}(?: \(\d+\))?(?:[ |·•]+|$))+$`,
+  'i',
+);
+
+export const SALES_PITCH = wholeWord(
+  `(?:find|buy|get|book) tickets, (?:buy|book) now, tickets sichern, réservez, comprar entradas, koop (?:tickets|kaarten)`,
+);

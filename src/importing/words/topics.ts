@@ -22,6 +22,12 @@ export const SPORT =
 /** "A vs B". Unlike a sport's name, which a band may share, this settles it. */
 export const FIXTURE = /\S (?:vs?\.?|versus|gegen|contre) \S/i;
 
+export const TEAM = wholeWord(
+  `lakers, clippers, warriors, celtics, knicks, nets, bulls, 76ers, raptors, mavericks, nuggets, yankees, mets, dodgers, cubs, astros,
+  padres, phillies, (?:red|white) sox, blue jays, 49ers, seahawks, packers, steelers, patriots, broncos, bruins, blackhawks, canucks, canadiens, maple leafs`,
+  'gi',
+);
+
 export const TRAVEL = wholeWord(
   `flights? (?:to|from|number|no|data|[a-z]{2} ?\\d+), your flight, flight(?=:|$), boarding(?: pass)?, airlines?, airways,
   airport, passengers?, departure, departs, (?:train|bus|coach|ferry|drive|taxi|trip|travel) (?:to|from|home), hbf, stay at, hotel(?= for|:| booking| reservation),
@@ -29,8 +35,8 @@ export const TRAVEL = wholeWord(
   'gim',
 );
 
-export const PARCEL = wholeWord(
-  `has (?:been )?shipped, arriving, ship to, tracking number, out for delivery, sendungsnummer, colis, paquete, pakket`,
+export const OTHER_ORDER = wholeWord(
+  `table for \\d+, your appointment, has (?:been )?shipped, arriving, ship to, tracking number, out for delivery, sendungsnummer, colis, paquete, pakket`,
 );
 
 /** What else the same sellers have tickets for. */
@@ -44,7 +50,7 @@ export const SALE =
   wholeWord(`pre-?sales?, on-? ?sale, general sale, just announced, ballot, vorverkauf, pr[ée]vente, mise en vente,
   preventa, a la venta, voorverkoop, kaartverkoop, 先行, 発売`);
 export const CHORE =
-  /^\W*(?:buy|book|get|sell|order|transfer|print|remind(?:er)?|kaufen|acheter|comprar|koop)\b.*\b(?:tickets?|tix|karten|billets|entradas|kaart)|(?:tickets?|karten|kaartjes) (?:kaufen|kopen|go on|drop|release)/i;
+  /^\W*(?:buy|book|get|sell|order|transfer|print|call|check|pay|remind(?:er)?|kaufen|acheter|comprar|koop)\b.*\b(?:refund|tickets?|tix|karten|billets|entradas|kaart)|(?:tickets?|karten|kaartjes) (?:kaufen|kopen|go on|drop|release)/i;
 
 export const EVERYDAY =
   wholeWord(`meeting, meetup, stand-?up, sync, 1:1, triage, interview, conference, summit, webinar, workshop, seminar,

@@ -64,13 +64,13 @@ export function CalendarScanScreen(): ReactNode {
       ) : (
         <>
           <AppText role="heading" variant="sheetTitle">
-            Find the shows in your calendar
+            Find your shows
           </AppText>
           <Card>
             <ListRow
               icon="ticket-outline"
               title="Spots your tickets"
-              subtitle="Ticketmaster, DICE, AXS, Eventim and 60 more"
+              subtitle="From Ticketmaster, DICE, AXS, Eventim and dozens more"
             />
             <ListRow
               icon="check-all"

@@ -29,6 +29,7 @@ export function PasteTicketScreen(): ReactNode {
         <TextBox
           autoFocus
           multiline
+          numberOfLines={9}
           autoCorrect={false}
           label="E-mail text"
           placeholder="Paste it here"

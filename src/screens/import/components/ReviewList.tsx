@@ -72,7 +72,7 @@ export function ReviewList({
         <AppText variant="secondary" tone="secondary" numberOfLines={2}>
           {rowCount > 0
             ? `${format.count(rowCount, 'row')} from ${batch.name}`
-            : batch.name}
+            : `${batch.name}: ${format.number(batch.candidates.length)} found`}
           . Nothing is saved yet.
         </AppText>
         {groups.length > 1 && (

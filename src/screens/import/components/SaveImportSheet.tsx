@@ -73,9 +73,11 @@ export function SaveImportSheet({
       title={`Import ${format.count(toAdd.length + toMerge.length, 'show')}`}
       onDismiss={() => isSaving || sheet.props.onDismiss()}>
       {isOverLimit && (
-        <Notice
-          tone="accent"
-          message={`The free diary has room for ${fitting.length === 0 ? 'none' : format.number(fitting.length)} of these ${format.number(toAdd.length)} new shows.`}>
+        <>
+          <Notice
+            tone="accent"
+            message={`The free diary has room for ${fitting.length === 0 ? 'none' : format.number(fitting.length)} of these ${format.number(toAdd.length)} new shows.`}
+          />
           <Button
             label="Make room for all"
             onPress={() =>
@@ -83,7 +85,7 @@ export function SaveImportSheet({
               sheet.closeThen(() => openPaywall('concerts', sheet.open))
             }
           />
-        </Notice>
+        </>
       )}
       {fitting.length > 0 && (
         <Field label={QUESTION} hint="You can change it on any show later.">

@@ -1,0 +1,70 @@
+import {hasPostcode, readPlace} from '../text/places';
+import {hasMoney} from '../text/prices';
+import {findDoorsTime, findTime} from '../text/times';
+import {PRESENTS, readSupportLine} from '../text/titles';
+import {STREET_WORD, VENUE_WORD} from '../words/places';
+import {findSeller} from '../words/sellers';
+import {BUTTONS, GREETING, SHOP_TALK} from '../words/ticketPhrases';
+import type {Line} from './labelLines';
+
+const NOT_NAMES = Object.values({
+  serialNumber: /^[^,]*(?:\d{5}|\d-\d{3})/,
+  linkOrSymbol: /[#©=<>_%]|\S@\S|www\.|\.com\b/,
+  counter: /^\d+(?: ?(?:\/|of|von|sur|de|van) ?\d+)?$/,
+  ageLimit: /^(?:ages? |over )?\d\d ?(?:\+|s\b|and (?:over|up))/i,
+  strayLetters: /^[^\p{L}\p{N}]*[a-z]{1,2}[^\p{L}\p{N}]*$/u,
+  aside: /^\(.*\)$/,
+  unfinishedSentence: /[,:?。]$/,
+  sentence: /\S+ \S+ \p{Ll}\S*[.!]$|(?:(?:^| )\p{Ll}+){5}/u,
+  credit: /^(?:(?:presented|promoted|organi[sz]ed|hosted|powered) )?by /i,
+  greeting: GREETING,
+  buttons: BUTTONS,
+});
+
+/** Whether the line could name a show or a venue. */
+export function isName(line: Line): boolean {
+  const {text, label, date} = line;
+  if (label || date || text.length < 2 || text.length > 140) {
+    return false;
+  }
+  const [opening = ''] = text.split(/, | [-–—] /);
+  const isTimetable =
+    findDoorsTime(text) || (findTime(text) && !VENUE_WORD.test(text));
+  const isFromShop =
+    hasMoney(text) ||
+    SHOP_TALK.test(opening) ||
+    (findSeller(text) && !PRESENTS.test(text) && !readPlace(text).city);
+  return !(
+    isTimetable ||
+    isFromShop ||
+    isPromoter(line) ||
+    isSupport(line) ||
+    NOT_NAMES.some(pattern => pattern.test(text))
+  );
+}
+
+/** "Somebody presents", with the act on the next line. */
+export function isPromoter(line: Line | undefined): boolean {
+  return line?.text.split(PRESENTS)[1] === '';
+}
+
+export function isSupport(line: Line | undefined): boolean {
+  return (
+    line?.label === 'support' || readSupportLine(line?.text ?? '') !== undefined
+  );
+}
+
+/** A street or a city, with no venue's name. */
+export function isAddress(line: Line | undefined): boolean {
+  if (!line || line.label || line.date) {
+    return line?.label === 'address' || line?.label === 'city';
+  }
+  const {name, city} = readPlace(line.text);
+  if (!name) {
+    return !SHOP_TALK.test(city ?? '');
+  }
+  const isStreet =
+    /^\d+\w? /.test(name) ||
+    (hasPostcode(line.text) && (/\d/.test(name) || STREET_WORD.test(name)));
+  return isStreet && city !== undefined && !VENUE_WORD.test(name);
+}
