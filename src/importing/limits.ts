@@ -3,6 +3,7 @@ import {Refusal} from '../domain/Refusal';
 const MEGABYTE = 1024 * 1024;
 const MAX_TEXT_LENGTH = MEGABYTE;
 const MAX_FILE_BYTES = 25 * MEGABYTE;
+export const MAX_COLUMNS = 100;
 export const MAX_ROWS = 50_000;
 
 export function checkTextLength(text: string): void {

@@ -12,6 +12,7 @@ import {
   SALE,
   SHOW,
   SPORT,
+  SPORTS_GROUND,
   TEAM,
   TICKET,
   TOUR,
@@ -136,10 +137,12 @@ function isSomethingElse(event: CalendarEvent, known: KnownNames): boolean {
     SHOW.test(title) ||
     TOUR.test(title) ||
     known.artists.has(matchKey(nameIn(title)));
+  const mayBeAtGround = !location || SPORTS_GROUND.test(location);
   const isSport =
     FIXTURE.test(title) ||
     (title.match(TEAM)?.length ?? 0) >= (/ (?:at|@) /.test(title) ? 1 : 2) ||
-    (SPORT.test(`${title} ${notes}`) && !findDoorsTime(notes));
+    ((SPORT.test(notes) || (SPORT.test(title) && mayBeAtGround)) &&
+      !findDoorsTime(notes));
   // "Artist - Presale" at a venue in the evening is a kind of ticket, and not a reminder to buy one.
   const isSaleReminder =
     CHORE.test(title) ||

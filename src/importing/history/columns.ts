@@ -7,15 +7,15 @@ import {wholeText} from '../words/patterns';
 export const COLUMNS = {
   artist: {
     label: 'Artist',
-    headings: `(?:main )?(?:artists?|bands?|acts?)(?: name| seen)?, headliners?, performers?, line ?up, who, kunstler(?:in)?, interpret, artistes?, groupes?, artistas?, grupo, banda, artiest(?:en)?, アーティスト名?, 出演者?`,
+    headings: `(?:main )?(?:artists?|bands?|acts?)(?: name| seen)?, headliners?, performers?, line ?up, who(?: did you see| played)?, kunstler(?:in)?, interpret, artistes?, groupes?, artistas?, grupo, banda, artiest(?:en)?, アーティスト名?, 出演者?`,
   },
   support: {
     label: 'Support acts',
-    headings: `supports?, support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, vorgruppe, premiere partie, teloneros?, voorprogramma`,
+    headings: `supports?, supported by, support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, vorgruppe, premiere partie, teloneros?, voorprogramma`,
   },
   date: {
     label: 'Date',
-    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when, datum, wann, termin, fecha, wanneer, 日付, 公演日, 日程, 日時`,
+    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when(?: was .+)?, datum, wann, termin, fecha, wanneer, 日付, 公演日, 日程, 日時`,
   },
   year: {label: 'Year', headings: `year, yr, jahr, annee, ano, jaar, 年`},
   month: {label: 'Month', headings: `month, monat, mois, mes, maand, 月`},
@@ -76,7 +76,7 @@ export type Column = keyof typeof COLUMNS;
 
 /** Headings that mean a column only when no plainer heading does, in order of preference. */
 const VAGUE_PLACE = wholeText(
-  `location, place, where, ort, wo, lieu, lugar, locatie, waar, 場所`,
+  `location, place, where(?: was .+)?, ort, wo, lieu, lugar, locatie, waar, 場所`,
 );
 const VAGUE_HEADINGS: [Column, RegExp][] = [
   ['artist', wholeText(`name, nom, nombre, naam`)],

@@ -2,6 +2,7 @@ import {range} from 'es-toolkit/math';
 import type {Day} from '../../domain/dates';
 import {Refusal} from '../../domain/Refusal';
 import type {ReadContext} from '../found';
+import {MAX_COLUMNS} from '../limits';
 import {
   findDate,
   findNumericDate,
@@ -24,7 +25,6 @@ export interface Layout {
 }
 
 const SAMPLE_ROWS = 50;
-const MAX_COLUMNS = 100;
 
 export function guessLayout(table: Table, context: ReadContext): Layout {
   const headerIndex = findHeader(table)?.index ?? -1;

@@ -1,9 +1,9 @@
 import {read, SSF, type CellObject} from '@e965/xlsx';
 import {dropRightWhile, maxBy} from 'es-toolkit/array';
-import {sumBy} from 'es-toolkit/math';
+import {range, sumBy} from 'es-toolkit/math';
 import Papa from 'papaparse';
 import {Refusal} from '../../domain/Refusal';
-import {checkRowCount, MAX_ROWS, parseOrRefuse} from '../limits';
+import {checkRowCount, MAX_COLUMNS, MAX_ROWS, parseOrRefuse} from '../limits';
 import {findHeader, HEADER_SEARCH_ROWS} from './columns';
 
 /** Every row of a sheet, empty ones too, so that row numbers match the user's. */
@@ -70,8 +70,13 @@ export function parseWorkbook(bytes: Uint8Array): Table {
     const date1904 = book.Workbook?.WBProps?.date1904;
     return Object.values(book.Sheets).map((sheet): Table => {
       const rows: (CellObject[] | undefined)[] = sheet['!data'] ?? [];
+      // A row stops at its last cell, and the header may be shorter than the rows under it.
+      const width = Math.min(
+        MAX_COLUMNS,
+        maxBy(rows, row => row?.length ?? 0)?.length ?? 0,
+      );
       return Array.from(rows, (row = []) =>
-        Array.from(row, cell => cellText(cell, date1904)),
+        range(width).map(index => cellText(row[index], date1904)),
       );
     });
   });

@@ -123,6 +123,18 @@ test('brings status and coordinates', async () => {
   });
 });
 
+test('a workbook may have a column with no heading', async () => {
+  const bytes = aWorkbook([
+    ['Artist', 'Date'],
+    [],
+    ['Low', '2018-03-04', 'a remark'],
+  ]);
+
+  expect(await candidatesIn('a.xlsx', bytes)).toMatchObject([
+    {group: 'new', rows: [3]},
+  ]);
+});
+
 test('reads a workbook’s dates and currency formats', async () => {
   const bytes = aWorkbook([
     ['Artist', 'Date', 'Price'],

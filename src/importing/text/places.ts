@@ -43,6 +43,10 @@ function partsOf(text: string): string[] {
     .filter(Boolean)
     .flatMap(part => {
       const [city = '', state = ''] = part.split(TRAILING_STATE);
+      const [name = '', town = ''] = part.split(/-(?=[^-]+$)/);
+      if (isKnownCity(town) && VENUE_WORD.test(name)) {
+        return [name, town];
+      }
       return countryOfRegion(withoutPostcode(state)) ? [city, state] : [part];
     });
 }
@@ -51,7 +55,7 @@ function withoutPostcode(part: string): string {
   return part
     .replace(POSTCODE, '')
     .replace(/^\d{4} (?=\p{L}+$)/u, '')
-    .replace(/(?<=^paris) \d+\S*$/i, '')
+    .replace(/(?<=^(?:paris|lyon|dublin)) \d+\S*$/i, '')
     .trim();
 }
 

@@ -62,7 +62,7 @@ const QUANTITIES = [
   ),
 ];
 const MULTIPLIED = new RegExp(
-  String.raw`(?:\d|${UNIT}) ?[x×] ?(?:\d|${UNIT})`,
+  String.raw`(?:\d|${UNIT}|${TICKETS}) ?[x×] ?(?:\d|${UNIT})`,
   'i',
 );
 

@@ -15,8 +15,8 @@ export interface Title {
 
 const EMOJI = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D/gu;
 const PREFIX = new RegExp(
-  `^(?:${anyOf(`${SHOW_WORDS}, (?:your )?(?:show|event|booking), reminder, live, tickets?, tix, sold out, new date, rescheduled, screening, fwd?, re`)} ?(?::| [-–] )|${anyOf(
-    `an? (?:\\w+ )?(?:evening|night) with, (?:your )?tickets? (?:for|to), (?:going to )?see(?:ing)?(?! you), concert d[eu], concierto de, konzert(?: von)?, concert`,
+  `^(?:${anyOf(`${SHOW_WORDS}, (?:your )?(?:show|event|booking), confirmed, booked, going, tonight, reminder, live, tickets?, tix, sold out, new date, rescheduled, screening, fwd?, re`)} ?(?::| [-–] )|${anyOf(
+    `an? (?:\\w+ )?(?:evening|night) with, (?:your )?tickets? (?:for|to), (?:going to )?see(?:ing)?(?! you), concert d[eu], concierto(?: de)?, konzert(?: von)?, concert`,
   )} ) ?`,
   'i',
 );
@@ -32,6 +32,7 @@ const PLAIN_SUPPORT =
   /^(?:With|WITH|Plus|PLUS|Avec|Mit|Met) |(?:^| )(?:with|plus|avec) |(?:^| )\+ (?![Tt]he |THE )/;
 const AT = / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in|au|à|en) )/g;
 const SUBTITLE = / [-–—|·•] |: | [“"„«「]|「/;
+const QUOTED = /^["“„«] ?([^"“”«»]+?) ?["“”»]$/;
 const ASIDE = / ?[([【].*?(?:[)\]】]|$)/g;
 const SUFFIX = new RegExp(
   ` ${anyOf(`${SHOW_WORDS}, en conc(?:ert|ierto), live(?: in .*| 20\\d\\d)?, tickets?, \\d\\d\\+, sold out,
@@ -85,12 +86,14 @@ export function readTitle(text: string, knownVenue?: string): Title {
   const support = mark?.index ? billing.slice(mark.index + mark[0].length) : '';
   const [name = ''] = trimMarks(headline.replace(ASIDE, '')).split(SUBTITLE);
   const [artist = '', ...sharing] = name.split(
-    isCommaList(name) ? /, / : / \/ | \+ (?!the )/i,
+    isCommaList(name) ? /, / : / \/\/? | \+ (?!the )/i,
   );
 
   return {
     show: {
-      artist: calmCapitals(trimMarks(artist.replace(SUFFIX, ''))),
+      artist: calmCapitals(
+        trimMarks(artist.replace(SUFFIX, '')).replace(QUOTED, '$1'),
+      ),
       acts: supportActs([
         ...sharing,
         ...splitActs(support.split(SUBTITLE)[0] ?? ''),

@@ -19,7 +19,7 @@ const BEFORE_DATE = new RegExp(
   'i',
 );
 const AFTER_DATE =
-  /^(?:\(.{1,3}\)|[ ,.·•|+@«–—-]|(?:at|um|à|a las|om|from|to)(?= |$))*/i;
+  /^(?:\(.{1,3}\)|[ ,.·•|+@«–—-]|(?:at|in der|im|in|um|au|à|a las|en|om|from|to)(?= |$))*/i;
 
 /** A line break in the middle of a name. */
 const WRAP =

@@ -9,6 +9,7 @@ import type {Line} from './labelLines';
 
 const NOT_NAMES = Object.values({
   serialNumber: /^[^,]*(?:\d{5}|\d-\d{3})/,
+  labelledCode: /: (?=[A-Z-]*\d)(?=[\d-]*[A-Z])[A-Z\d-]{5,}$/,
   linkOrSymbol: /[#©=<>_%]|\S@\S|www\.|\.com\b/,
   counter: /^\d+(?: ?(?:\/|of|von|sur|de|van) ?\d+)?$/,
   ageLimit: /^(?:ages? |over )?\d\d ?(?:\+|s\b|and (?:over|up))/i,

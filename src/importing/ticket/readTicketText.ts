@@ -15,7 +15,12 @@ import {cleanLines} from '../text/plainText';
 import {findTicketPrice} from '../text/prices';
 import {findDoorsTime, findTime} from '../text/times';
 import {readSupportLine, readTitle, splitActs} from '../text/titles';
-import {ADVERTS, PURCHASE, SALES_PITCH} from '../words/ticketPhrases';
+import {
+  ADVERTS,
+  HELP_DESK,
+  PURCHASE,
+  SALES_PITCH,
+} from '../words/ticketPhrases';
 import {FIXTURE, OTHER_ORDER, SALE, TICKET, TRAVEL} from '../words/topics';
 import {findBilling, type Billing} from './findBilling';
 import {labelLines, type Line} from './labelLines';
@@ -144,7 +149,7 @@ function startOfShow(lines: Line[], expected: number): number {
 
 function actsOf({label, text, date}: Line): string[] {
   if (label === 'support') {
-    return splitActs(text);
+    return HELP_DESK.test(text) ? [] : splitActs(text);
   }
   return label || date || /\p{Ll}{3}[.!]$|\d[.,]\d\d/u.test(text)
     ? []

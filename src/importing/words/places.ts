@@ -8,7 +8,7 @@ export const VENUE_WORD =
   ホール, アリーナ, ドーム, 会館, 劇場`);
 
 export const STREET_WORD =
-  wholeWord(`st, street, rd, road, ave?, avenue, blvd, boulevard, dr, drive, lane, ln, way, pl, place, plaza, square, pkwy, hwy, broadway,
+  wholeWord(`st, street, rd, road, ave?, avenue, blvd, boulevard, dr, drive, lane, ln, way, pl, place, plaza, square, quay, pkwy, hwy, broadway,
   \\S*(?:stra(?:ß|ss)e|str|platz|allee|weg|damm|ufer|gasse|ring), rue, quai, bd, calle, paseo, avenida, avda, carrer, \\S*(?:straat|laan|plein|kade|gracht|schans)`);
 
 /** States and provinces, which stand between a city and its country. */

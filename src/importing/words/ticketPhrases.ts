@@ -41,6 +41,10 @@ export const SHOP_TALK =
   ihre?, deine?, bestell\\w*, \\w*bestätigung, danke?, \\w*platz(?!,? \\d), platzwahl, innenraum, meine, votre, vos, merci, commande, (?:e-)?billet\\w*, mes, fosse, placement, tarif, cat[ée]gorie, récapitulatif,
   tus?, mis, gracias, compra, pedido, orden, boletos?, entradas?, resumen, je, jouw, uw, mijn, bedankt, bestel\\w*, \\w+plaats, チケット, 購入, ありがとう, 様, 番号`);
 
+/** "Support" also labels the seller's help desk. */
+export const HELP_DESK =
+  /\S@\S|\.com\b|\d{3}[ -]?\d{3}|contact us|help ?(?:desk|cent)|customer/i;
+
 export const GREETING =
   /^(?:congrat\w+|glückwunsch|félicitations|¡?enhorabuena|gefeliciteerd|hi|hey|hello|dear|hallo|guten tag|liebe[r]?|sehr geehrter?|bonjour|salut|¡?hola|hoi|beste)\b(?:.*[,!:]| \S+)?$/i;
 

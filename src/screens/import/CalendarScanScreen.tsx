@@ -10,10 +10,9 @@ import {ChoiceChips} from '../../ui/ChoiceChips';
 import {Field} from '../../ui/form/Field';
 import {ListRow} from '../../ui/ListRow';
 import {Notice} from '../../ui/Notice';
-import {PermissionNotice} from '../../ui/PermissionNotice';
 import {SwitchRow} from '../../ui/SwitchRow';
 import {useFormat} from '../../ui/useFormat';
-import {useAddConcert} from '../diary/useAddConcert';
+import {CalendarDenied} from './components/CalendarDenied';
 import {ScanProgressBar} from './components/ScanProgressBar';
 import {ScrollPage} from './components/ScrollPage';
 import {useCalendarScan} from './useCalendarScan';
@@ -22,10 +21,16 @@ const SPANS = [1, 5, USUAL_YEARS_BACK, 25];
 
 export function CalendarScanScreen(): ReactNode {
   const format = useFormat();
-  const addConcert = useAddConcert();
   const scan = useCalendarScan();
   const [yearsBack, setYearsBack] = useState(USUAL_YEARS_BACK);
   const [includeReviewed, setIncludeReviewed] = useState(false);
+
+  const handleScan = (): Promise<void> =>
+    scan.start({yearsBack, includeReviewed});
+
+  if (scan.isDenied && !scan.progress) {
+    return <CalendarDenied onRetry={handleScan} />;
+  }
 
   const footer = scan.progress ? (
     <>
@@ -41,69 +46,56 @@ export function CalendarScanScreen(): ReactNode {
           message={`No new shows among ${format.count(scan.fruitlessEventCount, 'event')}. Try going further back, or include what you skipped.`}
         />
       )}
-      {scan.isDenied && (
-        <Button
-          kind="secondary"
-          label="Add a show by hand"
-          onPress={addConcert}
-        />
-      )}
       <Button
         icon="calendar-search"
         label="Scan my calendar"
         isBusy={scan.isAsking}
-        onPress={() => scan.start({yearsBack, includeReviewed})}
+        onPress={handleScan}
       />
     </>
   );
 
   return (
     <ScrollPage title="Calendar scan" footer={footer}>
-      {scan.isDenied ? (
-        <PermissionNotice message="Loud Years isn’t allowed to read your calendar, so it can’t look for your shows. Allow full access in system settings, then scan again." />
-      ) : (
-        <>
-          <AppText role="heading" variant="sheetTitle">
-            Find your shows
-          </AppText>
-          <Card>
-            <ListRow
-              icon="ticket-outline"
-              title="Spots your tickets"
-              subtitle="From Ticketmaster, DICE, AXS, Eventim and dozens more"
-            />
-            <ListRow
-              icon="check-all"
-              title="You choose what goes in"
-              subtitle="Nothing is added until you accept it"
-            />
-            <ListRow
-              icon="shield-lock-outline"
-              title="Stays on this phone"
-              subtitle="Your phone will ask for access. The calendar is only read, never changed."
-            />
-          </Card>
-          <Field
-            label="How far back?"
-            hint={`The next ${YEARS_AHEAD} years are always included.`}>
-            <ChoiceChips
-              scrolls
-              label="How far back?"
-              choices={SPANS.map(value => ({
-                value,
-                label: format.count(value, 'year'),
-              }))}
-              value={yearsBack}
-              onChange={setYearsBack}
-            />
-          </Field>
-          <SwitchRow
-            title="Include events I skipped"
-            value={includeReviewed}
-            onChange={setIncludeReviewed}
-          />
-        </>
-      )}
+      <AppText role="heading" variant="sheetTitle">
+        Find your shows
+      </AppText>
+      <Card>
+        <ListRow
+          icon="ticket-outline"
+          title="Spots your tickets"
+          subtitle="From Ticketmaster, DICE, AXS, Eventim and dozens more"
+        />
+        <ListRow
+          icon="check-all"
+          title="You choose what goes in"
+          subtitle="Nothing is added until you accept it"
+        />
+        <ListRow
+          icon="shield-lock-outline"
+          title="Stays on this phone"
+          subtitle="Your phone will ask for access. The calendar is only read, never changed."
+        />
+      </Card>
+      <Field
+        label="How far back?"
+        hint={`The next ${YEARS_AHEAD} years are always included.`}>
+        <ChoiceChips
+          scrolls
+          label="How far back?"
+          choices={SPANS.map(value => ({
+            value,
+            label: format.count(value, 'year'),
+          }))}
+          value={yearsBack}
+          onChange={setYearsBack}
+        />
+      </Field>
+      <SwitchRow
+        title="Include events I skipped"
+        value={includeReviewed}
+        onChange={setIncludeReviewed}
+      />
     </ScrollPage>
   );
 }
