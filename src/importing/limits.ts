@@ -3,6 +3,7 @@ import {Refusal} from '../domain/Refusal';
 const MEGABYTE = 1024 * 1024;
 const MAX_TEXT_LENGTH = MEGABYTE;
 const MAX_FILE_BYTES = 25 * MEGABYTE;
+const MAX_TAGS = 20_000;
 export const MAX_COLUMNS = 100;
 export const MAX_ROWS = 50_000;
 
@@ -11,6 +12,16 @@ export function checkTextLength(text: string): void {
     throw new Refusal(
       'invalid',
       'That is more than 1 MB of text. Use just the part that names the show.',
+    );
+  }
+}
+
+/** The HTML parser slows to a crawl on tags that never close, and no order has nearly this many. */
+export function checkPageSize(html: string): void {
+  if (html.split('<', MAX_TAGS + 1).length > MAX_TAGS) {
+    throw new Refusal(
+      'invalid',
+      'That page is too large to be one order. Paste just the part that names the show.',
     );
   }
 }

@@ -28,6 +28,7 @@ test.each([
   ['a.pkpass', 'file is damaged', () => aPass().slice(0, 60)],
   ['a.pkpass', 'wallet pass is damaged', () => aPass('{"eventTicket":')],
   ['a.ics', 'calendar file is damaged', () => 'BEGIN:VCALENDAR\nBEGIN:VEVENT'],
+  ['a.html', 'too large to be one order', () => '<div>x'.repeat(20_001)],
   ['a.json', 'no setlist.fm setlists', () => '{"a": 1}'],
   [
     'a.mp3',

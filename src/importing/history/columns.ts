@@ -48,7 +48,7 @@ export const COLUMNS = {
   },
   price: {
     label: 'Price',
-    headings: `(?:ticket ?)?(?:price|cost|preis|prix|precio|prijs)(?: paid| per ticket| (?:in )?(?:[a-z]{3}|[$£€¥]))?, [$£€¥], (?:amount )?paid, spent, face value, kosten, cout, tarif, coste, 料金, 価格, チケット代`,
+    headings: `(?:ticket ?)?(?:price|cost|preis|prix|precio|prijs)(?: paid| per ticket| (?:in )?(?:[a-z]{3}|[$£€¥]))?, [$£€¥], (?:amount )?paid, spent, how much, face value, kosten, cout, tarif, coste, 料金, 価格, チケット代`,
   },
   currency: {
     label: 'Currency',

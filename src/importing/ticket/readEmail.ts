@@ -2,7 +2,7 @@ import {extract} from 'letterparser';
 import {dayOf} from '../../domain/dates';
 import {joinKnown} from '../../domain/words';
 import type {FoundShow, ReadContext} from '../found';
-import {parseOrRefuse} from '../limits';
+import {checkPageSize, parseOrRefuse} from '../limits';
 import {isHtml, textOfHtml} from '../text/plainText';
 import {readMarkup} from './readMarkup';
 import {readTicketText} from './readTicketText';
@@ -45,6 +45,7 @@ function readBody(
   if (!isHtml(body)) {
     return readTicketText(`${heading}\n${body}`, context);
   }
+  checkPageSize(body);
   const printed = readTicketText(`${heading}\n${textOfHtml(body)}`, context);
   return (
     readMarkup(body)?.map(marked => ({

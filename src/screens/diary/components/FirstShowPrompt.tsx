@@ -1,10 +1,13 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {HOUSE_LIGHTS} from '../../../theme/colors';
 import {radius} from '../../../theme/metrics';
 import {Button} from '../../../ui/Button';
 import {EmptyState} from '../../../ui/EmptyState';
 import {StageArt} from '../../../ui/StageArt';
+
+/** Below this height the artwork gives way, so that both buttons show. */
+const SHORT_SCREEN = 700;
 
 interface Props {
   onAdd(): void;
@@ -12,10 +15,11 @@ interface Props {
 }
 
 export function FirstShowPrompt({onAdd, onImport}: Props): ReactNode {
+  const {height} = useWindowDimensions();
   return (
     <EmptyState
       picture={
-        <View style={styles.stage}>
+        <View style={[styles.stage, height < SHORT_SCREEN && styles.lowStage]}>
           <StageArt lights={HOUSE_LIGHTS} />
         </View>
       }
@@ -34,4 +38,5 @@ export function FirstShowPrompt({onAdd, onImport}: Props): ReactNode {
 
 const styles = StyleSheet.create({
   stage: {aspectRatio: 1.6, overflow: 'hidden', borderRadius: radius.sheet},
+  lowStage: {aspectRatio: 3.2},
 });

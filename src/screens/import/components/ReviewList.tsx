@@ -73,7 +73,7 @@ export function ReviewList({
           {rowCount > 0
             ? `${format.count(rowCount, 'row')} from ${batch.name}`
             : `${batch.name}: ${format.number(batch.candidates.length)} found`}
-          . Nothing is saved yet.
+          , not saved yet
         </AppText>
         {groups.length > 1 && (
           <ChoiceChips
