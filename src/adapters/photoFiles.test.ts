@@ -3,8 +3,15 @@ import {photoFiles} from './photoFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/My Documents',
+  exists: async () => false,
   mkdir: jest.fn(),
   moveFile: jest.fn(),
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: {cache: 'file:///My%20Cache'},
+  File: function (...parts) {
+    return {uri: parts.join('/'), write: () => {}};
+  },
 }));
 jest.mock('expo-image-manipulator', () => {
   const context = ({width, height}) => ({
@@ -25,12 +32,23 @@ jest.mock('expo-image-manipulator', () => {
   };
 });
 
+beforeEach(() => moveFile.mockClear());
+
 test('a photo is re-encoded at two sizes into the app’s folder', async () => {
   await photoFiles.store('p1', 'file:///picked.heic');
 
   expect(moveFile.mock.calls).toEqual([
     ['/My Cache/1920x2560.jpg', '/My Documents/photos/p1-full.jpg'],
     ['/My Cache/300x400.jpg', '/My Documents/photos/p1-small.jpg'],
+  ]);
+});
+
+test('a photo from another device is not re-encoded, and lands after its small size', async () => {
+  await photoFiles.write('p1', new Uint8Array([1]));
+
+  expect(moveFile.mock.calls).toEqual([
+    ['/My Cache/300x400.jpg', '/My Documents/photos/p1-small.jpg'],
+    ['/My Cache/p1.jpg', '/My Documents/photos/p1-full.jpg'],
   ]);
 });
 

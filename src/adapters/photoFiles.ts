@@ -5,6 +5,7 @@ import {
   moveFile,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import {File, Paths} from 'expo-file-system';
 import {
   ImageManipulator,
   SaveFormat,
@@ -23,6 +24,14 @@ function pathOf(photoId: string, size: PhotoSize): string {
   return `${DocumentDirectoryPath}/${photoPath(photoId, size)}`;
 }
 
+function uriOf(photoId: string, size: PhotoSize): string {
+  return encodeURI(`file://${pathOf(photoId, size)}`);
+}
+
+function pathIn(uri: string): string {
+  return decodeURIComponent(new URL(uri).pathname);
+}
+
 /** Writes a JPEG from the pixels alone, so no metadata comes along, and gives its temporary path. */
 async function encode(image: ImageRef, size: PhotoSize): Promise<string> {
   const context = ImageManipulator.manipulate(image).resize(
@@ -35,32 +44,51 @@ async function encode(image: ImageRef, size: PhotoSize): Promise<string> {
   });
   resized.release();
   context.release();
-  return decodeURIComponent(new URL(uri).pathname);
+  return pathIn(uri);
+}
+
+async function storeSizes(
+  photoId: string,
+  sourceUri: string,
+  sizes: readonly PhotoSize[],
+): Promise<void> {
+  await mkdir(`${DocumentDirectoryPath}/${PHOTO_FOLDER}`);
+  const context = ImageManipulator.manipulate(sourceUri);
+  const original = await context.renderAsync();
+  try {
+    for (const size of sizes) {
+      await moveFile(await encode(original, size), pathOf(photoId, size));
+    }
+  } finally {
+    // Left to the garbage collector, a run of decoded photos would exhaust the phone's memory.
+    original.release();
+    context.release();
+  }
+}
+
+async function remove(photoId: string): Promise<void> {
+  for (const path of PHOTO_SIZES.map(size => pathOf(photoId, size))) {
+    if (await exists(path)) {
+      await unlink(path);
+    }
+  }
 }
 
 export const photoFiles: PhotoFiles = {
-  async store(photoId, sourceUri) {
-    await mkdir(`${DocumentDirectoryPath}/${PHOTO_FOLDER}`);
-    const context = ImageManipulator.manipulate(sourceUri);
-    const original = await context.renderAsync();
-    try {
-      for (const size of PHOTO_SIZES) {
-        await moveFile(await encode(original, size), pathOf(photoId, size));
-      }
-    } finally {
-      // Left to the garbage collector, a run of decoded photos would exhaust the phone's memory.
-      original.release();
-      context.release();
-    }
+  store: (photoId, sourceUri) => storeSizes(photoId, sourceUri, PHOTO_SIZES),
+  uri: uriOf,
+  has: photoId => exists(pathOf(photoId, 'full')),
+  read: photoId => new File(uriOf(photoId, 'full')).bytes(),
+
+  async write(photoId, jpeg) {
+    const arrival = new File(Paths.cache, `${encodeURIComponent(photoId)}.jpg`);
+    arrival.write(jpeg);
+    // iOS will not move a file onto one that an interrupted attempt left.
+    await remove(photoId);
+    await storeSizes(photoId, arrival.uri, ['small']);
+    // Last, so that `has` is true only of a photo that is all there.
+    await moveFile(pathIn(arrival.uri), pathOf(photoId, 'full'));
   },
 
-  uri: (photoId, size) => encodeURI(`file://${pathOf(photoId, size)}`),
-
-  async remove(photoId) {
-    for (const path of PHOTO_SIZES.map(size => pathOf(photoId, size))) {
-      if (await exists(path)) {
-        await unlink(path);
-      }
-    }
-  },
+  remove,
 };

@@ -2,7 +2,10 @@ export type ThemeChoice = 'system' | 'light' | 'dark';
 
 /** This device's own choices. They are not part of the diary. */
 export interface Settings {
+  /** Changed through `Sync`, which also starts and stops the work. */
   syncEnabled: boolean;
+  /** Sends what is typed in an artist field to the server, so it is off until asked for. */
+  searchArtistsOnline: boolean;
   /** Offered for new prices. Changing it relabels nothing. */
   currency: string;
   notifyAnniversaries: boolean;
@@ -16,6 +19,7 @@ export interface Settings {
 export function defaultSettings(localCurrency: string): Settings {
   return {
     syncEnabled: false,
+    searchArtistsOnline: false,
     currency: localCurrency,
     notifyAnniversaries: true,
     isSubscriber: false,

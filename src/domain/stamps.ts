@@ -3,6 +3,21 @@ import type {AnyFields, DiaryRecord} from './records';
 
 // A stamp is a time in fixed-width base 36, then a random tie-break, so stamps compare as text.
 const TIME_WIDTH = 9;
+export const STAMP_PATTERN = /^[0-9a-z]{9}/;
+
+/**
+ * The fields that hold the user's own writing. Their stamps go on to list the stamps that they replaced, which
+ * is how a merge tells a later edit from a rival one.
+ */
+export const TEXT_FIELDS = ['moodNote', 'setlist'] as const;
+export type TextField = (typeof TEXT_FIELDS)[number];
+/** Text from longer ago is taken for a rival, and offered needlessly. */
+const EDITS_LISTED = 100;
+
+// Clearing a deleted record and restoring it are not edits. Each only adds an ending to a field's stamp, so
+// restoring outranks clearing, and any real edit outranks both.
+const CLEARED = '.0';
+const RESTORED = '.1';
 
 export interface StampSource {
   now: number;
@@ -20,6 +35,28 @@ export function nextStamp(
 ): string {
   const time = previous ? Math.max(now, timeOfStamp(previous) + 1) : now;
   return time.toString(36).padStart(TIME_WIDTH, '0') + tieBreak;
+}
+
+/** The part of a stamp that names the edit itself. */
+export function editOf(stamp: string): string {
+  return stamp.replace(/[ .].*/, '');
+}
+
+/** Whether the text with `stamp` was written over the text with `earlier`, directly or not. */
+export function hasSeen(stamp: string, earlier: string): boolean {
+  return stamp.includes(editOf(earlier));
+}
+
+export function clearedStamp(stamp: string): string {
+  return stamp + CLEARED;
+}
+
+export function isClearedStamp(stamp: string): boolean {
+  return stamp.endsWith(CLEARED);
+}
+
+export function restoredStamp(stamp: string): string {
+  return stamp + RESTORED;
 }
 
 /** The fields that differ, with their values in `after`. One that `after` lacks comes back as null. */
@@ -44,7 +81,12 @@ export function withStampedChanges(
 ): DiaryRecord {
   const stamps = {...record.stamps};
   for (const name of Object.keys(changes)) {
-    stamps[name] = nextStamp(stamps[name], source);
+    const previous = stamps[name];
+    const stamp = nextStamp(previous, source);
+    stamps[name] =
+      previous && TEXT_FIELDS.some(field => field === name)
+        ? [stamp, ...previous.split(' ', EDITS_LISTED).map(editOf)].join(' ')
+        : stamp;
   }
   return {...record, fields: {...record.fields, ...changes}, stamps};
 }

@@ -1,4 +1,5 @@
 import type {PhotoSize} from '../domain/photos';
+import type {Bytes} from './sync';
 
 /** Cancelling picks nothing. The addresses are temporary: store each photo at once. */
 export type PhotoPick = {status: 'picked'; uris: string[]} | {status: 'denied'};
@@ -11,6 +12,11 @@ export interface PhotoFiles {
   /** Re-encodes the image into the app's own folder at each size, which drops its location data. */
   store(photoId: string, sourceUri: string): Promise<void>;
   uri(photoId: string, size: PhotoSize): string;
+  has(photoId: string): Promise<boolean>;
+  /** The full-size JPEG. */
+  read(photoId: string): Promise<Bytes>;
+  /** Stores what `read` gave on another device, byte for byte, and makes the small size from it. */
+  write(photoId: string, jpeg: Bytes): Promise<void>;
   /** Does nothing if the files are already gone. */
   remove(photoId: string): Promise<void>;
 }

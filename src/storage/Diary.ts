@@ -8,7 +8,7 @@ import type {Unsubscribe} from '../services/device';
 import type {Services} from '../services/Services';
 import {migrate} from './migrations/migrate';
 import {Change} from './records/Change';
-import {statementsFor} from './records/statementsFor';
+import {isOfKnownKind, statementsFor} from './records/statementsFor';
 
 export type DiaryServices = Pick<
   Services,
@@ -64,7 +64,9 @@ export class Diary {
       }
 
       const kinds = uniq(
-        [...outcome.saved, ...outcome.removed].map(record => record.kind),
+        [...outcome.saved, ...outcome.removed]
+          .filter(isOfKnownKind)
+          .map(record => record.kind),
       );
       if (kinds.length > 0) {
         this.listeners.forEach(listener => listener(kinds));

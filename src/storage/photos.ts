@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import type {Photo} from '../domain/concert';
 import type {Diary} from './Diary';
 import type {Change} from './records/Change';
-import {forIds, putRows, queryByIds} from './sql';
+import {deleteRows, putRows, queryByIds} from './sql';
 
 // Files cannot join a transaction. So a photo that may belong to no show is first listed as "loose", and its
 // files are removed afterwards. If the app ends in between, the next launch finishes the job.
@@ -28,7 +28,7 @@ export async function storePhoto(
   return {id, cropJson: null};
 }
 
-/** Removes the files of those of these photos that no show holds. */
+/** Removes the files of those of these photos that no show holds. A deleted show holds its own while it can be restored. */
 export async function sweepPhotos(
   diary: Diary,
   photoIds: string[],
@@ -41,20 +41,19 @@ export async function sweepPhotos(
       const held = await queryByIds<{id: string}>(
         diary.db,
         photoIds,
-        list => sql`SELECT id FROM photos WHERE id IN ${list}`,
+        list => sql`SELECT id FROM namedPhotos WHERE isKept AND id IN ${list}`,
       );
-      for (const id of difference(
+      const unheld = difference(
         photoIds,
         held.map(photo => photo.id),
-      )) {
+      );
+      for (const id of unheld) {
         await diary.services.photoFiles.remove(id);
       }
-      change.runLocally(
-        forIds(
-          photoIds,
-          list => sql`DELETE FROM loosePhotos WHERE id IN ${list}`,
-        ),
-      );
+      change.runLocally([
+        ...deleteRows('loosePhotos', photoIds),
+        ...deleteRows('settledPhotos', unheld),
+      ]);
     });
   } catch {
     // They are still listed as loose, so the next launch tries again.

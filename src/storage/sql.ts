@@ -37,6 +37,17 @@ export function forIds(ids: string[], build: (list: Sql) => Sql): Sql[] {
   );
 }
 
+export function deleteRows(
+  table: string,
+  ids: string[],
+  column = 'id',
+): Statement[] {
+  return forIds(
+    ids,
+    list => sql`DELETE FROM ${raw(table)} WHERE ${raw(column)} IN ${list}`,
+  );
+}
+
 export async function queryByIds<Row>(
   db: Database,
   ids: string[],

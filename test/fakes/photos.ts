@@ -1,9 +1,11 @@
+import {strFromU8, strToU8} from 'fflate';
 import {photoPath, type PhotoSize} from '../../src/domain/photos';
 import type {
   PhotoFiles,
   PhotoPick,
   PhotoPicker,
 } from '../../src/services/photos';
+import type {Bytes} from '../../src/services/sync';
 
 export class FakePhotoPicker implements PhotoPicker {
   nextPick: PhotoPick = {status: 'picked', uris: ['file:///picked/stage.heic']};
@@ -16,7 +18,7 @@ export class FakePhotoPicker implements PhotoPicker {
 export const UNREADABLE_PHOTO = 'file:///picked/damaged.jpg';
 
 export class FakePhotoFiles implements PhotoFiles {
-  /** The address that each stored photo came from, by its id. */
+  /** The address that each stored photo came from, by its id. It also serves as the photo's bytes. */
   readonly stored = new Map<string, string>();
 
   async store(photoId: string, sourceUri: string): Promise<void> {
@@ -28,6 +30,22 @@ export class FakePhotoFiles implements PhotoFiles {
 
   uri(photoId: string, size: PhotoSize): string {
     return `file:///app/${photoPath(photoId, size)}`;
+  }
+
+  async has(photoId: string): Promise<boolean> {
+    return this.stored.has(photoId);
+  }
+
+  async read(photoId: string): Promise<Bytes> {
+    const source = this.stored.get(photoId);
+    if (source === undefined) {
+      throw new Error(`There is no photo ${photoId}.`);
+    }
+    return strToU8(source);
+  }
+
+  write(photoId: string, jpeg: Bytes): Promise<void> {
+    return this.store(photoId, strFromU8(jpeg));
   }
 
   async remove(photoId: string): Promise<void> {

@@ -33,10 +33,18 @@ export async function readConcerts(
   diary: Diary,
   ids: string[],
 ): Promise<Concert[]> {
+  const found = await concertsFrom(diary, await readRecords(diary.db, ids));
+  const concerts = new Map(found.map(concert => [concert.id, concert]));
+  return compact(ids.map(id => concerts.get(id)));
+}
+
+/** The shows among these records, in their order, with their names and venues looked up. */
+export async function concertsFrom(
+  diary: Diary,
+  anyRecords: DiaryRecord[],
+): Promise<Concert[]> {
   const {db} = diary;
-  const records = (await readRecords(db, ids)).filter(
-    record => record.kind === 'concert',
-  );
+  const records = anyRecords.filter(record => record.kind === 'concert');
   const shows = records.map(record => record.fields as Fields<'concert'>);
 
   const [artists, companions, venues] = await Promise.all([
@@ -54,10 +62,7 @@ export async function readConcerts(
     today: diary.today(),
   };
 
-  const concerts = new Map(
-    records.map(record => [record.id, concertFrom(record, lookups)]),
-  );
-  return compact(ids.map(id => concerts.get(id)));
+  return compact(records.map(record => concertFrom(record, lookups)));
 }
 
 function readNames(

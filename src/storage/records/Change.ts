@@ -1,3 +1,4 @@
+import {partition} from 'es-toolkit/array';
 import {omitBy} from 'es-toolkit/object';
 import {isNil} from 'es-toolkit/predicate';
 import type {
@@ -6,21 +7,12 @@ import type {
   Fields,
   RecordKind,
 } from '../../domain/records';
-import {
-  changedFields,
-  withStampedChanges,
-  type StampSource,
-} from '../../domain/stamps';
+import type {StampSource} from '../../domain/stamps';
 import type {Database, Statement} from '../../services/database';
-import {readRecords} from './readRecords';
-
-interface Edit {
-  kind: RecordKind;
-  /** Used only where the record is blank. */
-  fillers: AnyFields;
-  values: AnyFields;
-  isRemoval: boolean;
-}
+import {readLink} from '../sync/link';
+import {applyEdit, fieldsAfter, liveFields, type Edit} from './applyEdit';
+import {readRecordsAndTombstones} from './readRecords';
+import {isTombstone} from './tombstones';
 
 /** A record on each side of a change. Null means that it does not exist on that side. */
 export interface Transition<Kind extends RecordKind> {
@@ -30,9 +22,12 @@ export interface Transition<Kind extends RecordKind> {
 }
 
 export interface Outcome {
+  /** Tombstones too. */
   saved: DiaryRecord[];
+  /** Erased without a trace. */
   removed: DiaryRecord[];
   localStatements: Statement[];
+  now: number;
 }
 
 /** Collects the edits of one transaction. Nothing reaches the database until `Diary.write` commits it. */
@@ -41,6 +36,7 @@ export class Change {
   readonly db: Database;
   private readonly edits = new Map<string, Edit>();
   private readonly stored = new Map<string, DiaryRecord | null>();
+  private readonly wholeRecords = new Map<string, DiaryRecord>();
   private readonly localStatements: Statement[] = [];
 
   constructor(db: Database) {
@@ -66,8 +62,20 @@ export class Change {
     edit.fillers = {...omitBy(fields, isNil), ...edit.fillers};
   }
 
+  /** In later changes the record reads as missing, and setting its id makes a new one. */
   remove(kind: RecordKind, id: string): void {
     this.editOf(kind, id).isRemoval = true;
+  }
+
+  /** Brings a removed record back from its tombstone, with the values that it had. */
+  restore(kind: RecordKind, id: string): void {
+    this.editOf(kind, id).isRestoration = true;
+  }
+
+  /** Stores a record with the stamps that it already has, as a merge does. Other edits apply on top of it. */
+  put(record: DiaryRecord): void {
+    this.stored.set(record.id, record);
+    this.wholeRecords.set(record.id, record);
   }
 
   /** Adds writes to this device's own tables, such as settings, to the same transaction. */
@@ -105,7 +113,7 @@ export class Change {
         ([id]) =>
           ({
             id,
-            before: this.stored.get(id)?.fields ?? null,
+            before: liveFields(this.stored.get(id) ?? null),
             after: this.editedFields(id),
           }) as Transition<Kind>,
       );
@@ -114,49 +122,48 @@ export class Change {
   /** What there is to write. Only the fields that really changed get a new stamp. */
   async outcome(source: StampSource): Promise<Outcome> {
     await this.load([...this.edits.keys()]);
-    const saved: DiaryRecord[] = [];
-    const removed: DiaryRecord[] = [];
-    for (const [id, {kind}] of this.edits) {
-      const stored = this.stored.get(id);
-      const after = this.editedFields(id);
-      if (after) {
-        const record = stored ?? {id, kind, fields: {}, stamps: {}};
-        const changes = changedFields(record.fields, after);
-        if (Object.keys(changes).length > 0) {
-          saved.push(withStampedChanges(record, changes, source));
-        }
-      } else if (stored) {
-        removed.push(stored);
+    const changed = new Map(this.wholeRecords);
+    for (const [id, edit] of this.edits) {
+      const record = applyEdit(edit, this.stored.get(id) ?? null, source);
+      if (record) {
+        changed.set(id, record);
       }
     }
-    return {saved, removed, localStatements: this.localStatements};
+
+    const records = [...changed.values()];
+    const [tombstones, live] = partition(records, isTombstone);
+    // A device with no recovery code has nobody to tell of a deletion.
+    const isErasing = tombstones.length > 0 && !(await readLink(this.db));
+    return {
+      saved: isErasing ? live : records,
+      removed: isErasing ? tombstones : [],
+      localStatements: this.localStatements,
+      now: source.now,
+    };
   }
 
   private editOf(kind: RecordKind, id: string): Edit {
     const edit = this.edits.get(id) ?? {
+      id,
       kind,
       fillers: {},
       values: {},
       isRemoval: false,
+      isRestoration: false,
     };
     this.edits.set(id, edit);
     return edit;
   }
 
   private editedFields(id: string): AnyFields | null {
-    const fields = this.stored.get(id)?.fields ?? null;
+    const stored = this.stored.get(id) ?? null;
     const edit = this.edits.get(id);
-    if (!edit) {
-      return fields;
-    }
-    return edit.isRemoval
-      ? null
-      : {...edit.fillers, ...omitBy(fields ?? {}, isNil), ...edit.values};
+    return edit ? fieldsAfter(edit, stored) : liveFields(stored);
   }
 
   private async load(ids: string[]): Promise<void> {
     const unread = ids.filter(id => !this.stored.has(id));
-    const records = await readRecords(this.db, unread);
+    const records = await readRecordsAndTombstones(this.db, unread);
     unread.forEach(id => this.stored.set(id, null));
     records.forEach(record => this.stored.set(record.id, record));
   }

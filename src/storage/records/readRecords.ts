@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, {raw} from 'sql-template-tag';
 import type {DiaryRecord, RecordKind} from '../../domain/records';
 import type {Database} from '../../services/database';
 import {queryByIds} from '../sql';
@@ -19,7 +19,23 @@ export function recordFromRow({
   return {id, kind, fields: JSON.parse(fields), stamps: JSON.parse(stamps)};
 }
 
-export async function readRecords(
+/** Those of the records that are in the diary. */
+export function readRecords(
+  db: Database,
+  ids: string[],
+): Promise<DiaryRecord[]> {
+  return readFrom('records', db, ids);
+}
+
+export function readRecordsAndTombstones(
+  db: Database,
+  ids: string[],
+): Promise<DiaryRecord[]> {
+  return readFrom('recordsAndTombstones', db, ids);
+}
+
+async function readFrom(
+  table: string,
   db: Database,
   ids: string[],
 ): Promise<DiaryRecord[]> {
@@ -27,7 +43,7 @@ export async function readRecords(
     db,
     ids,
     list =>
-      sql`SELECT id, kind, fields, stamps FROM records WHERE id IN ${list}`,
+      sql`SELECT id, kind, fields, stamps FROM ${raw(table)} WHERE id IN ${list}`,
   );
   return rows.map(recordFromRow);
 }

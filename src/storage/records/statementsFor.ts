@@ -1,6 +1,5 @@
 import {groupBy} from 'es-toolkit/array';
-import sql, {raw} from 'sql-template-tag';
-import type {Fields, RecordKind} from '../../domain/records';
+import type {DiaryRecord, Fields, RecordKind} from '../../domain/records';
 import type {Statement} from '../../services/database';
 import {concertProjection} from '../projections/concert';
 import {
@@ -16,8 +15,10 @@ import {
   songWishProjection,
 } from '../projections/plans';
 import type {Projection, RowsByTable} from '../projections/Projection';
-import {forIds, putRows, type TableRow} from '../sql';
+import {deleteRows, putRows, type TableRow} from '../sql';
 import type {Outcome} from './Change';
+import {recordStatements} from './recordStatements';
+import {isTombstone} from './tombstones';
 
 const PROJECTIONS: {[Kind in RecordKind]: Projection<Kind>} = {
   concert: concertProjection,
@@ -31,39 +32,38 @@ const PROJECTIONS: {[Kind in RecordKind]: Projection<Kind>} = {
   festivalSet: festivalSetProjection,
 };
 
+/** A record of a kind that only a newer app knows is stored and synced, and shown nowhere. */
+export function isOfKnownKind({kind}: DiaryRecord): boolean {
+  return Object.hasOwn(PROJECTIONS, kind);
+}
+
 /** The SQL that stores a change: its records, and their rows in the tables that queries read. */
-export function statementsFor({
-  saved,
-  removed,
-  localStatements,
-}: Outcome): Statement[] {
+export function statementsFor(outcome: Outcome): Statement[] {
+  const saved = outcome.saved.filter(isOfKnownKind);
   const staleRecords = groupBy(
-    [...saved, ...removed],
+    [...saved, ...outcome.removed],
     record => PROJECTIONS[record.kind].table,
   );
-  const freshRows: Record<string, TableRow[]> = {
-    records: saved.map(({id, kind, fields, stamps}) => ({
-      id,
-      kind,
-      fields: JSON.stringify(fields),
-      stamps: JSON.stringify(stamps),
-    })),
-  };
-  for (const {id, kind, fields} of saved) {
+  const live = saved.filter(record => !isTombstone(record));
+  const freshRows: Record<string, TableRow[]> = {};
+  for (const {id, kind, fields} of live) {
     for (const [table, rows] of Object.entries(project(kind, id, fields))) {
       (freshRows[table] ??= []).push(...rows);
     }
   }
 
   return [
-    ...deleteRows('records', removed),
+    ...recordStatements(outcome),
     ...Object.entries(staleRecords).flatMap(([table, records]) =>
-      deleteRows(table, records),
+      deleteRows(
+        table,
+        records.map(({id}) => id),
+      ),
     ),
     ...Object.entries(freshRows).flatMap(([table, rows]) =>
       putRows(table, rows),
     ),
-    ...localStatements,
+    ...outcome.localStatements,
   ];
 }
 
@@ -77,11 +77,4 @@ function project<Kind extends RecordKind>(
   return mainRow
     ? {[table]: [{id, ...mainRow}], ...otherRows?.(fields, id)}
     : {};
-}
-
-function deleteRows(table: string, records: {id: string}[]): Statement[] {
-  return forIds(
-    records.map(record => record.id),
-    list => sql`DELETE FROM ${raw(table)} WHERE id IN ${list}`,
-  );
 }

@@ -1,0 +1,14 @@
+import type {Diary} from '../storage/Diary';
+import type {Sealer} from './Sealer';
+import type {SyncProgress} from './status';
+import type {SyncClient} from './SyncClient';
+
+/** What the steps of one sync work with. */
+export interface Run {
+  diary: Diary;
+  client: SyncClient;
+  sealer: Sealer;
+  /** How many records to send or ask for at once. */
+  pageSize: number;
+  report(progress: SyncProgress): void;
+}

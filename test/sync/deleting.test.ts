@@ -1,0 +1,162 @@
+import sql from 'sql-template-tag';
+import {momentOf} from '../../src/domain/dates';
+import {deleteConcert} from '../../src/storage/concerts/saveConcert';
+import {stageNewConcert} from '../../src/storage/concerts/stageConcert';
+import {readRecordsAndTombstones} from '../../src/storage/records/readRecords';
+import {saveSettings} from '../../src/storage/settings';
+import {
+  readRecentlyDeleted,
+  restoreConcert,
+} from '../../src/storage/sync/recentlyDeleted';
+import {syncAll, twoDevices} from '../devices';
+import {aDraft, manyShows, openDiary} from '../diary';
+
+async function deletedOnPhone() {
+  const devices = await twoDevices([{moodNote: 'Unforgettable'}]);
+  const {phone, tablet, id} = devices;
+  await phone.addPhoto(id, 'file:///a.jpg');
+  await deleteConcert(phone.diary, id);
+  await syncAll(phone, tablet);
+  return devices;
+}
+
+test('a deleted show leaves both diaries for Recently deleted', async () => {
+  const {tablet, id} = await deletedOnPhone();
+
+  expect(await tablet.show(id)).toBeNull();
+  expect(await tablet.artists()).toEqual([]);
+  expect(await readRecentlyDeleted(tablet.diary)).toMatchObject([
+    {id, artist: 'Wolf Alice', daysLeft: 30},
+  ]);
+});
+
+test('a later edit from elsewhere merges into a deleted show, which stays deleted', async () => {
+  const {phone, tablet, id} = await twoDevices();
+  await deleteConcert(phone.diary, id);
+  await tablet.edit(id, {moodNote: 'Written meanwhile'});
+
+  await syncAll(phone, tablet);
+
+  expect(await tablet.show(id)).toBeNull();
+  expect(await readRecentlyDeleted(phone.diary)).toMatchObject([
+    {moodNote: 'Written meanwhile'},
+  ]);
+});
+
+test('restoring brings a show back everywhere, with its note and photo', async () => {
+  const {phone, tablet, id} = await deletedOnPhone();
+  tablet.passDays(29);
+
+  await restoreConcert(tablet.diary, id);
+  await syncAll(tablet, phone);
+
+  expect((await phone.show(id)).moodNote).toBe('Unforgettable');
+  expect(tablet.photoFiles()).toEqual(['file:///a.jpg']);
+  expect(await readRecentlyDeleted(phone.diary)).toEqual([]);
+});
+
+test('after 30 days its values and photos are gone from the devices and the server', async () => {
+  const {phone, tablet, stored, id} = await deletedOnPhone();
+
+  phone.passDays(30);
+  await syncAll(phone, tablet);
+
+  expect(
+    JSON.stringify(await readRecordsAndTombstones(tablet.diary.db, [id])),
+  ).not.toMatch(/Unforgettable|wolf/);
+  expect([
+    phone.photoFiles(),
+    tablet.photoFiles(),
+    [...stored().photos],
+  ]).toEqual([[], [], []]);
+  await expect(restoreConcert(tablet.diary, id)).rejects.toThrow(
+    'no longer be restored',
+  );
+});
+
+test('a show restored offline survives the other device clearing it', async () => {
+  const {phone, tablet, id} = await deletedOnPhone();
+  await restoreConcert(tablet.diary, id);
+  phone.passDays(40);
+
+  await syncAll(phone, tablet);
+
+  expect((await phone.show(id)).moodNote).toBe('Unforgettable');
+  expect(phone.photoFiles()).toEqual(['file:///a.jpg']);
+});
+
+test('a deletion from a clock that is years behind still gets its 30 days', async () => {
+  const {phone, tablet, id} = await twoDevices();
+  phone.services.clock.set(momentOf('2001-01-01'));
+
+  await deleteConcert(phone.diary, id);
+  await syncAll(phone, tablet);
+
+  expect(await readRecentlyDeleted(tablet.diary)).toMatchObject([
+    {daysLeft: 30},
+  ]);
+});
+
+test('a show made again under a deleted id takes none of the old values', async () => {
+  const {phone, tablet, id} = await deletedOnPhone();
+
+  const [{before}] = await phone.diary.write(change => {
+    stageNewConcert(change, id, aDraft(), new Date());
+    return change.transitions('concert');
+  });
+  await syncAll(phone, tablet);
+
+  expect(before).toBeNull();
+  expect(await tablet.show(id)).toMatchObject({moodNote: null, photos: []});
+  expect(phone.photoFiles()).toEqual([]);
+});
+
+test('clearing a field of a deleted show leaves it restorable', async () => {
+  const {phone, id} = await deletedOnPhone();
+
+  await phone.diary.write(change =>
+    change.set('concert', id, {festivalId: null}),
+  );
+
+  expect(await readRecentlyDeleted(phone.diary)).toMatchObject([
+    {moodNote: 'Unforgettable'},
+  ]);
+});
+
+test('a tick made while its show was deleted elsewhere finds no show', async () => {
+  const {phone, tablet, id} = await twoDevices();
+  await deleteConcert(phone.diary, id);
+  await tablet.diary.write(change =>
+    change.set('bucketItem', 'wish', {
+      kind: 'artist',
+      label: 'Wolf Alice',
+      doneConcertId: id,
+    }),
+  );
+
+  await syncAll(phone, tablet);
+
+  expect(
+    await phone.diary.db.query(
+      sql`SELECT label, concerts.id FROM bucketItems LEFT JOIN concerts ON concerts.id = doneConcertId`,
+    ),
+  ).toEqual([{label: 'Wolf Alice', id: null}]);
+});
+
+test('restoring needs room in a free diary', async () => {
+  const {phone, id} = await twoDevices(manyShows(11));
+  await saveSettings(phone.diary, {isSubscriber: false});
+  await deleteConcert(phone.diary, id);
+
+  await expect(restoreConcert(phone.diary, id)).rejects.toMatchObject({
+    code: 'freeLimit',
+  });
+});
+
+test('a device with no recovery code erases at once', async () => {
+  const {diary, ids} = await openDiary({shows: [{}]});
+
+  await deleteConcert(diary, ids[0]);
+
+  expect(await readRecordsAndTombstones(diary.db, ids)).toEqual([]);
+});
