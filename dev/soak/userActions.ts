@@ -77,7 +77,8 @@ export async function actAsUser(turn: Turn): Promise<void> {
     const id = diary.services.randomId();
     const draft = concertDraft({
       artist: dice.pick(ARTISTS),
-      date: '2026-11-22',
+      // In the past by every device's clock, so that all give the show one status.
+      date: '2005-11-22',
       familiarity: 'fan',
       moodNote: `Note ${id}`,
     });

@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {ArtistsRepository} from '../src/artists/artists.repository';
 import {loadArtistFile} from '../src/artists/loadArtistFile';
 import {Database} from '../src/database';
-import {callerOf, withRealServer} from './servers';
+import {callerOf, withRealServer} from '../../test/servers';
 
 const server = withRealServer();
 const {artists, call} = callerOf(server);

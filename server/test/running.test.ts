@@ -8,7 +8,7 @@ import {
   listen,
   signUp,
   withRealServer,
-} from './servers';
+} from '../../test/servers';
 
 const server = withRealServer();
 

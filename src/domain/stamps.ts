@@ -14,6 +14,8 @@ export type TextField = (typeof TEXT_FIELDS)[number];
 /** Text from longer ago is taken for a rival, and offered needlessly. */
 const EDITS_LISTED = 100;
 
+export const PHOTO_FIELD = 'photo/';
+
 // Clearing a deleted record and restoring it are not edits. Each only adds an ending to a field's stamp, so
 // restoring outranks clearing, and any real edit outranks both.
 const CLEARED = '.0';
@@ -74,6 +76,27 @@ export function changedFields<Values extends object>(
   return changes as Values;
 }
 
+function stampFor(
+  record: DiaryRecord,
+  name: string,
+  value: unknown,
+  source: StampSource,
+): string {
+  const previous = record.stamps[name];
+  const stamp = nextStamp(previous, source);
+  if (!previous) {
+    return stamp;
+  }
+  if (TEXT_FIELDS.some(field => field === name)) {
+    return [stamp, ...previous.split(' ', EDITS_LISTED).map(editOf)].join(' ');
+  }
+  // Moving or cropping a photo must not outrank its removal elsewhere, which may already have deleted the file.
+  // A dash sorts before the endings above, so it does not outrank a clearing either.
+  const isPhotoTouchUp =
+    name.startsWith(PHOTO_FIELD) && value && record.fields[name];
+  return isPhotoTouchUp ? `${previous}-${stamp}` : stamp;
+}
+
 export function withStampedChanges(
   record: DiaryRecord,
   changes: AnyFields,
@@ -81,12 +104,7 @@ export function withStampedChanges(
 ): DiaryRecord {
   const stamps = {...record.stamps};
   for (const name of Object.keys(changes)) {
-    const previous = stamps[name];
-    const stamp = nextStamp(previous, source);
-    stamps[name] =
-      previous && TEXT_FIELDS.some(field => field === name)
-        ? [stamp, ...previous.split(' ', EDITS_LISTED).map(editOf)].join(' ')
-        : stamp;
+    stamps[name] = stampFor(record, name, changes[name], source);
   }
   return {...record, fields: {...record.fields, ...changes}, stamps};
 }

@@ -2,7 +2,7 @@ import {hmac} from '@noble/hashes/hmac.js';
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {base64} from '@scure/base';
-import {deflateSync, inflateSync, strFromU8, strToU8} from 'fflate';
+import {gunzipSync, gzipSync, strFromU8, strToU8} from 'fflate';
 import type {SealedRecord} from '../../protocol/sync';
 import type {DiaryRecord} from '../domain/records';
 import type {Bytes, Cipher} from '../services/sync';
@@ -27,14 +27,15 @@ export class Sealer {
 
   async sealRecord(record: DiaryRecord): Promise<SealedRecord> {
     const key = this.hide(`record/${record.id}`);
-    const packed = deflateSync(strToU8(JSON.stringify(record)));
+    // Unlike bare deflate, gzip states its size, which spares fflate a 128 kB buffer for each record opened.
+    const packed = gzipSync(strToU8(JSON.stringify(record)));
     return {key, sealed: base64.encode(await this.seal(key, packed))};
   }
 
   async openRecord({key, sealed}: SealedRecord): Promise<DiaryRecord> {
     try {
       const packed = await this.open(key, base64.decode(sealed) as Bytes);
-      return recordSchema.parse(JSON.parse(strFromU8(inflateSync(packed))));
+      return recordSchema.parse(JSON.parse(strFromU8(gunzipSync(packed))));
     } catch {
       throw new SyncProblem('unreadable');
     }

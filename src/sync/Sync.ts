@@ -96,10 +96,9 @@ export class Sync {
   }
 
   /** Links this device to the diary with that code. The next sync merges the two. */
-  join(typedCode: string): Promise<void> {
-    return this.interrupt('switchedOn', () =>
-      this.membership.join(tidyRecoveryCode(typedCode)),
-    );
+  async join(typedCode: string): Promise<void> {
+    const code = tidyRecoveryCode(typedCode);
+    await this.interrupt('switchedOn', () => this.membership.join(code));
   }
 
   /** The way out of `signedOut`. Ask the user first: if the cloud copy was erased, this uploads it again. */

@@ -24,6 +24,20 @@ test('a removed photo leaves the server and the other device', async () => {
   expect((await phone.sync.status()).waiting.photos).toBe(0);
 });
 
+test('reordering photos does not bring back one removed elsewhere', async () => {
+  const {phone, tablet, id} = await twoDevices();
+  await phone.addPhoto(id, 'file:///a.jpg');
+  await phone.addPhoto(id, 'file:///b.jpg');
+  await syncAll(phone, tablet);
+  const [first, second] = (await phone.show(id)).photos;
+  await phone.edit(id, {photos: [first]});
+  await tablet.edit(id, {photos: [second, first]});
+
+  await syncAll(phone, tablet);
+
+  expect((await tablet.show(id)).photos).toEqual([first]);
+});
+
 test('a photo that no record here names is left on the server', async () => {
   const {phone, stored, id} = await twoDevices();
   stored().photos.set('f'.repeat(32), new Uint8Array([1]));

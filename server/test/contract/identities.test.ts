@@ -6,7 +6,7 @@ import {
   callerOf,
   describeBothServers,
   signUp,
-} from '../servers';
+} from '../../../test/servers';
 
 describeBothServers(server => {
   test('a device that joins with the secret gets its own token for the same records', async () => {

@@ -1,4 +1,9 @@
-import {aKey, aRecord, describeBothServers, signUp} from '../servers';
+import {
+  aKey,
+  aRecord,
+  describeBothServers,
+  signUp,
+} from '../../../test/servers';
 
 describeBothServers(server => {
   async function ownerAndStranger() {

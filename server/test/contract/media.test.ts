@@ -1,6 +1,12 @@
 import {randomBytes} from 'node:crypto';
 import {REFUSALS} from '../../../protocol/refusals';
-import {aKey, aRecord, describeBothServers, MEGABYTE, signUp} from '../servers';
+import {
+  aKey,
+  aRecord,
+  describeBothServers,
+  MEGABYTE,
+  signUp,
+} from '../../../test/servers';
 
 describeBothServers(server => {
   let device;

@@ -1,4 +1,4 @@
-import {callerOf, describeBothServers} from '../servers';
+import {callerOf, describeBothServers} from '../../../test/servers';
 
 describeBothServers(server => {
   const {call, artists} = callerOf(server);

@@ -7,7 +7,7 @@ import {
   MEGABYTE,
   QUOTA_MB,
   signUp,
-} from '../servers';
+} from '../../../test/servers';
 
 describeBothServers(server => {
   let device;

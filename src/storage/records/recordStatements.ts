@@ -1,12 +1,11 @@
 import {partition} from 'es-toolkit/array';
 import {isEmptyObject, isNil} from 'es-toolkit/predicate';
 import type {DiaryRecord} from '../../domain/records';
+import {PHOTO_FIELD} from '../../domain/stamps';
 import type {Statement} from '../../services/database';
 import {deleteRows, putRows, type TableRow} from '../sql';
 import type {Outcome} from './Change';
 import {isTombstone, valuesOf} from './tombstones';
-
-const PHOTO_FIELD = 'photo/';
 
 /** The SQL that stores a change's records, and what sync needs to know of them. */
 export function recordStatements({saved, removed, now}: Outcome): Statement[] {

@@ -1,6 +1,6 @@
 import {uniqWith} from 'es-toolkit/array';
 import {isEqual, isNil} from 'es-toolkit/predicate';
-import type {AnyFields, Fields, StoredSong} from '../../domain/records';
+import type {AnyFields, StoredSong} from '../../domain/records';
 import {Refusal} from '../../domain/Refusal';
 import {TEXT_FIELDS} from '../../domain/stamps';
 import {changeConcerts} from '../concerts/changeConcerts';
@@ -56,9 +56,13 @@ export function resolveVersion(
       change.set('concert', concertId, {[id]: null});
     }
     if (choice === 'use') {
-      change.set('concert', concertId, {
-        [chosen.field]: chosen.value,
-      } as Fields<'concert'>);
+      change.set(
+        'concert',
+        concertId,
+        chosen.field === 'moodNote'
+          ? {moodNote: chosen.value}
+          : {setlist: chosen.value},
+      );
     }
   });
 }

@@ -1,8 +1,8 @@
 import {randomBytes} from 'node:crypto';
-import {makeScratchDatabase} from '../../dev/server/databases';
-import {MemoryServer} from '../../test/fakes/server/MemoryServer';
-import {readConfig} from '../src/config';
-import {createApp} from '../src/createApp';
+import {makeScratchDatabase} from '../dev/server/databases';
+import {MemoryServer} from './fakes/server/MemoryServer';
+import {readConfig} from '../server/src/config';
+import {createApp} from '../server/src/createApp';
 
 export const MEGABYTE = 1024 * 1024;
 export const QUOTA_MB = 20;
