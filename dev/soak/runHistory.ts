@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit/math';
 import {MemoryServer} from '../../test/fakes/server/MemoryServer';
 import {
   answerWith,
@@ -58,7 +59,8 @@ export async function runHistory(seed: number): Promise<void> {
   };
 
   const backups = [server.backUp()];
-  const certainRestoreStep = dice.between(STEPS / 2, STEPS);
+  // Often early, since a restore makes every device offer everything again, which would hide a faulty outbox.
+  const certainRestoreStep = dice.favourite(range(10, STEPS));
   for (let step = 1; step <= STEPS; step += 1) {
     const device = dice.pick(devices);
     moveClock(device, dice.between(-1, 3) / 100);
