@@ -3,6 +3,23 @@ import type {AnyFields, DiaryRecord} from './records';
 
 // A stamp is a time in fixed-width base 36, then a random tie-break, so stamps compare as text.
 const TIME_WIDTH = 9;
+export const STAMP_PATTERN = /^[0-9a-z]{9}/;
+
+/**
+ * The fields that hold the user's own writing. Their stamps go on to list the stamps that they replaced, which
+ * is how a merge tells a later edit from a rival one.
+ */
+export const TEXT_FIELDS = ['moodNote', 'setlist'] as const;
+export type TextField = (typeof TEXT_FIELDS)[number];
+/** Text from longer ago is taken for a rival, and offered needlessly. */
+const EDITS_LISTED = 100;
+
+export const PHOTO_FIELD = 'photo/';
+
+// Clearing a deleted record and restoring it are not edits. Each only adds an ending to a field's stamp, so
+// restoring outranks clearing, and any real edit outranks both.
+const CLEARED = '.0';
+const RESTORED = '.1';
 
 export interface StampSource {
   now: number;
@@ -22,6 +39,28 @@ export function nextStamp(
   return time.toString(36).padStart(TIME_WIDTH, '0') + tieBreak;
 }
 
+/** The part of a stamp that names the edit itself. */
+export function editOf(stamp: string): string {
+  return stamp.replace(/[ .].*/, '');
+}
+
+/** Whether the text with `stamp` was written over the text with `earlier`, directly or not. */
+export function hasSeen(stamp: string, earlier: string): boolean {
+  return stamp.includes(editOf(earlier));
+}
+
+export function clearedStamp(stamp: string): string {
+  return stamp + CLEARED;
+}
+
+export function isClearedStamp(stamp: string): boolean {
+  return stamp.endsWith(CLEARED);
+}
+
+export function restoredStamp(stamp: string): string {
+  return stamp + RESTORED;
+}
+
 /** The fields that differ, with their values in `after`. One that `after` lacks comes back as null. */
 export function changedFields<Values extends object>(
   before: Values,
@@ -37,6 +76,27 @@ export function changedFields<Values extends object>(
   return changes as Values;
 }
 
+function stampFor(
+  record: DiaryRecord,
+  name: string,
+  value: unknown,
+  source: StampSource,
+): string {
+  const previous = record.stamps[name];
+  const stamp = nextStamp(previous, source);
+  if (!previous) {
+    return stamp;
+  }
+  if (TEXT_FIELDS.some(field => field === name)) {
+    return [stamp, ...previous.split(' ', EDITS_LISTED).map(editOf)].join(' ');
+  }
+  // Moving or cropping a photo must not outrank its removal elsewhere, which may already have deleted the file.
+  // A dash sorts before the endings above, so it does not outrank a clearing either.
+  const isPhotoTouchUp =
+    name.startsWith(PHOTO_FIELD) && value && record.fields[name];
+  return isPhotoTouchUp ? `${previous}-${stamp}` : stamp;
+}
+
 export function withStampedChanges(
   record: DiaryRecord,
   changes: AnyFields,
@@ -44,7 +104,7 @@ export function withStampedChanges(
 ): DiaryRecord {
   const stamps = {...record.stamps};
   for (const name of Object.keys(changes)) {
-    stamps[name] = nextStamp(stamps[name], source);
+    stamps[name] = stampFor(record, name, changes[name], source);
   }
   return {...record, fields: {...record.fields, ...changes}, stamps};
 }
