@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: {experimentalImportSupport: true, inlineRequires: true},
 });
 
+// The preview and the browser tests make short-lived folders, and Metro crashes if one vanishes as it starts watching.
+config.resolver.blockList.push(/[\\/](\.vite(-temp)?|test-results)([\\/]|$)/);
+
 module.exports = config;
