@@ -2,6 +2,7 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {App} from '../App';
 import type {CoreServices} from '../src/services/Services';
 import {openDiary, type DiarySetup} from './diary';
+import {FakeCardServices} from './fakes/FakeCardServices';
 import {FakeDateTimePicker} from './fakes/FakeDateTimePicker';
 import {FakeMapView} from './fakes/FakeMapView';
 import {FakePdfView} from './fakes/FakePdfView';
@@ -21,6 +22,7 @@ export async function mountApp(services: CoreServices) {
   render(
     <App
       services={{
+        cards: new FakeCardServices(),
         ...services,
         DateTimePicker: FakeDateTimePicker,
         MapView: FakeMapView,

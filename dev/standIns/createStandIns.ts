@@ -8,12 +8,14 @@ import {
 } from '../../test/fakes/device';
 import {FakeBilling} from '../../test/fakes/FakeBilling';
 import {FakeInbox} from '../../test/fakes/tickets';
+import {browserCardServices} from './browserCardServices';
 import {browserDatabaseFile} from './browserDatabaseFile';
 import {BrowserDateTimePicker} from './BrowserDateTimePicker';
 import {browserFilePicker} from './browserFilePicker';
 import {BrowserPdfView} from './BrowserPdfView';
 import {openBrowserPhotoFiles} from './browserPhotoFiles';
 import {browserPhotoPicker} from './browserPhotoPicker';
+import {browserReminderServices} from './browserReminderServices';
 import {browserTextRecognizer} from './browserTextRecognizer';
 import {currencyOfLocale} from './currencyOfLocale';
 import {OutlineMapView} from './OutlineMapView';
@@ -37,6 +39,7 @@ export async function createStandIns(): Promise<StandIns> {
   return {
     billing: new FakeBilling(network),
     calendar: sampleCalendar,
+    cards: browserCardServices,
     clock: new FakeClock(null),
     databaseFile: browserDatabaseFile,
     DateTimePicker: BrowserDateTimePicker,
@@ -51,6 +54,7 @@ export async function createStandIns(): Promise<StandIns> {
     photoFiles: await openBrowserPhotoFiles(),
     photoPicker: browserPhotoPicker,
     randomId: () => crypto.randomUUID(),
+    reminders: browserReminderServices,
     textRecognizer: browserTextRecognizer,
   };
 }

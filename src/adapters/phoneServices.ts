@@ -1,6 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 import type {Services} from '../services/Services';
 import {calendar} from './calendar';
+import {cardServices} from './cardServices';
 import {filePicker} from './filePicker';
 import {inbox} from './inbox';
 import {installTextDecoder} from './installTextDecoder';
@@ -11,6 +12,7 @@ import {PhoneMapView} from './PhoneMapView';
 import {PhonePdfView} from './PhonePdfView';
 import {photoFiles} from './photoFiles';
 import {photoPicker} from './photoPicker';
+import {createReminderServices} from './reminderServices';
 import {sqliteFile} from './sqliteFile';
 import {createClock, lifecycle, links} from './system';
 import {SystemDateTimePicker} from './SystemDateTimePicker';
@@ -22,6 +24,7 @@ export function createPhoneServices(): Services {
   return {
     billing: noStoreBilling,
     calendar,
+    cards: cardServices,
     clock: createClock(),
     databaseFile: sqliteFile,
     DateTimePicker: SystemDateTimePicker,
@@ -36,6 +39,7 @@ export function createPhoneServices(): Services {
     photoFiles,
     photoPicker,
     randomId: randomUUID,
+    reminders: createReminderServices(),
     textRecognizer: createTextRecognizer(locale),
   };
 }

@@ -30,6 +30,8 @@ interface ConcertFields {
   source: ConcertSource;
   cancelled: true;
   markedSeen: true;
+  liveStatusOff: true;
+  stubStyle: string;
   /** Every act's songs, in the order played. */
   setlist: StoredSong[];
   createdAt: string;

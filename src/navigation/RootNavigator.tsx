@@ -9,6 +9,8 @@ import type {ComponentType, ReactNode} from 'react';
 import {StatusBar} from 'react-native';
 import {diaryScreens} from '../screens/diary/routes';
 import {importScreens} from '../screens/import/routes';
+import {shareScreens} from '../screens/share/routes';
+import {settingsScreens} from '../screens/settings/routes';
 import {statsScreens} from '../screens/stats/routes';
 import {planScreens} from '../screens/plan/routes';
 import {PALETTES, type Scheme} from '../theme/colors';
@@ -23,6 +25,8 @@ const SCREENS = Object.entries({
   ...importScreens,
   ...statsScreens,
   ...planScreens,
+  ...shareScreens,
+  ...settingsScreens,
 }) as [keyof StackRoutes, () => ComponentType][];
 
 function navigationTheme(scheme: Scheme): Theme {

@@ -6,6 +6,8 @@ import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DiaryScreen} from '../screens/diary/DiaryScreen';
 import {PlanScreen} from '../screens/plan/PlanScreen';
+import {ShareScreen} from '../screens/share/ShareScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {StatsScreen} from '../screens/stats/StatsScreen';
 import {useColors} from '../theme/useTheme';
 import {Icon, type IconName} from '../ui/Icon';
@@ -53,9 +55,19 @@ export function TabNavigator(): ReactNode {
         options={withIcon('chart-box')}
       />
       <Tab.Screen
+        name="Share"
+        getComponent={() => ShareScreen}
+        options={withIcon('cards')}
+      />
+      <Tab.Screen
         name="Plan"
         getComponent={() => PlanScreen}
         options={withIcon('calendar-star')}
+      />
+      <Tab.Screen
+        name="Settings"
+        getComponent={() => SettingsScreen}
+        options={withIcon('cog')}
       />
     </Tab.Navigator>
   );

@@ -3,18 +3,24 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {DiaryRoutes} from '../screens/diary/routes';
 import type {ImportRoutes} from '../screens/import/routes';
+import type {ShareRoutes} from '../screens/share/routes';
+import type {SettingsRoutes} from '../screens/settings/routes';
 import type {StatsRoutes} from '../screens/stats/routes';
 import type {PlanRoutes} from '../screens/plan/routes';
 
 export type TabRoutes = {
   Diary: undefined;
   Stats: undefined;
+  Share: undefined;
   Plan: undefined;
+  Settings: undefined;
 };
 
 export type StackRoutes = DiaryRoutes &
   ImportRoutes &
   StatsRoutes &
+  ShareRoutes &
+  SettingsRoutes &
   PlanRoutes & {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   };

@@ -1,5 +1,6 @@
 import type {Billing} from './billing';
 import type {CalendarSource} from './calendar';
+import type {CardServices} from './cards';
 import type {DatabaseFile} from './database';
 import type {
   Clock,
@@ -12,6 +13,7 @@ import type {
 import type {FilePicker} from './files';
 import type {MapView} from './map';
 import type {PhotoFiles, PhotoPicker} from './photos';
+import type {ReminderServices} from './reminders';
 import type {Inbox, PdfView, TextRecognizer} from './tickets';
 
 /** What the layers below the screens need from the device. */
@@ -30,11 +32,13 @@ export interface CoreServices {
   photoPicker: PhotoPicker;
   /** A random UUID. */
   randomId(): string;
+  reminders: ReminderServices;
   textRecognizer: TextRecognizer;
 }
 
 /** An entry point builds this and hands it to `App`. It adds the views that only a phone can draw. */
 export interface Services extends CoreServices {
+  cards: CardServices;
   DateTimePicker: DateTimePicker;
   /** Null in an Android build that has no map key. */
   MapView: MapView | null;

@@ -2,6 +2,7 @@ import type {CoreServices} from '../services/Services';
 import {Diary} from '../storage/Diary';
 import {sweepLoosePhotos} from '../storage/photos';
 import type {AppContext, BackgroundTask} from './background/BackgroundTask';
+import {keepRemindersCurrent} from './background/keepRemindersCurrent';
 import {refreshEntitlement} from './background/refreshEntitlement';
 import {refreshQueries} from './background/refreshQueries';
 import {tickPassedShows} from './background/tickPassedShows';
@@ -12,6 +13,7 @@ const BACKGROUND_TASKS: BackgroundTask[] = [
   refreshQueries,
   refreshEntitlement,
   tickPassedShows,
+  keepRemindersCurrent,
 ];
 
 export interface RunningApp extends AppContext {

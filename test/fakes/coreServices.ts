@@ -6,6 +6,7 @@ import {FakeClock, FakeLifecycle, FakeLinks, FakeNetwork} from './device';
 import {FakeBilling} from './FakeBilling';
 import {FakeCalendar} from './FakeCalendar';
 import {FakeFilePicker} from './FakeFilePicker';
+import {FakeReminderServices} from './FakeReminderServices';
 import {FakePhotoFiles, FakePhotoPicker} from './photos';
 import {FakeInbox, FakeTextRecognizer} from './tickets';
 
@@ -25,6 +26,7 @@ export interface FakeCoreServices<
   network: FakeNetwork;
   photoFiles: FakePhotoFiles;
   photoPicker: FakePhotoPicker;
+  reminders: FakeReminderServices;
   textRecognizer: FakeTextRecognizer;
 }
 
@@ -47,6 +49,7 @@ export function fakeCoreServices<File extends DatabaseFile>(
     photoFiles: new FakePhotoFiles(),
     photoPicker: new FakePhotoPicker(),
     randomId: randomUUID,
+    reminders: new FakeReminderServices(),
     textRecognizer: new FakeTextRecognizer(),
   };
 }

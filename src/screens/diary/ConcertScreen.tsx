@@ -3,6 +3,8 @@ import type {ScreenProps} from '../../navigation/routes';
 import {AppText} from '../../ui/AppText';
 import {BannerPage} from '../../ui/BannerPage';
 import {Card} from '../../ui/Card';
+import {LiveStatusToggle} from '../reminders/LiveStatusToggle';
+import {OtherVersions} from '../settings/sync/OtherVersions';
 import {ConcertActions} from './components/detail/ConcertActions';
 import {ConcertBanner} from './components/detail/ConcertBanner';
 import {ConcertFacts} from './components/detail/ConcertFacts';
@@ -26,7 +28,9 @@ export function ConcertScreen({route}: ScreenProps<'Concert'>): ReactNode {
               <AppText selectable>{concert.moodNote}</AppText>
             </Card>
           )}
+          <OtherVersions concert={concert} />
           <ConcertFacts concert={concert} />
+          <LiveStatusToggle concert={concert} />
           <ConcertLinks concert={concert} />
           <PhotosSection photos={concert.photos} />
           <SetlistSections concert={concert} />

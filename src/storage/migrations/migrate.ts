@@ -5,6 +5,7 @@ import {diaryTables} from './001-diary';
 import {planTables} from './002-plans';
 import {importTables} from './003-imports';
 import {syncTables} from './004-sync';
+import {cardTables} from './005-cards';
 
 /** A database's version is how many of these it has run. A released one is never edited. */
 export const MIGRATIONS: string[][] = [
@@ -12,6 +13,7 @@ export const MIGRATIONS: string[][] = [
   planTables,
   importTables,
   syncTables,
+  cardTables,
 ];
 
 export async function migrate(

@@ -1,0 +1,3 @@
+import type {CardServices} from '../../src/services/cards';
+
+export const browserCardServices: CardServices = {};

@@ -1,0 +1,3 @@
+import {FakeReminderServices} from '../../test/fakes/FakeReminderServices';
+
+export const browserReminderServices = new FakeReminderServices();

@@ -1,0 +1,3 @@
+import type {CardServices} from '../services/cards';
+
+export const cardServices: CardServices = {};

@@ -1,0 +1,5 @@
+import type {ReminderServices} from '../services/reminders';
+
+export function createReminderServices(): ReminderServices {
+  return {};
+}

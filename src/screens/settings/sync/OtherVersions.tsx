@@ -1,0 +1,6 @@
+import type {ReactNode} from 'react';
+import type {Concert} from '../../../domain/concert';
+
+export function OtherVersions(_: {concert: Concert}): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {ScreensOf} from '../../navigation/routes';
+
+export type ShareRoutes = {};
+
+export const shareScreens: ScreensOf<ShareRoutes> = {};

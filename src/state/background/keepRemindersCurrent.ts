@@ -1,0 +1,3 @@
+import type {BackgroundTask} from './BackgroundTask';
+
+export const keepRemindersCurrent: BackgroundTask = () => [];
