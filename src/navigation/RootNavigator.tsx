@@ -15,6 +15,7 @@ import {statsScreens} from '../screens/stats/routes';
 import {planScreens} from '../screens/plan/routes';
 import {PALETTES, type Scheme} from '../theme/colors';
 import {useScheme} from '../theme/useTheme';
+import {withCrashBoundary} from './CrashBoundary';
 import type {StackRoutes} from './routes';
 import {TabNavigator} from './TabNavigator';
 
@@ -52,7 +53,9 @@ export function RootNavigator(): ReactNode {
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />
-      <Stack.Navigator screenOptions={{headerShown: false}}>
+      <Stack.Navigator
+        screenLayout={withCrashBoundary}
+        screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {SCREENS.map(([name, getComponent]) => (
           <Stack.Screen key={name} name={name} getComponent={getComponent} />

@@ -11,6 +11,7 @@ import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {StatsScreen} from '../screens/stats/StatsScreen';
 import {useColors} from '../theme/useTheme';
 import {Icon, type IconName} from '../ui/Icon';
+import {withCrashBoundary} from './CrashBoundary';
 import type {TabRoutes} from './routes';
 import {useIncomingLinks} from './useIncomingLinks';
 
@@ -31,6 +32,7 @@ export function TabNavigator(): ReactNode {
 
   return (
     <Tab.Navigator
+      screenLayout={withCrashBoundary}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.gold,
