@@ -1,13 +1,19 @@
-const {getDefaultConfig} = require('expo/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {getDefaultConfig: getExpoConfig} = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const expoConfig = getExpoConfig(__dirname);
 
-// A module then runs when it is first used, so launch pays only for the first screen.
-config.transformer.getTransformOptions = async () => ({
-  transform: {experimentalImportSupport: true, inlineRequires: true},
+// The preview and the browser tests make these, and Metro crashes if one vanishes as it starts to watch it.
+const SHORT_LIVED_FOLDERS = /[\\/](\.vite(-temp)?|test-results)([\\/]|$)/;
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), expoConfig, {
+  resolver: {
+    blockList: [...expoConfig.resolver.blockList, SHORT_LIVED_FOLDERS],
+  },
+  transformer: {
+    // A module then runs when it is first used, so launch pays only for the first screen.
+    getTransformOptions: async () => ({
+      transform: {experimentalImportSupport: true, inlineRequires: true},
+    }),
+  },
 });
-
-// The preview and the browser tests make short-lived folders, and Metro crashes if one vanishes as it starts watching.
-config.resolver.blockList.push(/[\\/](\.vite(-temp)?|test-results)([\\/]|$)/);
-
-module.exports = config;
