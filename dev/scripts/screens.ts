@@ -1,7 +1,8 @@
-// Saves a picture of every screen in both themes: npm run screens -- DIR [--width 320] [--tour diary]
+// Saves a picture of every screen in both themes: npm run screens -- DIR [--width 320] [--tour diary] [--audit]
 import {readdirSync} from 'node:fs';
 import {basename, join, resolve} from 'node:path';
 import {parseArgs} from 'node:util';
+import {auditAccessibility} from './auditAccessibility';
 import {Driver} from './Driver';
 import {withPreview} from './withPreview';
 
@@ -17,6 +18,7 @@ const ANIMATION_MS = 500;
 const {values, positionals} = parseArgs({
   allowPositionals: true,
   options: {
+    audit: {type: 'boolean'},
     width: {type: 'string', default: '390'},
     tour: {type: 'string', multiple: true},
   },
@@ -36,18 +38,19 @@ withPreview(async (browser, baseURL) => {
   for (const tourName of tourNames) {
     const {tour}: {tour: Tour} = require(join(TOURS_FOLDER, tourName));
     for (const colorScheme of ['dark', 'light'] as const) {
-      const page = await browser.newPage({
+      const context = await browser.newContext({
         baseURL,
         colorScheme,
         locale: 'en-GB',
         viewport: {width, height},
         deviceScaleFactor: 2,
       });
+      const page = await context.newPage();
       page.on('pageerror', error => {
         console.error(`${tourName}: ${error.stack}`);
         process.exitCode = 1;
       });
-      const devTools = await page.context().newCDPSession(page);
+      const devTools = await context.newCDPSession(page);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets});
 
       await tour(new Driver(page), async name => {
@@ -55,8 +58,14 @@ withPreview(async (browser, baseURL) => {
         await page.screenshot({
           path: join(folder, `${tourName}-${name}-${colorScheme}.png`),
         });
+        if (values.audit) {
+          for (const finding of await auditAccessibility(page)) {
+            console.error(`${tourName}-${name}-${colorScheme}: ${finding}`);
+            process.exitCode = 1;
+          }
+        }
       });
-      await page.close();
+      await context.close();
     }
     console.log(`Saved the ${tourName} screens in ${folder}`);
   }

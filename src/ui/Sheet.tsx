@@ -32,6 +32,7 @@ export function Sheet({
   const duration = useReducedMotion() ? 1 : 220;
   return (
     <Modal
+      aria-label={title}
       isVisible={isOpen}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}

@@ -36,6 +36,7 @@ export function PhotoViewerScreen({
         <BarHeader leave="close" title={`${shown + 1} of ${photoIds.length}`} />
         <FlatList
           ref={pager}
+          tabIndex={0}
           horizontal
           pagingEnabled
           showsHorizontalScrollIndicator={false}
