@@ -71,7 +71,7 @@ export function parsePrice(
   }
 
   const whole = (parts.whole ?? '').replace(/\D/g, '');
-  const fraction = (parts.fraction ?? '').replace(/0+$/, '');
+  const fraction = (parts.fraction ?? '').replace(/(?<!0)0+$/, '');
   if (fraction.length > decimals) {
     return {problem: `${currency} has ${decimals || 'no'} decimal places.`};
   }

@@ -2,7 +2,10 @@ import type {Act, ConcertDraft} from '../domain/concert';
 import type {Day} from '../domain/dates';
 
 /** As much of a show as its source states. An empty field is better than a guessed one. */
-export type FoundShow = Partial<ConcertDraft>;
+export interface FoundShow extends Partial<ConcertDraft> {
+  /** The name of the festival that it was a set at. Saving turns it into a `festivalId`. */
+  festival?: string;
+}
 
 /** What a reader falls back on where its input is silent. */
 export interface ReadContext {

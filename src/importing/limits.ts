@@ -4,6 +4,8 @@ const MEGABYTE = 1024 * 1024;
 const MAX_TEXT_LENGTH = MEGABYTE;
 const MAX_FILE_BYTES = 25 * MEGABYTE;
 const MAX_TAGS = 20_000;
+/** No name, place or date is longer. Cutting text here keeps every pattern quick. */
+export const MAX_LINE_LENGTH = 400;
 export const MAX_COLUMNS = 100;
 export const MAX_ROWS = 50_000;
 

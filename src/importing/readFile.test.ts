@@ -29,6 +29,12 @@ test.each([
   ['a.pkpass', 'wallet pass is damaged', () => aPass('{"eventTicket":')],
   ['a.ics', 'calendar file is damaged', () => 'BEGIN:VCALENDAR\nBEGIN:VEVENT'],
   ['a.html', 'too large to be one order', () => '<div>x'.repeat(20_001)],
+  [
+    'a.html',
+    'page is damaged',
+    () =>
+      `<script type="application/ld+json">${'['.repeat(50_000)}${']'.repeat(50_000)}</script>`,
+  ],
   ['a.json', 'no setlist.fm setlists', () => '{"a": 1}'],
   [
     'a.mp3',

@@ -2,18 +2,18 @@ import {matchKey} from '../../domain/names';
 import type {CalendarEvent} from '../../services/calendar';
 import type {Candidate} from '../found';
 import {findDoorsTime} from '../text/times';
+import {readTitle} from '../text/titles';
 import {VENUE_WORD} from '../words/places';
 import {findSeller} from '../words/sellers';
+import {isFixture, SPORT, SPORTS_GROUND} from '../words/sport';
 import {
   CHORE,
   EVERYDAY,
-  FIXTURE,
   OTHER_OUTING,
+  PARKING,
   SALE,
   SHOW,
-  SPORT,
-  SPORTS_GROUND,
-  TEAM,
+  SHOW_WORD,
   TICKET,
   TOUR,
   TRAVEL,
@@ -46,9 +46,9 @@ export function judgeEvent(
     EVERYDAY.test(nameIn(event.title)) ||
     OTHER_OUTING.test(`${event.title}\n${event.notes}`)
   ) {
-    // Bands are named after everyday things too, so a ticketed one is still offered.
-    return findSeller(textOf(event))?.sellsAnything === false
-      ? {group: 'maybe', reason: 'Has a ticket, but may not be music'}
+    // Bands are named after everyday things too, so one with every other sign is still offered.
+    return verdict.group === 'new'
+      ? {group: 'maybe', reason: 'May not be music'}
       : undefined;
   }
   if (CALLED_OFF.test(event.title)) {
@@ -75,14 +75,22 @@ function isDaytime({start}: CalendarEvent): boolean {
   return time > '05:00' && time < '16:00';
 }
 
+/** "Low concert" does, and "Lift to the concert hall" does not. */
+function namesItsAct(title: string): boolean {
+  return !SHOW_WORD.test(readTitle(title).show.artist ?? '');
+}
+
 function weighSigns(
   event: CalendarEvent,
   known: KnownNames,
 ): Verdict | undefined {
-  const {title, notes, location} = event;
+  const {title, notes, location, organizer} = event;
   const seller = findSeller(textOf(event));
   if (seller && !seller.sellsAnything) {
     return {group: 'new', reason: `Mentions ${seller.name}`};
+  }
+  if (SHOW.test(organizer)) {
+    return {group: 'new', reason: 'Is listed among concerts'};
   }
 
   const name = nameIn(title);
@@ -102,13 +110,19 @@ function weighSigns(
       reason: `Mentions ${seller.name}`,
     };
   }
-  if (isNightOut && (isCalledShow || isOnTour)) {
+  if (
+    (isNightOut && isOnTour) ||
+    (isCalledShow && !isDaytime(event) && namesItsAct(title))
+  ) {
     return {
       group: 'new',
       reason: isOnTour ? 'Names a tour' : 'Is called a concert',
     };
   }
-  if (isNightOut && (hasDoors || (isAtVenue && TICKET.test(notes)))) {
+  if (
+    isNightOut &&
+    (hasDoors || (isAtVenue && TICKET.test(`${title} ${notes}`)))
+  ) {
     return {
       group: 'new',
       reason: hasDoors ? 'Has a doors time' : 'Has tickets for a venue',
@@ -139,8 +153,7 @@ function isSomethingElse(event: CalendarEvent, known: KnownNames): boolean {
     known.artists.has(matchKey(nameIn(title)));
   const mayBeAtGround = !location || SPORTS_GROUND.test(location);
   const isSport =
-    FIXTURE.test(title) ||
-    (title.match(TEAM)?.length ?? 0) >= (/ (?:at|@) /.test(title) ? 1 : 2) ||
+    isFixture(title) ||
     ((SPORT.test(notes) || (SPORT.test(title) && mayBeAtGround)) &&
       !findDoorsTime(notes));
   // "Artist - Presale" at a venue in the evening is a kind of ticket, and not a reminder to buy one.
@@ -151,7 +164,7 @@ function isSomethingElse(event: CalendarEvent, known: KnownNames): boolean {
   return (
     (isSport && !isMusic) ||
     isSaleReminder ||
-    title.match(TRAVEL) !== null ||
-    /\bparking\b/i.test(title)
+    TRAVEL.test(title) ||
+    PARKING.test(title)
   );
 }

@@ -47,11 +47,13 @@ function eventsOf(calendar: Component): CalendarEvent[] {
       [textOf(event, 'description'), textOf(event, 'url')],
       '\n',
     ),
-    // A seller's own file often names the seller only as its maker.
+    // A seller's own file often names the seller only as its maker, and a list of concerts says so only in its name or categories.
     organizer: joinKnown(
       [
         event.getFirstProperty('organizer')?.toICALString(),
         textOf(calendar, 'prodid'),
+        textOf(calendar, 'x-wr-calname'),
+        textOf(event, 'categories'),
       ],
       '\n',
     ),

@@ -77,3 +77,31 @@ test('a calendar file accounts for an event that is not a show', async () => {
     ),
   ).toMatchObject([{group: 'skipped', reason: 'Does not look like a show'}]);
 });
+
+test.each([
+  ['new', {title: 'Low gig'}],
+  ['new', {title: 'Low (3 tickets) - Usher Hall'}],
+  ['new', {notes: 'Their songs are in many a film. dice.fm'}],
+  ['maybe', {title: 'Lift to the concert hall', location: 'Home'}],
+  ['maybe', {title: 'School concert', location: 'Main Hall'}],
+  ['maybe', {title: 'Ausstellung Klimt', organizer: 'Eventim'}],
+])('an evening event is %s with %j', async (group, details) => {
+  expect(await judge({start: '2026-05-01T19:30', ...details})).toMatchObject({
+    group,
+  });
+});
+
+test.each([
+  ['name', '', 'X-WR-CALNAME:Our gigs\n'],
+  ['category', '\nCATEGORIES:Konzerte', ''],
+])(
+  'a calendar file’s %s can say that an event is a concert',
+  async (_, eventLine, calendarLine) => {
+    expect(
+      await candidatesIn(
+        'a.ics',
+        ics(`DTSTART:20270312\nSUMMARY:Low${eventLine}`, calendarLine),
+      ),
+    ).toMatchObject([{group: 'new', reason: 'Is listed among concerts'}]);
+  },
+);

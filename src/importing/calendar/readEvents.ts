@@ -10,12 +10,14 @@ import {
   type ReadContext,
 } from '../found';
 import {mapInSlices} from '../inSlices';
+import {MAX_LINE_LENGTH} from '../limits';
+import {readSupportLine, splitActs} from '../text/lineUp';
 import {readPlace, venueFrom, type Place} from '../text/places';
 import {cleanLines, isHtml, textOfHtml} from '../text/plainText';
 import {findTicketPrice} from '../text/prices';
 import {findDoorsTime} from '../text/times';
 import {readTimestamp} from '../text/timestamps';
-import {readSupportLine, readTitle, splitActs} from '../text/titles';
+import {readTitle} from '../text/titles';
 import {inlineLabel} from '../ticket/pairLabels';
 import {VENUE_WORD} from '../words/places';
 import {judgeEvent, type KnownNames} from './judgeEvent';
@@ -30,7 +32,12 @@ export async function readEvents(
   context: ReadContext,
 ): Promise<Candidate[]> {
   const candidates = await mapInSlices(events, whole => {
-    const event = {...whole, notes: whole.notes.slice(0, MAX_NOTES_LENGTH)};
+    const event = {
+      ...whole,
+      title: whole.title.slice(0, MAX_LINE_LENGTH),
+      location: whole.location.slice(0, MAX_LINE_LENGTH),
+      notes: whole.notes.slice(0, MAX_NOTES_LENGTH),
+    };
     const verdict = judgeEvent(event, known);
     return (
       verdict && {

@@ -1,21 +1,22 @@
 import {maxBy} from 'es-toolkit/array';
 import {mapValues} from 'es-toolkit/object';
 import {matchKey} from '../../domain/names';
+import {MAX_COLUMNS} from '../limits';
 import {wholeText} from '../words/patterns';
 
 /** What a column can hold: its name in the app, and the headings that suggest it, without accents. */
 export const COLUMNS = {
   artist: {
     label: 'Artist',
-    headings: `(?:main )?(?:artists?|bands?|acts?)(?: name| seen)?, headliners?, performers?, line ?up, who(?: did you see| played)?, kunstler(?:in)?, interpret, artistes?, groupes?, artistas?, grupo, banda, artiest(?:en)?, アーティスト名?, 出演者?`,
+    headings: `(?:main )?(?:artists?|bands?|acts?)(?: name| seen)?, headliners?, performers?, line ?up, who(?: did you see| played)?, wer, qui, quien, wie, kunstler(?:in)?, interpret, artistes?, groupes?, artistas?, grupo, banda, artiest(?:en)?, アーティスト名?, 出演者?`,
   },
   support: {
     label: 'Support acts',
-    headings: `supports?, supported by, support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, vorgruppe, premiere partie, teloneros?, voorprogramma`,
+    headings: `supports?, supported by, support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, vorgruppe, premiere partie, teloneros?, invitados?, voorprogramma`,
   },
   date: {
     label: 'Date',
-    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when(?: was .+)?, datum, wann, termin, fecha, wanneer, 日付, 公演日, 日程, 日時`,
+    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when(?: was .+)?, datum, wann, termin, quand, fecha, cuando, wanneer, 日付, 公演日, 日程, 日時`,
   },
   year: {label: 'Year', headings: `year, yr, jahr, annee, ano, jaar, 年`},
   month: {label: 'Month', headings: `month, monat, mois, mes, maand, 月`},
@@ -26,7 +27,7 @@ export const COLUMNS = {
   },
   city: {
     label: 'City',
-    headings: `(?:venue )?(?:city|town)(?: name| state| country| town)?, stadt, ville, ciudad, stad, plaats, 都市`,
+    headings: `(?:venue )?(?:city|town)(?: name| state| country| town)?, stadt, ville, commune, ciudad, municipio, localidad, stad, plaats, 都市`,
   },
   country: {
     label: 'Country',
@@ -48,7 +49,7 @@ export const COLUMNS = {
   },
   price: {
     label: 'Price',
-    headings: `(?:ticket ?)?(?:price|cost|preis|prix|precio|prijs)(?: paid| per ticket| (?:in )?(?:[a-z]{3}|[$£€¥]))?, [$£€¥], (?:amount )?paid, spent, how much, face value, kosten, cout, tarif, coste, 料金, 価格, チケット代`,
+    headings: `(?:ticket ?)?(?:price|cost|preis|prix|precio|prijs)(?: paid| per ticket| (?:in )?(?:[a-z]{3}|[$£€¥]))?, [$£€¥], (?:amount )?paid, spent, how much, face value, kosten, eintritt, cout, tarif, coste, 料金, 価格, チケット代`,
   },
   currency: {
     label: 'Currency',
@@ -76,7 +77,7 @@ export type Column = keyof typeof COLUMNS;
 
 /** Headings that mean a column only when no plainer heading does, in order of preference. */
 const VAGUE_PLACE = wholeText(
-  `location, place, where(?: was .+)?, ort, wo, lieu, lugar, locatie, waar, 場所`,
+  `location, place, where(?: was .+)?, ort, wo, lieu, ou, lugar, donde, locatie, waar, 場所`,
 );
 const VAGUE_HEADINGS: [Column, RegExp][] = [
   ['artist', wholeText(`name, nom, nombre, naam`)],
@@ -112,7 +113,7 @@ export const HEADER_SEARCH_ROWS = 30;
 
 /** What each column holds, going by its heading. Null is a column that is not imported. */
 export function columnsNamed(headings: string[]): (Column | null)[] {
-  const keys = headings.map(heading =>
+  const keys = headings.slice(0, MAX_COLUMNS).map(heading =>
     matchKey(heading.slice(0, 60).replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
       .replace(/\(.*\)|\[.*\]/g, '')
       .replace(/[^\p{L}\p{N}$£€¥]+/gu, ' ')

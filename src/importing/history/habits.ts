@@ -35,7 +35,9 @@ export function findHabits(
     venuesHaveCities:
       venues.filter(cell => cell.includes(',')).length > venues.length / 2,
     actSeparator: findActSeparator(
-      [...new Set(cellsOf(table, layout, 'artist'))].filter(Boolean),
+      [...new Set(cellsOf(table, layout, 'artist'))].filter(cell =>
+        /[\p{L}\p{N}]/u.test(cell),
+      ),
       layout,
     ),
     ratingScale: findRatingScale(

@@ -1,4 +1,5 @@
 import {range} from 'es-toolkit/math';
+import {countryNamed} from '../../domain/countries';
 import type {Day} from '../../domain/dates';
 import {Refusal} from '../../domain/Refusal';
 import type {ReadContext} from '../found';
@@ -7,6 +8,7 @@ import {
   findDate,
   findNumericDate,
   usualDateOrder,
+  WEEKDAY,
   type DateOrder,
   type WrittenDate,
 } from '../text/dates';
@@ -32,7 +34,8 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
   if (sample.length === 0) {
     throw new Refusal('invalid', 'That spreadsheet has no rows to import.');
   }
-  const named = columnsNamed(table[headerIndex] ?? []);
+  const headings = table[headerIndex] ?? [];
+  const named = columnsNamed(headings);
   const width = Math.min(
     MAX_COLUMNS,
     Math.max(named.length, ...sample.map(row => row.length)),
@@ -57,12 +60,16 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
     guessFromCells('date', cell => findDate(cell, context.today) !== undefined);
   }
   if (headerIndex < 0) {
-    const isWords = (cell: string): boolean => /\p{L}/u.test(cell);
     guessFromCells('price', hasMoney);
     guessFromCells('city', isKnownCity);
+    guessFromCells('country', cell => countryNamed(cell) !== undefined);
     (['artist', 'venue', 'city'] as const).forEach(column =>
-      guessFromCells(column, isWords),
+      guessFromCells(column, couldBeName),
     );
+  } else {
+    guessFromCells('artist', couldBeName);
+    const artistAt = columns.indexOf('artist');
+    columns.fill('support', artistAt + 1, endOfLineUp(artistAt, headings, sample));
   }
   return withColumns(
     table,
@@ -70,6 +77,21 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
     columns,
     context.today,
   );
+}
+
+/** Under a heading such as "Bands", the acts can run on into columns that have none. */
+function endOfLineUp(artistAt: number, headings: string[], rows: Table): number {
+  const isLineUp = /s$|line.?up/i.test(headings[artistAt] ?? '');
+  const holdsActs = (index: number): boolean => headings[index] === '' && rows.some(row => row[index]);
+  let end = artistAt + 1;
+  while (isLineUp && holdsActs(end)) {
+    end += 1;
+  }
+  return end;
+}
+
+function couldBeName(cell: string): boolean {
+  return /\p{L}/u.test(cell) && !cell.includes('://') && !WEEKDAY.test(cell);
 }
 
 /** Another date column may settle the order of day and month another way. */

@@ -65,6 +65,7 @@ export function parseWorkbook(bytes: Uint8Array): Table {
       cellNF: true,
       cellText: false,
       cellHTML: false,
+      cellFormula: false,
       sheetRows: ROWS_TO_PARSE,
     });
     const date1904 = book.Workbook?.WBProps?.date1904;

@@ -1,16 +1,19 @@
-import type {ConcertType} from '../../domain/concert';
+import {optionalNameSchema} from '../../domain/concertSchema';
 import {countryNamed} from '../../domain/countries';
+import {isDay} from '../../domain/dates';
 import {isCurrency} from '../../domain/money';
 import type {VenueDraft} from '../../domain/venue';
 import {joinKnown} from '../../domain/words';
 import {firstKnown, supportActs, type FoundShow} from '../found';
+import {NOBODY} from '../text/lineUp';
 import {countryOfRegion, venueFrom, type Place} from '../text/places';
 import {currencyOfSign, findMoney, priceFrom, type Price} from '../text/prices';
 import {findDoorsTime} from '../text/times';
-import {NOBODY} from '../text/titles';
+import {readTitle} from '../text/titles';
 import {wholeText, wholeWord} from '../words/patterns';
 import type {Column} from './columns';
 import type {Habits} from './habits';
+import {festivalNamedIn, typeOf} from './showType';
 
 export type Cells = Partial<Record<Column, string>>;
 
@@ -35,8 +38,6 @@ export interface CellReaders {
 const FREE = wholeText(
   `free, comp, guest ?list, gift, gratis, gratuit, kostenlos, frei, 無料`,
 );
-const NO = wholeText(`no?, nein, non, nee, false, 0`);
-const YES = wholeText(`y(?:es)?, x, ja, oui, s[ií], true, 1`);
 const CANCELLED = wholeWord(
   `cancell?ed, abgesagt, annul[ée]e?, cancelado, geannuleerd, afgelast, 中止`,
 );
@@ -45,7 +46,8 @@ const MISSED = wholeWord(
 );
 const SUPPORT =
   /^(?:support(?:ing)?|opener|opening|opened|vorband|première partie|telonero|voorprogramma)(?: act| slot| for .*)?$/i;
-const FILM = wholeWord(`screening, film, movie, cinema, kino, live ?stream`);
+/** A cell is taken as it is written, unless it has a mark that no name holds. */
+const BILLING_MARK = / @ |[ (]w\/|[ (]support:/i;
 
 export function readRow(
   number: number,
@@ -53,14 +55,31 @@ export function readRow(
   habits: Habits,
   read: CellReaders,
 ): HistoryRow {
-  const {notes = '', status = '', festival = ''} = cells;
-  const [artist, ...sharing] = splitList(cells.artist, habits.actSeparator);
+  const {notes = '', status = ''} = cells;
+  const title =
+    cells.artist && BILLING_MARK.test(cells.artist)
+      ? readTitle(cells.artist)
+      : undefined;
+  const [artist, ...sharing] = splitList(
+    title?.show.artist ?? cells.artist,
+    habits.actSeparator,
+  );
   const date = read.date(cells);
   const price = cells.price ? readPrice(cells, habits) : undefined;
   const rating = cells.rating
     ? readRating(cells.rating, habits.ratingScale)
     : undefined;
-  const festivalName = NO.test(festival) || YES.test(festival) ? '' : festival;
+  const namedFestival = festivalNamedIn(cells);
+  const venue = readVenue(
+    {...cells, venue: cells.venue ?? title?.place.name ?? namedFestival},
+    read,
+  );
+  const type = typeOf(cells, venue);
+  // A festival in the diary has its days, so a row without one keeps the name as a note.
+  const festival =
+    type === 'festivalSet' && artist && isDay(date ?? '')
+      ? optionalNameSchema.safeParse(namedFestival || venue?.name).data
+      : undefined;
   const isNotedSupport = SUPPORT.test(notes);
 
   return {
@@ -80,9 +99,12 @@ export function readRow(
     show: firstKnown({
       artist,
       date,
-      acts: supportActs([...sharing, ...splitSupport(cells.support)]),
-      type: typeOf(cells),
-      venue: readVenue({...cells, venue: cells.venue ?? festivalName}, read),
+      acts: supportActs([...sharing, ...splitSupport(cells.support)]).concat(
+        title?.show.acts ?? [],
+      ),
+      type,
+      festival,
+      venue,
       doorsTime: cells.doors && findDoorsTime(`doors ${cells.doors}`),
       rating,
       companions: splitList(
@@ -90,7 +112,7 @@ export function readRow(
         /[,;/&+、\n]| (?:and|und|et|y|en) /,
       ).filter(name => !/^(?:alone|solo|myself|nobody|allein)$/i.test(name)),
       moodNote: joinKnown(
-        [cells.venue && festivalName, !isNotedSupport && notes],
+        [cells.venue && !festival && namedFestival, !isNotedSupport && notes],
         '\n',
       ),
       cancelled: CANCELLED.test(status) || undefined,
@@ -117,13 +139,6 @@ function splitSupport(cell: string = ''): string[] {
   return splitList(cell, plain.test(cell) ? plain : /,| \+ (?!the )/i).filter(
     name => !NOBODY.test(name),
   );
-}
-
-function typeOf({type = '', festival}: Cells): ConcertType | undefined {
-  if ((festival && !NO.test(festival)) || /festival/i.test(type)) {
-    return 'festivalSet';
-  }
-  return FILM.test(type) ? 'screening' : undefined;
 }
 
 function readPrice(

@@ -22,7 +22,7 @@ import {
 const TOTALS = wholeText(
   `(?:grand |sub)?tota+ls?(?: \\w+)?:?, sum(?:me)?:?, gesamt:?, average, 合計`,
 );
-const BLANK = wholeText(`[-–—?]+, #?n/a, null, none, unknown, tb[acd]`);
+const BLANK = wholeText(`[-–—?"〃]+, #?n/a, null, none, unknown, tb[acd]`);
 
 /** Every row that holds anything ends up in exactly one candidate. */
 export async function readTable(

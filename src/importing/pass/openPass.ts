@@ -33,17 +33,22 @@ const fieldSchema = z.object({
 });
 export type PassField = z.infer<typeof fieldSchema>;
 
+/** Such as `primaryFields` and `backFields`. */
+const fieldGroups = maybe(z.record(z.string(), looseList(fieldSchema)));
+
 const passSchema = z.object({
+  organizationName: looseText,
   description: looseText,
   relevantDate: looseText,
   relevantDates: looseList(z.object({date: looseText, startDate: looseText})),
   semantics: maybe(semanticsSchema),
-  /** Groups of fields, such as `primaryFields`. */
-  eventTicket: maybe(z.record(z.string(), looseList(fieldSchema))),
+  eventTicket: fieldGroups,
+  generic: fieldGroups,
 });
 export type Pass = z.infer<typeof passSchema>;
 
-const STRINGS_ENTRY = /"((?:[^"\\]|\\.)*)"\s*=\s*"((?:[^"\\]|\\.)*)"\s*;/g;
+const STRINGS_ENTRY =
+  /(?<!\\)"((?:[^"\\]|\\.)*)"\s*=\s*"((?:[^"\\]|\\.)*)"\s*;/g;
 
 export function isPassFile(path: string): boolean {
   return /(?:^|\/)pass\.json$/.test(path);

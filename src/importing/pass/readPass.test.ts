@@ -42,3 +42,41 @@ test('looks values up in UTF-16 strings', () => {
 test('refuses a boarding pass', () => {
   expect(() => showIn({boardingPass: {}})).toThrow('not an event ticket');
 });
+
+const withFields = (...primaryFields) => ({primaryFields});
+
+test('reads a generic pass that names an event', () => {
+  expect(
+    showIn({generic: withFields({label: 'Artist', value: 'Low'})}).artist,
+  ).toBe('Low');
+});
+
+test('refuses a generic pass that names none', () => {
+  expect(() =>
+    showIn({generic: withFields({label: 'Member', value: 'Ana'})}),
+  ).toThrow('not an event ticket');
+});
+
+const FROM_MUSEUM = {...PASS_FIELDS, organizationName: 'Design Museum'};
+
+test('refuses a museum’s pass', () => {
+  expect(() => showIn(FROM_MUSEUM)).toThrow('another kind of event');
+});
+
+test('reads a museum’s pass for a concert', () => {
+  expect(showIn({...FROM_MUSEUM, description: 'Concert ticket'}).artist).toBe(
+    'Big Thief',
+  );
+});
+
+test('a kind of ticket in the main field is not an artist', () => {
+  expect(
+    showIn({eventTicket: withFields({value: 'General Admission'})}).artist,
+  ).toBeUndefined();
+});
+
+test('a field with two labels holds the first one’s value first', () => {
+  const times = {label: 'Doors / Show', value: '18:30 / 20:00'};
+
+  expect(showIn({eventTicket: withFields(times)}).doorsTime).toBe('18:30');
+});

@@ -8,7 +8,8 @@ import {
   yearOf,
   type Day,
 } from '../../domain/dates';
-import {anyOf, wholeWord} from '../words/patterns';
+import {MAX_LINE_LENGTH} from '../limits';
+import {anyOf, wholeText, wholeWord} from '../words/patterns';
 import {withoutTimes} from './times';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -39,6 +40,7 @@ const WEEKDAY_WORDS = [
 ];
 const WEEKDAYS = WEEKDAY_WORDS.map(words => wholeWord(words));
 export const ANY_WEEKDAY = anyOf(WEEKDAY_WORDS.join(', '));
+export const WEEKDAY = wholeText(`${ANY_WEEKDAY}\\.?`);
 
 const YEAR_FIRST = /(?<![\d-])((?:19|20)\d\d)([-/.])(\d\d?)\2(\d\d?)(?!\d)/;
 const YEAR_LAST =
@@ -53,6 +55,11 @@ const MONTH_STEM =
 
 /** "12-abr-19", which only the English parser would know. */
 const DASHED = /(\d)[-/](\p{L}{3,}\.?)[-/](?=\d)/u;
+/** In "12 Feb - Sat 13 Feb 2027", what stands between the first day and its year. */
+const RANGE_END = new RegExp(
+  String.raw`(?<=\d \p{L}{3,}) [-–] (?:${ANY_WEEKDAY},? )?\d\d? \p{L}{3,}(?= \d{4})`,
+  'iu',
+);
 
 export function usualDateOrder(locale: string): DateOrder {
   return /^(?:en|.*-(?:US|PH))$/.test(locale) ? 'monthFirst' : 'dayFirst';
@@ -98,10 +105,16 @@ export function findNumericDate(
 }
 
 function findWordedDate(line: string, today: Day): WrittenDate | undefined {
-  if (!/\d/.test(line) || !MONTH_STEM.test(line)) {
+  if (
+    line.length > MAX_LINE_LENGTH ||
+    !/\d/.test(line) ||
+    !MONTH_STEM.test(line)
+  ) {
     return undefined;
   }
-  const text = withoutTimes(line).replace(DASHED, '$1 $2 ');
+  const text = withoutTimes(line)
+    .replace(DASHED, '$1 $2 ')
+    .replace(RANGE_END, end => ' '.repeat(end.length));
   const asWritten = (matched: string, index: number): string =>
     withoutTimes(line)
       .slice(index, index + matched.length)

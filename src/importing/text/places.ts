@@ -1,6 +1,7 @@
 import {countryNamed} from '../../domain/countries';
 import {tidyName} from '../../domain/names';
 import {venueNamed, type VenueDraft} from '../../domain/venue';
+import {MAX_LINE_LENGTH} from '../limits';
 import {trimMarks} from '../words/patterns';
 import {isKnownCity, REGIONS, STREET_WORD, VENUE_WORD} from '../words/places';
 import {calmCapitals} from './capitals';
@@ -14,6 +15,8 @@ export interface Place {
 const SEPARATOR = /[,\n()]| [-–—|·•/] | (?=\d{5} \p{Lu})/u;
 /** "LEEDS: The Venue" */
 const TOWN_FIRST = /^([\p{Lu} -]{4,}): (.*\p{Ll}.*)/u;
+/** "12, rue Haute" */
+const HOUSE_NUMBER_COMMA = /(?<=(?:^|, )\d{1,4}),(?= \p{Ll})/u;
 const POSTCODE =
   /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}|(?<=[Ll]ondon |LONDON )[A-Z]{1,2}\d\w?$|[A-Z]\d[A-Z] ?\d[A-Z]\d|\d{4} ?[A-Z]{2}(?= \p{Lu}\p{Ll}+$|$)|(?:D-)?\d{5}(?:-\d{4})?|(?<=[A-Z]{2} )\d{4}$)\b/u;
 const TRAILING_STATE = /(?<=\p{L}{3}) (?=[A-Z]{2,3}(?: \d{4,5})?$)/u;
@@ -37,7 +40,9 @@ export function countryOfRegion(part: string): string | undefined {
 
 function partsOf(text: string): string[] {
   return text
+    .slice(0, MAX_LINE_LENGTH)
     .replace(TOWN_FIRST, '$2, $1')
+    .replace(HOUSE_NUMBER_COMMA, '')
     .split(SEPARATOR)
     .map(part => trimMarks(tidyName(part)))
     .filter(Boolean)
@@ -59,6 +64,10 @@ function withoutPostcode(part: string): string {
     .trim();
 }
 
+function isCityThenVenue([first = '', second = '', third]: string[]): boolean {
+  return !third && isKnownCity(first) && VENUE_WORD.test(second);
+}
+
 /** Reads "Venue, street, postcode City, Region, Country", of which any part may be missing. */
 export function readPlace(text: string): Place {
   const parts = partsOf(text);
@@ -69,10 +78,10 @@ export function readPlace(text: string): Place {
     const previous = parts.at(-2) ?? '';
     // "New York" and "Washington" are cities unless a city comes before them.
     const isCity =
-      isKnownCity(last) &&
-      (hasRegion ||
-        isStreet(previous) ||
-        (parts.length === 2 && !isKnownCity(previous) && !country));
+      hasRegion ||
+      (isKnownCity(last) &&
+        (isStreet(previous) ||
+          (parts.length === 2 && !isKnownCity(previous) && !country)));
     const region = countryOfRegion(last);
     const named = region ?? countryNamed(last);
     if (isCity || (last !== '' && !named)) {
@@ -83,11 +92,16 @@ export function readPlace(text: string): Place {
     parts.pop();
   }
 
+  if (isCityThenVenue(parts)) {
+    parts.reverse();
+  }
+
   const [first = ''] = parts;
+  // Many a town ends in "Park", but no venue is followed straight by a state and a postcode.
   const isOnlyCity =
     parts.length === 1 &&
-    !VENUE_WORD.test(first) &&
-    (country !== undefined || isKnownCity(first) || POSTCODE.test(first));
+    (!VENUE_WORD.test(first) || (hasRegion && hasPostcode(text))) &&
+    (country !== undefined || isKnownCity(first) || hasPostcode(first));
   const hasName = !isOnlyCity && !isStreetAddress(first);
   const towns = parts
     .slice(isOnlyCity ? 0 : 1)

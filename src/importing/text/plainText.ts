@@ -1,9 +1,10 @@
 import {decodeHTML} from 'entities';
 import {convert} from 'html-to-text';
 import {tidyName} from '../../domain/names';
+import {MAX_LINE_LENGTH} from '../limits';
 
-/** Longer lines are small print. Cutting them keeps every pattern quick. */
-const MAX_LINE_LENGTH = 400;
+/** An order comes first in its mail. What lies beyond this is terms and conditions. */
+const MAX_LINES = 600;
 
 export function isHtml(text: string): boolean {
   return /<(?:html|body|div|p|br|table|span|script|h\d|a href)\b[^<>@]*>/i.test(
@@ -30,7 +31,7 @@ export function textOfHtml(html: string): string {
 export function cleanLines(text: string): string[] {
   return decodeHTML(text)
     .normalize('NFKC')
-    .split(/[\r\n\u2028]+/)
+    .split(/[\r\n\u2028]\s*/, MAX_LINES)
     .map(line =>
       tidyName(
         line

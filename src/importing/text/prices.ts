@@ -51,7 +51,7 @@ const TOTAL = wholeWord(
 const EACH = wholeWord(
   `each, ea, per (?:ticket|person|stuk), pp, je, pro \\w+, à(?= ?€? ?\\d), unitaire, einzelpreis, por entrada, cada, @`,
 );
-const TICKETS = String.raw`(?:e-?)?tickets?|karten?|places?|billets?|entradas?|boletos?|kaart(?:en|jes)?|枚`;
+const TICKETS = String.raw`(?:e-?)?tickets?|items?|karten?|places?|billets?|entradas?|boletos?|kaart(?:en|jes)?|枚`;
 const QUANTITIES = [
   /(?:qty|quantity|anzahl|quantité|cantidad|aantal):? ?(\d\d?)(?![\d.,]\d)/i,
   /(?<![\d.,])(\d\d?) ?[x×](?![a-z])/i,

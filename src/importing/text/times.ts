@@ -1,17 +1,18 @@
 import {isClockTime, type ClockTime} from '../../domain/dates';
 import {DOORS} from '../words/labels';
-import {anyOf} from '../words/patterns';
+import {anyOf, WORD_EDGE} from '../words/patterns';
 
 const TWELVE_HOUR = String.raw`\d{1,2}(?:[:.]\d\d){0,2} ?[ap]\.?m\b\.?`;
 const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hrs|h)\b`;
 const TWENTY_FOUR_HOUR = String.raw`\d{1,2}[:hu時]\d\d(?::\d\d)?(?!\d)`;
-const TIME = String.raw`(?<![\d:])(?:${TWELVE_HOUR}|${WITH_UNIT}|${TWENTY_FOUR_HOUR})`;
+const TIME = String.raw`(?<!\d:?)(?:${TWELVE_HOUR}|${WITH_UNIT}|${TWENTY_FOUR_HOUR})`;
+const NUMERIC_DATE = String.raw`\d\d?[./-]\d\d?[./-]\d{2,4}\b`;
 const ZONE = String.raw`(?: ?\b(?:GMT|UTC|BST|CES?T|[ECMP][SD]?T|AE[SD]T|JST)\b)?`;
 
 const ANY_TIME = new RegExp(TIME + ZONE, 'gi');
-const DOORS_WORD = String.raw`(?<![a-z])${anyOf(`${DOORS}, open(?=.*start)`)}`;
+const DOORS_WORD = WORD_EDGE + anyOf(`${DOORS}, open(?=.*start)`);
 const DOORS_THEN_TIME = new RegExp(
-  String.raw`${DOORS_WORD}(?: ?/ ?(?:show|start|beginn|開演))?(?:[ :@.-]|at|from|are|ist|ab|um|à|dès|a las|om|vanaf){0,6}(${TIME}|\d{1,2}(?:\.\d\d)?(?![\d/+]))`,
+  String.raw`${DOORS_WORD}(?: ?/ ?(?:show|start|beginn|開演))?(?:[ :@.-]|at|from|are|ist|ab|um|à|dès|a las|om|vanaf|${NUMERIC_DATE},?){0,6}(${TIME}|\d{1,2}(?:\.\d\d)?(?!\.?\d|[/+]))`,
   'i',
 );
 const TIME_THEN_DOORS = new RegExp(

@@ -1,17 +1,16 @@
-import {maxBy, minBy} from 'es-toolkit/array';
+import {minBy} from 'es-toolkit/array';
 import {matchKey} from '../../domain/names';
-import {readPlace} from '../text/places';
 import {looksLikeBilling, readTitle} from '../text/titles';
-import {isKnownCity, VENUE_WORD} from '../words/places';
 import {TOUR} from '../words/topics';
 import type {Line} from './labelLines';
-import {isAddress, isName, isPromoter, isSupport} from './lineKinds';
-
-export interface PlacedLine extends Line {
-  position: number;
-  above?: Line;
-  below?: Line;
-}
+import {
+  distance,
+  likeliestTitle,
+  likeliestVenue,
+  type PlacedLine,
+} from './likeliestLines';
+import {isAddress, isName, isPromoter} from './lineKinds';
+import {couldBeTicket} from './otherTopics';
 
 /** The lines that name a show and its venue. */
 export interface Billing {
@@ -62,6 +61,9 @@ export function findBilling(
   }
   const heading = printed ?? title;
   const under = titles.filter(line => heading && isJustUnder(heading, line));
+  if (!venue && !stated && !isCredibleAlone(title, block)) {
+    return {support: []};
+  }
   if (!venue) {
     return {
       title,
@@ -79,8 +81,19 @@ export function findBilling(
   };
 }
 
-function distance(line: PlacedLine, other: PlacedLine | undefined): number {
-  return other ? Math.abs(line.position - other.position) : 0;
+/** With no label and no venue to go by, any text that has a date would have a title. */
+function isCredibleAlone(
+  title: PlacedLine | undefined,
+  block: Line[],
+): boolean {
+  const isBareNote = title?.position === 0 && block.length <= 3;
+  return (
+    isBareNote ||
+    block.some(
+      ({text, label}) =>
+        label === 'doors' || looksLikeBilling(text) || couldBeTicket(text),
+    )
+  );
 }
 
 function statedTitle(
@@ -124,69 +137,4 @@ function isJustUnder(heading: PlacedLine, line: PlacedLine): boolean {
     distance(line, heading) <= 4 &&
     !TOUR.test(line.text)
   );
-}
-
-const pointsIf = (isTrue: boolean, points: number): number =>
-  isTrue ? points : 0;
-
-function likeliestVenue(
-  names: PlacedLine[],
-  date: PlacedLine | undefined,
-): PlacedLine | undefined {
-  const score = (line: PlacedLine): number => {
-    const {name, city, country} = readPlace(line.text);
-    if (
-      !name ||
-      isAddress(line) ||
-      looksLikeBilling(line.text) ||
-      TOUR.test(name)
-    ) {
-      return 0;
-    }
-    const lastWord = name.split(' ').slice(1).at(-1) ?? '';
-    return (
-      pointsIf(VENUE_WORD.test(name), 3) +
-      pointsIf(country !== undefined || isKnownCity(city ?? lastWord), 4) +
-      pointsIf(isAddress(line.below), 4) -
-      distance(line, date) / 4
-    );
-  };
-  // Many a band sounds like a venue, but it is named first.
-  return maxBy(
-    names.filter(line => score(line) > 0),
-    line => score(line) + pointsIf(line !== names[0], 1),
-  );
-}
-
-function likeliestTitle(
-  titles: PlacedLine[],
-  date: PlacedLine | undefined,
-  venue: PlacedLine | undefined,
-): PlacedLine | undefined {
-  const anchors = [date, venue].filter(line => line !== undefined);
-  if (anchors.length === 0) {
-    return titles.find(line => looksLikeBilling(line.text));
-  }
-  const isCheer = (line: Line): boolean => line.text.endsWith('!');
-  return maxBy(titles, line => {
-    const isBilling = looksLikeBilling(line.text);
-    const isSubtitle =
-      !isBilling &&
-      titles.some(
-        other => other.position === line.position - 1 && !isCheer(other),
-      );
-    return (
-      pointsIf(isPromoter(line.above), 5) +
-      pointsIf(
-        isBilling || (isSupport(line.below) && !TOUR.test(line.text)),
-        3,
-      ) +
-      pointsIf(
-        anchors.some(anchor => line.position < anchor.position),
-        3,
-      ) -
-      pointsIf(isSubtitle, 2.5) -
-      Math.min(...anchors.map(anchor => distance(line, anchor)))
-    );
-  });
 }

@@ -3,7 +3,12 @@ import {ANY_WEEKDAY, findDate, type WrittenDate} from '../text/dates';
 import {withoutTimes} from '../text/times';
 import type {Label} from '../words/labels';
 import {trimMarks} from '../words/patterns';
-import {LEAD_IN, LEAD_OUT, OTHER_DATE} from '../words/ticketPhrases';
+import {
+  LEAD_IN,
+  LEAD_OUT,
+  OTHER_DATE,
+  SUBJECT_LEAD_IN,
+} from '../words/ticketPhrases';
 import {pairLabels} from './pairLabels';
 
 /** A line of a ticket, with the label that stood before or above it. */
@@ -15,7 +20,7 @@ export interface Line {
 }
 
 const BEFORE_DATE = new RegExp(
-  String.raw`(?:(?:^|[ ,.·•|-]+)(?:${ANY_WEEKDAY}|scheduled|on|the|am|den|le|el|op))*[ ,.·•|-]*$`,
+  String.raw`(?:(?:^|[ ,.·•|-]+)(?:${ANY_WEEKDAY}|scheduled|valid|gültig|valable|válid[oa]|geldig|on|the|am|den|le|el|op))*[ ,.·•|-]*$`,
   'i',
 );
 const AFTER_DATE =
@@ -23,12 +28,25 @@ const AFTER_DATE =
 
 /** A line break in the middle of a name. */
 const WRAP =
-  /(?<=[^\n] (?:of|the|and|with|w\/|[&+]))\n|\n(?=& |(?:and|\+) the )/gi;
+  /(?<=[^\n\d] (?:of|the|and|with|w\/|[&+]))\n|\n(?=& |(?:and|\+) the )/gi;
+
+/** A date drawn as a calendar's leaf, with the month above or below the day. */
+const DATE_TILE = /^(?:\p{L}{3,4}\n\d\d?|\d\d?\n\p{L}{3,4})(?:\n20\d\d)?$/gmu;
+
+/** Of a sentence that goes on after its date, the words that lead up to a name, and the sentences that follow. */
+const PROSE = /^(?:\p{Ll}+ )+(?=\p{Lu})|(?<=\p{Ll}{3}\.) .*/gu;
 
 const SOON = /^(?:tonight|today|tomorrow|(?:this|next) \w+day)\b/i;
 
 export function labelLines(texts: string[], today: Day): Line[] {
-  const lines = pairLabels(texts.join('\n').replace(WRAP, ' ').split('\n'));
+  const unwrapped = texts
+    .join('\n')
+    .replace(WRAP, ' ')
+    .replace(
+      DATE_TILE,
+      tile => findDate(tile.replaceAll('\n', ' '), today)?.text ?? tile,
+    );
+  const lines = pairLabels(unwrapped.split('\n'));
   return lines
     .map((line, index): Line => {
       const isInMailHeader = [lines[index - 1], lines[index + 1]].some(
@@ -54,7 +72,10 @@ function splitSentence(line: Line, today: Day): Line[] {
     return [line];
   }
 
-  const mentioned = LEAD_IN.exec(line.text)?.groups?.rest;
+  const leadIn =
+    LEAD_IN.exec(line.text) ??
+    (label === 'subject' ? SUBJECT_LEAD_IN.exec(line.text) : null);
+  const mentioned = leadIn?.groups?.rest;
   const isMention =
     mentioned !== undefined &&
     !/^\p{Ll}+ \p{Ll}/u.test(mentioned) &&
@@ -90,7 +111,10 @@ function splitSentence(line: Line, today: Day): Line[] {
     dateLine,
     {
       text: trimMarks(
-        withoutTimes(after).replace(AFTER_DATE, '').replace(LEAD_OUT, ''),
+        withoutTimes(after)
+          .replace(AFTER_DATE, '')
+          .replace(PROSE, '')
+          .replace(LEAD_OUT, ''),
       ),
     },
   ].filter(part => part.text !== '');

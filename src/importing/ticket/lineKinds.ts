@@ -1,7 +1,9 @@
+import {readSupportLine} from '../text/lineUp';
 import {hasPostcode, readPlace} from '../text/places';
 import {hasMoney} from '../text/prices';
 import {findDoorsTime, findTime} from '../text/times';
-import {PRESENTS, readSupportLine} from '../text/titles';
+import {PRESENTS} from '../text/titles';
+import {leadingLabel} from '../words/labels';
 import {STREET_WORD, VENUE_WORD} from '../words/places';
 import {findSeller} from '../words/sellers';
 import {BUTTONS, GREETING, SHOP_TALK} from '../words/ticketPhrases';
@@ -10,7 +12,7 @@ import type {Line} from './labelLines';
 const NOT_NAMES = Object.values({
   serialNumber: /^[^,]*(?:\d{5}|\d-\d{3})/,
   labelledCode: /: (?=[A-Z-]*\d)(?=[\d-]*[A-Z])[A-Z\d-]{5,}$/,
-  linkOrSymbol: /[#©=<>_%]|\S@\S|www\.|\.com\b/,
+  linkOrSymbol: /[#©=<>_%]|\S@\S|www\.|^[a-z]+\.[a-z]{2}$|\.com\b(?! [A-Z])/,
   counter: /^\d+(?: ?(?:\/|of|von|sur|de|van) ?\d+)?$/,
   ageLimit: /^(?:ages? |over )?\d\d ?(?:\+|s\b|and (?:over|up))/i,
   strayLetters: /^[^\p{L}\p{N}]*[a-z]{1,2}[^\p{L}\p{N}]*$/u,
@@ -38,6 +40,7 @@ export function isName(line: Line): boolean {
   return !(
     isTimetable ||
     isFromShop ||
+    leadingLabel(text) ||
     isPromoter(line) ||
     isSupport(line) ||
     NOT_NAMES.some(pattern => pattern.test(text))

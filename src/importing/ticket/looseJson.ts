@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAX_LINE_LENGTH} from '../limits';
 
 // Sellers' JSON is rarely quite to its standard. A field of the wrong shape is dropped, and the rest still read.
 
@@ -9,7 +10,9 @@ export function maybe<Schema extends z.ZodType>(
 }
 
 export const looseText = maybe(
-  z.union([z.string(), z.number().transform(String)]),
+  z
+    .union([z.string(), z.number()])
+    .transform(value => String(value).slice(0, MAX_LINE_LENGTH)),
 );
 
 /** A list, which may be missing or written as its only item. */

@@ -1,6 +1,6 @@
 import {hasMoney} from '../text/prices';
 import {findTime} from '../text/times';
-import {labelNamed, type Label} from '../words/labels';
+import {labelNamed, leadingLabel, type Label} from '../words/labels';
 
 interface Pair {
   label?: Label;
@@ -14,7 +14,7 @@ export function pairLabels(texts: string[]): Pair[] {
   let headings: Label[] = [];
   let isInRowOfLabels = false;
   for (const [index, text] of texts.entries()) {
-    const alone = labelNamed(text) ?? firstOfLabelRow(text);
+    const alone = leadingLabel(text);
     if (alone) {
       waiting = isInRowOfLabels ? [...waiting, alone] : [alone];
       headings = waiting;
@@ -54,15 +54,11 @@ function isAnotherShow(headings: Label[], following: string[]): boolean {
   );
 }
 
-/** Of "DOORS SECTION ROW", only the first value can be told apart in the line below. */
-function firstOfLabelRow(text: string): Label | undefined {
-  const words = text.split(' ');
-  return words.length <= 5 && words.every(labelNamed)
-    ? labelNamed(words[0] ?? '')
-    : undefined;
-}
-
 export function inlineLabel(text: string): Pair | undefined {
+  const [, venue] = /^(?:at|@) (\p{Lu}.+)/u.exec(text) ?? [];
+  if (venue) {
+    return {label: 'venue', text: venue};
+  }
   const [, name, value] =
     /^(.{1,30}?) ?: ?(.+)/.exec(text) ??
     /^(\p{Lu}{4,}(?= .*\p{Ll})|[一-龠]{2,4}) (.+)/u.exec(text) ??

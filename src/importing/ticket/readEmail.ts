@@ -48,7 +48,7 @@ function readBody(
   checkPageSize(body);
   const printed = readTicketText(`${heading}\n${textOfHtml(body)}`, context);
   return (
-    readMarkup(body)?.map(marked => ({
+    parseOrRefuse('page', () => readMarkup(body))?.map(marked => ({
       ...printed.find(
         show => !show.date || !marked.date || show.date === marked.date,
       ),

@@ -10,31 +10,26 @@ import {
 } from '../found';
 import {calmCapitals} from '../text/capitals';
 import {settleDate, usualDateOrder} from '../text/dates';
+import {readSupportLine, splitActs} from '../text/lineUp';
 import {readCity, readPlace, readVenue, venueFrom} from '../text/places';
 import {cleanLines} from '../text/plainText';
 import {findTicketPrice} from '../text/prices';
 import {findDoorsTime, findTime} from '../text/times';
-import {readSupportLine, readTitle, splitActs} from '../text/titles';
-import {
-  ADVERTS,
-  HELP_DESK,
-  PURCHASE,
-  SALES_PITCH,
-} from '../words/ticketPhrases';
-import {FIXTURE, OTHER_ORDER, SALE, TICKET, TRAVEL} from '../words/topics';
+import {readTitle} from '../text/titles';
+import {ADVERTS, HELP_DESK} from '../words/ticketPhrases';
+import {isFixture} from '../words/sport';
+import {PARKING} from '../words/topics';
 import {findBilling, type Billing} from './findBilling';
 import {labelLines, type Line} from './labelLines';
 import {isAddress} from './lineKinds';
-
-/** An order comes first in its mail. What lies beyond this is terms and conditions. */
-const MAX_LINES = 600;
+import {isAboutSomethingElse} from './otherTopics';
 
 /** The shows of one order or ticket, whether its text was pasted, mailed or recognised in a picture. */
 export function readTicketText(
   text: string,
   context: ReadContext,
 ): FoundShow[] {
-  const texts = cleanLines(text).slice(0, MAX_LINES);
+  const texts = cleanLines(text);
   return isAboutSomethingElse(texts.join('\n'))
     ? []
     : readTicketLines(
@@ -67,17 +62,8 @@ export function readTicketLines(
     show => `${show.date} ${matchKey(show.artist ?? '')}`,
   );
   return (named.length > 0 ? named : shows.slice(0, 1)).filter(
-    show => Object.keys(show).length > 0 && !FIXTURE.test(show.artist ?? ''),
+    show => Object.keys(show).length > 0,
   );
-}
-
-function isAboutSomethingElse(text: string): boolean {
-  const isJourney =
-    new Set(text.toLowerCase().match(TRAVEL)).size >= 2 && !findDoorsTime(text);
-  const isNewsletter =
-    (SALE.test(text) || SALES_PITCH.test(text)) && !PURCHASE.test(text);
-  const isOtherOrder = OTHER_ORDER.test(text) && !TICKET.test(text);
-  return isJourney || isNewsletter || isOtherOrder;
 }
 
 function withoutAdverts(lines: Line[]): Line[] {
@@ -162,8 +148,12 @@ function readShow(
   date: Day | undefined,
   {currency}: ReadContext,
 ): FoundShow {
+  const heading = billing.title?.text ?? '';
+  if (isFixture(heading) || PARKING.test(heading)) {
+    return {};
+  }
   const place = readVenue(billing.venue?.text ?? '');
-  const title = readTitle(billing.title?.text ?? '', place.name);
+  const title = readTitle(heading, place.name);
   const venueAt = billing.venue?.position ?? Infinity;
   const addresses = block
     .filter(

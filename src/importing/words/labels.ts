@@ -1,13 +1,13 @@
 import {matchKey} from '../../domain/names';
-import {wholeText} from './patterns';
+import {anyOf, wholeText} from './patterns';
 
 export const DOORS = `doors?(?: opens?| time| opening)?, gates?(?: opens?), einlass(?:beginn|zeit)?, t[üu]r[öo]ffnung,
   ouverture(?: des portes)?, portes, apertura(?: de)?(?: puertas)?, puertas, (?:zaal|deuren|deur) open, deuren, 開場(?:時間)?`;
 
 /** What a ticket calls its fields, without accents. `other` lists the labels whose values are of no use. */
 const LABEL_WORDS = {
-  event: `event(?: name| title)?, artists?, artiste, artista, artiest, headliner, performer, act, band, title, what, concert,
-    veranstaltung, kunstler, konzert, evenement, spectacle, evento, concierto, espectaculo, voorstelling, 公演名?, (?:公演)?タイトル,
+  event: `event(?: name| title)?, artists?, artiste, artista, artiest, headliner, performer, performance, production, show (?:name|title), act, band, title, what, concert,
+    veranstaltung, kunstler, konzert, evenement, spectacle, manifestation, evento, actuacion, concierto, espectaculo, voorstelling, 公演名?, (?:公演)?タイトル,
     イベント名?, アーティスト名?, 出演者?`,
   venue: `venue(?: name)?, (?:event )?location, where, place, ort, veranstaltungsort, spielstatte, spielort, wo, salle, lieu, ou,
     recinto, lugar, sala, donde, locatie, zaal, waar, 会場名?, 場所`,
@@ -23,7 +23,7 @@ const LABEL_WORDS = {
   quantity: `qty, quantity, (?:number of )?tickets, anzahl, menge, quantite, cantidad, entradas, aantal, 枚数`,
   subject: `subject, betreff, objet, asunto, onderwerp, 件名`,
   header: `from, to, cc, sent, reply-to, von, an, gesendet, de, a, envoye, para, enviado, van, aan, verzonden`,
-  other: `(?:customer |guest )?name, attendee, titulaire, titular, (?:original|old|previous) date, customer, (?:ticket ?)?holder, buyer, promoter, organi[sz]er, sec, section, row, seats?, block,
+  other: `tour, (?:shipping|billing|delivery) address, (?:liefer|rechnungs)adresse, (?:customer |guest )?name, attendee, titulaire, titular, (?:original|old|previous) date, customer, (?:ticket ?)?holder, buyer, promoter, organi[sz]er, sec, section, row, seats?, block,
     gate, entrance, level, (?:ticket )?type, (?:order|booking|purchase|payment|delivery|transaction)(?: date| number| reference| id| no\\.?)?,
     (?:ordered|purchased|booked)(?: on)?, reference, bereich, reihe, platz, veranstalter, bestell(?:datum|nummer), kaufdatum, nom, rang,
     date (?:de commande|d'achat), nombre, fila, asiento, fecha de compra, naam, rij, stoel, besteldatum, 購入日時?, 申込日時?`,
@@ -36,7 +36,20 @@ const LABELS = Object.entries(LABEL_WORDS).map(([label, words]) => ({
   pattern: wholeText(words),
 }));
 
+const ANY_LABEL = anyOf(Object.values(LABEL_WORDS).join(', '));
+const MORE_LABELS = new RegExp(`^(?:(?: ?/ ?| )${ANY_LABEL}){1,4}$`);
+
 export function labelNamed(text: string): Label | undefined {
   const key = matchKey(text).replace(/ ?:$/, '');
   return LABELS.find(({pattern}) => pattern.test(key))?.label;
+}
+
+/** Also takes several labels, such as "DOORS SECTION ROW" or "Doors / Start", of whose values only the first can be told apart. */
+export function leadingLabel(text: string): Label | undefined {
+  const [, first = '', others = ''] =
+    /^([^ /]+)(.*)/.exec(matchKey(text)) ?? [];
+  return (
+    labelNamed(text) ??
+    (MORE_LABELS.test(others) ? labelNamed(first) : undefined)
+  );
 }

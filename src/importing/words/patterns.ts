@@ -1,6 +1,8 @@
 // A word table is a string of regular expressions with commas between them.
 
 const LETTER = '[a-z0-9À-ÖØ-öø-ž]';
+/** Anywhere but between two Latin letters. Japanese has no spaces, even beside a Latin name. */
+export const WORD_EDGE = `(?!(?<=${LETTER})${LETTER})`;
 
 export function anyOf(table: string): string {
   return `(?:${table.trim().split(/,\s+/).join('|')})`;
@@ -8,7 +10,7 @@ export function anyOf(table: string): string {
 
 /** Finds one of the words, but not inside another: "Candice" does not hold "dice". */
 export function wholeWord(table: string, flags: string = 'i'): RegExp {
-  return new RegExp(`(?<!${LETTER})${anyOf(table)}(?!${LETTER})`, flags);
+  return new RegExp(WORD_EDGE + anyOf(table) + WORD_EDGE, flags);
 }
 
 export function wholeText(table: string): RegExp {
@@ -17,5 +19,8 @@ export function wholeText(table: string): RegExp {
 
 /** Removes the punctuation that is left at the ends when a line is cut up. */
 export function trimMarks(text: string): string {
-  return text.replace(/^[\s,;:|·•–—/+-]+|[\s,;:|·•–—/(@-]+$/g, '');
+  return text.replace(
+    /^[\s,;:|·•–—/+-]+|(?<![\s,;:|·•–—/(@-])[\s,;:|·•–—/(@-]+$/g,
+    '',
+  );
 }

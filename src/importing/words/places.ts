@@ -5,7 +5,7 @@ export const VENUE_WORD =
   wholeWord(`arena, stadium, \\w*stadion, stade, estadio, \\w*halle?, (?:amphi)?th[eé][aâ]t(?:re|er), teatro, auditori(?:um|o), ballroom, club, klub,
   academy, cent(?:er|re), pavilion, gardens?, park, bowl, \\w*dome, forum, coliseum, palace, palais, palacio, palau, palladium, rooms?, lounge, tavern, saloon, bar, pub, caf[eé],
   church, chapel, opera, institute, union, warehouse, factory, \\w*fabrik, field, grounds, house, \\w*haus, \\w*bühne, \\w*saal, salle, z[ée]nith, sala, \\w*zaal, \\w*podium,
-  ホール, アリーナ, ドーム, 会館, 劇場`);
+  ホール, アリーナ, ドーム, 館, 劇場`);
 
 export const STREET_WORD =
   wholeWord(`st, street, rd, road, ave?, avenue, blvd, boulevard, dr, drive, lane, ln, way, pl, place, plaza, square, quay, pkwy, hwy, broadway,

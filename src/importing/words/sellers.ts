@@ -21,6 +21,7 @@ const ALIASES: Record<string, string> = {
   'shotgun.live': 'Shotgun',
   'entradas.com': 'Entradas.com',
   'tickets.com': 'Tickets.com',
+  'last.fm': 'Last.fm',
   'pia.jp': 'Ticket Pia',
   'l-tike.com': 'Lawson Ticket',
   チケットぴあ: 'Ticket Pia',

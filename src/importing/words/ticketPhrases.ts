@@ -9,6 +9,12 @@ export const LEAD_IN = new RegExp(
   'i',
 );
 
+/** In a subject line a colon is enough, unless an order number follows. */
+export const SUBJECT_LEAD_IN = new RegExp(
+  `${anyOf(`tickets?, order, booking, confirm\\S*, bestätigung, bestell\\w*, billets?, commande, entradas?, compra`)}: (?!.*(?:#|\\d{5}))(?<rest>.+)`,
+  'i',
+);
+
 /** What follows the show's name in such a sentence. */
 export const LEAD_OUT = new RegExp(
   `(?: ${anyOf(`(?:is|are|has been|have been) (?:now )?(?:here|confirmed|attached|ready|booked|complete|on (?:its|their|the) way), have arrived,
@@ -37,9 +43,9 @@ export const ADVERTS =
 export const SHOP_TALK =
   wholeWord(`\\w*tickets?\\w*, orders?, booking, confirm\\w*, receipt, purchase, payment, reference, ref, account, (?:sub)?total, fees?, admission, admit,
   standing, seated, stalls, seats?, row, section, ga, barcode, qr, wallet, thanks?, thank you, your, you['’](?:re|ve|ll), details, information, summary, privacy, terms, unsubscribe,
-  refunds?, all ages, (?:view|add to|get|open in|send to|show) (?:a |the )?(?:map|calendar|directions|app|friend|code|in browser|online), lte, [45]g, inbox, visa, mastercard, paypal,
-  ihre?, deine?, bestell\\w*, \\w*bestätigung, danke?, \\w*platz(?!,? \\d), platzwahl, innenraum, meine, votre, vos, merci, commande, (?:e-)?billet\\w*, mes, fosse, placement, tarif, cat[ée]gorie, récapitulatif,
-  tus?, mis, gracias, compra, pedido, orden, boletos?, entradas?, resumen, je, jouw, uw, mijn, bedankt, bestel\\w*, \\w+plaats, チケット, 購入, ありがとう, 様, 番号`);
+  refunds?, all ages, (?:view|add to|get|open in|send to|show) (?:a |the )?(?:map|calendar|directions|app|friend|code|in browser|online), lte, [45]g, inbox, events, veranstaltungen, [ée]v[ée]nement(?:s|en), eventos, visa, mastercard, paypal,
+  ihre?, deine?, bestell\\w*, \\w*bestätigung, danke?, \\w*platz(?!,? \\d), platzwahl, innenraum, \\w*karten?, meine, votre, vos, merci, commande, (?:e-)?billet\\w*, mes, fosse, placement, tarif, cat[ée]gorie, récapitulatif,
+  tus?, mis, gracias, compra, pedido, orden, boletos?, entradas?, resumen, je, jouw, uw, mijn, bedankt, bestel\\w*, \\w+plaats, チケ, 購入, ありがとう, 様, 番号`);
 
 /** "Support" also labels the seller's help desk. */
 export const HELP_DESK =
@@ -50,14 +56,17 @@ export const GREETING =
 
 const BUTTON =
   anyOf(`done, back, close, share, help, more, menu, home, search, transfer, sell, resell, info, (?:event|venue|more) info(?:rmation)?, directions, map, upcoming, past, plans, going, interested, saved, discover, explore, profile, settings, overview, line-?up,
-  (?:my )?(?:events|shows|gigs|plans), music, sports?, concerts, theat(?:re|er), adult, floor, balcony, vip, early bird, free, reply, forward, today, tonight, fertig, zurück, teilen, suche, mehr,
-  retour, partager, ok, volver, listo, compartir, terug, delen, gereed, 完了, 戻る`);
+  (?:my )?(?:shows|gigs|plans), music, sports?, concerts, theat(?:re|er), adult, floor, balcony, vip, early bird, free, reply, forward, today, tonight, fertig, zurück, teilen, suche, mehr, anstehend, vergangen,
+  retour, partager, à venir, passés, ok, próximos, pasados, volver, listo, compartir, terug, delen, aankomend, afgelopen, gereed, 完了, 戻る`);
 /** One or a row of them, perhaps with counts: "Upcoming (1) Past (14)". */
 export const BUTTONS = new RegExp(
   String.raw`^(?:${BUTTON}(?: \(\d+\))?(?:[ |·•]+|$))+$`,
   'i',
 );
 
+/** A newsletter has several of these, and the page of one show has a single button. */
 export const SALES_PITCH = wholeWord(
-  `(?:find|buy|get|book) tickets, (?:buy|book) now, tickets sichern, réservez, comprar entradas, koop (?:tickets|kaarten)`,
+  `(?:find|buy|get|book) tickets, (?:buy|book) now, tickets sichern, réservez, comprar entradas, koop (?:tickets|kaarten),
+  unsubscribe, newsletter, abmelden, désinscrire, darte de baja, afmelden`,
+  'gi',
 );

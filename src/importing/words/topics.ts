@@ -1,6 +1,7 @@
 import {wholeWord} from './patterns';
 
-export const SHOW_WORDS = `concerts?, gigs?, live music, in concert, konzert, concierto, optreden, ライブ, コンサート`;
+export const SHOW_WORDS = `concerts?, gigs?, live music, in concert, konzerte?, conciertos?, concerten, optredens?, ライブ, コンサート`;
+export const SHOW_WORD = wholeWord(SHOW_WORDS);
 export const SHOW = wholeWord(
   `${SHOW_WORDS}, festival, dj set, album (?:launch|release), unplugged, orchestra, symphony`,
 );
@@ -8,34 +9,21 @@ export const TOUR = wholeWord(
   `tour, tourn[ée]e, gira, ツアー, live (?:in )?20\\d\\d, anniversary`,
 );
 export const TICKET = wholeWord(
-  `(?:e-?)?tickets?, tix, karten, billets?, entradas?, kaart(?:en|jes), チケット`,
+  `(?:e-?)?tickets?, tix, admission, admit, \\w*karten?, billets?, entradas?, boletos?, kaart(?:en|jes), チケット`,
 );
 export const SCREENING = wholeWord(
   `screening, concert film, in cinemas, imax, ライブビューイング`,
 );
 
-export const SPORT =
-  wholeWord(`vs\\.?, versus, nba, wnba, nfl, nhl, mlb, mls, ncaa, ufc, wwe, fc, uefa, fifa, bundesliga,
-  (?:premier|champions|europa) league, la liga, eredivisie, football, soccer, basketball, baseball, (?:ice )?hockey, rugby, cricket,
-  tennis, golf, darts, snooker, boxing, wrestling, grand prix, playoffs?, regular season, kick-?off, tip-?off, fu(?:ß|ss)ball,
-  f[úu]tbol, voetbal, monster jam`);
-/** "A vs B". Unlike a sport's name, which a band may share, this settles it. */
-export const FIXTURE = /\S (?:vs?\.?|versus|gegen|contre) \S/i;
-
-export const SPORTS_GROUND = wholeWord(
-  `arena, \\w*stadi(?:um|on), stade, estadio, field, park, ground, cent(?:er|re), garden, court, circuit, club, \\w*dome`,
-);
-export const TEAM = wholeWord(
-  `lakers, clippers, warriors, celtics, knicks, nets, bulls, 76ers, raptors, mavericks, nuggets, yankees, mets, dodgers, cubs, astros,
-  padres, phillies, (?:red|white) sox, blue jays, 49ers, seahawks, packers, steelers, patriots, broncos, bruins, blackhawks, canucks, canadiens, maple leafs`,
-  'gi',
+export const PARKING = wholeWord(
+  `parking, parkticket, parkeer\\w*, aparcamiento, 駐車`,
 );
 
 export const TRAVEL = wholeWord(
   `flights? (?:to|from|number|no|data|[a-z]{2} ?\\d+), your flight, flight(?=:|$), boarding(?: pass)?, airlines?, airways,
   airport, passengers?, departure, departs, arrives, outbound, inbound, platform \\d+, gleis, (?:train|bus|coach|ferry|drive|taxi|trip|travel) (?:to|from|home), hbf, stay at, hotel(?= for|:| booking| reservation),
   check-?out, \\d+ nights?, \\d rooms?, airbnb, car (?:hire|rental), flug, abflug, abfahrt, bordkarte, vol (?:pour|vers), embarquement, vuelo, embarque, vlucht, 搭乗`,
-  'gim',
+  'im',
 );
 
 export const OTHER_ORDER = wholeWord(
@@ -49,6 +37,11 @@ export const OTHER_OUTING = wholeWord(
   'im',
 );
 
+/** What people have tickets to go and look at. A show's blurb uses these words too, so they count only in a title or on a ticket. */
+const SIGHTS = `exhibition, ausstellung, exposition, exposici[óo]n, tentoonstelling, 展覧会, \\w*museum, mus[ée]e, museo, 美術館, 博物館,
+  zoo, aquarium, cin[ée]mas?, kino, cines?, bioscoop, movie, film, pg-13, fsk \\d+, pel[íi]cula, 映画`;
+export const SIGHT = wholeWord(SIGHTS);
+
 export const SALE =
   wholeWord(`pre-?sales?, on-? ?sale, general sale, just announced, ballot, vorverkauf, pr[ée]vente, mise en vente,
   preventa, a la venta, voorverkoop, kaartverkoop, 先行, 発売`);
@@ -56,8 +49,8 @@ export const CHORE =
   /^\W*(?:buy|book|get|sell|order|transfer|print|call|check|pay|remind(?:er)?|kaufen|acheter|comprar|koop)\b.*\b(?:refund|tickets?|tix|karten|billets|entradas|kaart)|(?:tickets?|karten|kaartjes) (?:kaufen|kopen|go on|drop|release)/i;
 
 export const EVERYDAY =
-  wholeWord(`meeting, meetup, stand-?up, sync, 1:1, triage, interview, conference, summit, webinar, workshop, seminar,
+  wholeWord(`meeting, meetup, sync, 1:1, triage, interview, summit, webinar,
   networking, class, course, lesson, lecture, training, rehearsal, practice, yoga, gym, dentist, doctor, appointment, haircut, breakfast with,
-  brunch, lunch, dinner, drinks, coffee, birthday, wedding, quiz, tasting, museum, exhibition, expo, parking,
-  (?:walking|guided|city|campus|house|school|brewery|bike|boat|food|apartment|office|factory) tour, zahnarzt, besprechung, r[ée]union, reuni[óo]n,
+  brunch, lunch, dinner, drinks, coffee, birthday, wedding, quiz, tasting, expo, school, ${SIGHTS},
+  (?:walking|guided|city|campus|house|brewery|bike|boat|food|apartment|office|factory) tour, zahnarzt, besprechung, r[ée]union, reuni[óo]n,
   vergadering, 会議`);

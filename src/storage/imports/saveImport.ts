@@ -19,6 +19,7 @@ import {stageConcertEdit, stageNewConcert} from '../concerts/stageConcert';
 import type {Diary} from '../Diary';
 import type {Change} from '../records/Change';
 import {putRows} from '../sql';
+import {findFestivals, stageNewFestivals} from './importedFestivals';
 import {markReviewed} from './reviewedEvents';
 
 export interface ImportRequest {
@@ -55,22 +56,38 @@ export function saveImport(
 ): Promise<PastImport> {
   const {name, source, familiarity = 'new', eventKeys} = request;
   const {clock, randomId} = diary.services;
-  const asDraft = (show: FoundShow): ConcertDraft =>
-    draftOf({...show, source, familiarity});
 
   return changeConcerts(diary, async change => {
+    const importId = randomId();
+    const festivals = await findFestivals(
+      diary.db,
+      [...request.add, ...request.merge],
+      importId,
+    );
+    const festivalIds = new Map(
+      festivals.flatMap(({id, sets}) => sets.map(set => [set, id])),
+    );
+    const asDraft = (show: FoundShow): ConcertDraft =>
+      draftOf({
+        ...show,
+        source,
+        familiarity,
+        festivalId: festivalIds.get(show) ?? null,
+      });
+
     const unmatched = await stageMerges(
       diary,
       change,
       request.merge.map(asDraft),
     );
-    const added = [...request.add, ...unmatched];
-    await mapInSlices(added, show =>
-      stageNewConcert(change, randomId(), asDraft(show), clock.now()),
+    const added = [...request.add.map(asDraft), ...unmatched];
+    await mapInSlices(added, draft =>
+      stageNewConcert(change, randomId(), draft, clock.now()),
     );
+    await stageNewFestivals(change, festivals);
 
     const done = {
-      id: randomId(),
+      id: importId,
       name,
       day: diary.today(),
       addedCount: added.length,
@@ -78,7 +95,7 @@ export function saveImport(
     };
     const concerts = (await change.transitions('concert')).map(
       ({id, before, after}) => ({
-        importId: done.id,
+        importId,
         concertId: id,
         merged: before && after && JSON.stringify(mergedFields(before, after)),
       }),
@@ -86,7 +103,7 @@ export function saveImport(
     change.runLocally([
       ...putRows('imports', [done]),
       ...putRows('importedConcerts', concerts),
-      ...markReviewed(eventKeys, done.id),
+      ...markReviewed(eventKeys, importId),
     ]);
     return done;
   });

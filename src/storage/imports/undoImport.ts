@@ -5,6 +5,7 @@ import type {AnyFields, Fields} from '../../domain/records';
 import type {Database} from '../../services/database';
 import {changeConcerts} from '../concerts/changeConcerts';
 import type {Diary} from '../Diary';
+import {stageFestivalsUndone} from './importedFestivals';
 import type {MergedFields, PastImport} from './saveImport';
 
 const RECENT_IMPORTS = 5;
@@ -38,6 +39,7 @@ export function undoImport(diary: Diary, importId: string): Promise<void> {
         change.set('concert', concertId, reverted(current, JSON.parse(merged)));
       }
     }
+    await stageFestivalsUndone(change, importId);
     change.runLocally([sql`DELETE FROM imports WHERE id = ${importId}`]);
   });
 }

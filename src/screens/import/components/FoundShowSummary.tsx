@@ -50,6 +50,7 @@ export function FoundShowSummary({
 function extrasOf(
   {
     type,
+    festival,
     cancelled,
     acts = [],
     priceMinor,
@@ -62,7 +63,7 @@ function extrasOf(
 ): string {
   return joinKnown([
     cancelled && 'Cancelled',
-    type && TYPE_LABELS[type],
+    festival ? `Set at ${festival}` : type && TYPE_LABELS[type],
     acts.length > 0 && `+ ${acts.map(act => act.name).join(', ')}`,
     currency && format.money({minor: priceMinor ?? 0, currency}),
     typeof rating === 'number' && format.count(rating, 'star'),

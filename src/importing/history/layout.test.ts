@@ -1,0 +1,59 @@
+import {candidatesIn, flat} from '../../../test/importing';
+
+const lastShowIn = async content =>
+  flat((await candidatesIn('a.csv', content)).at(-1).show);
+
+test('under an unknown heading, the artist is the first column of names', async () => {
+  expect(
+    await lastShowIn(
+      'Date,Weekday,Page,Turn,Venue\n2018-02-13,Tue,https://a.b,Low,Vega',
+    ),
+  ).toMatchObject({artist: 'Low'});
+});
+
+test('headings can be questions in other languages', async () => {
+  expect(await lastShowIn('Où;Qui;Quand\nVega;Low;2018')).toEqual({
+    artist: 'Low',
+    venue: 'Vega',
+    date: '2018',
+  });
+});
+
+test('a line-up runs on into columns with no heading', async () => {
+  expect(await lastShowIn('Date,Acts,,\n2018,Low,Suede,Ash')).toMatchObject({
+    artist: 'Low',
+    support: ['Suede', 'Ash'],
+  });
+});
+
+test('a remark beside a single artist is not a support act', async () => {
+  expect(
+    (await lastShowIn('Date,Artist,\n2018,Low,loud')).support,
+  ).toBeUndefined();
+});
+
+test('the rule under a Markdown header does not hide how acts are separated', async () => {
+  expect(
+    await lastShowIn(
+      '|Date|Acts|\n|---|---|\n|2017|Ash, Blur|\n|2018|Low, Suede|',
+    ),
+  ).toMatchObject({artist: 'Low', support: ['Suede']});
+});
+
+test('an artist’s cell can hold the support and the venue', async () => {
+  expect(await lastShowIn('Date,Gig\n2018,Low w/ Suede @ Vega')).toMatchObject({
+    artist: 'Low',
+    support: ['Suede'],
+    venue: 'Vega',
+  });
+});
+
+test('a ditto mark is not a venue', async () => {
+  expect(
+    (await lastShowIn('Date,Artist,Venue\n2018,Low,〃')).venue,
+  ).toBeUndefined();
+});
+
+test('with no header, a column of countries is not the artist', async () => {
+  expect(await lastShowIn('2018-02-13,Denmark,Low,Vega')).toMatchObject({artist: 'Low', venue: 'Vega'});
+});

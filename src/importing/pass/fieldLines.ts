@@ -1,0 +1,63 @@
+import {words} from 'es-toolkit/string';
+import {joinKnown} from '../../domain/words';
+import type {ReadContext} from '../found';
+import {findDate, WEEKDAY} from '../text/dates';
+import {readPlace} from '../text/places';
+import {cleanLines} from '../text/plainText';
+import {readTimestamp} from '../text/timestamps';
+import {labelLines, type Line} from '../ticket/labelLines';
+import {labelNamed, leadingLabel, type Label} from '../words/labels';
+import {VENUE_WORD} from '../words/places';
+import {OTHER_DATE} from '../words/ticketPhrases';
+import type {PassField} from './openPass';
+
+const SMALL_PRINT = /^(?:id|code|number|url|terms|policy)$/i;
+
+/** Keys are the issuer's own, but one such as "venue-name" still tells what an unlabelled field holds. */
+function labelOf({label = '', key = ''}: PassField): Label | undefined {
+  const keyWords = words(key);
+  if (
+    OTHER_DATE.test(`${label} ${keyWords.join(' ')}`) ||
+    (!labelNamed(label) && keyWords.some(word => SMALL_PRINT.test(word)))
+  ) {
+    return 'other';
+  }
+  const fromKey = keyWords
+    .map(labelNamed)
+    .reverse()
+    .find(found => found && !['other', 'header', 'start'].includes(found));
+  return leadingLabel(label) ?? fromKey;
+}
+
+/** A pass's field as the lines of a printed ticket. */
+export function linesOf(field: PassField, {today}: ReadContext): Line[] {
+  const label = labelOf(field);
+  const {date, time} = readTimestamp(field.value);
+  const texts = date
+    ? [joinKnown([label !== 'doors' && date, time], ' ')]
+    : cleanLines(joinKnown([field.value, field.currencyCode], ' '));
+  const [first = ''] = texts;
+
+  // A label can hold data too, such as the venue above the artist.
+  const caption = labelNamed(field.label ?? '')
+    ? []
+    : cleanLines(field.label ?? '');
+  if (WEEKDAY.test(field.label ?? '')) {
+    return labelLines([`${field.label} ${first}`], today);
+  }
+  if (!label) {
+    return labelLines([...caption, ...texts], today);
+  }
+  const text = label === 'event' ? first : texts.join(', ');
+  const captionData = caption.filter(
+    line =>
+      VENUE_WORD.test(line) || readPlace(line).city || findDate(line, today),
+  );
+  const value = {
+    label,
+    text,
+    date:
+      label === 'date' || label === 'start' ? findDate(text, today) : undefined,
+  };
+  return [...(text ? [value] : []), ...labelLines(captionData, today)];
+}

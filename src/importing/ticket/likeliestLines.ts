@@ -1,0 +1,85 @@
+import {maxBy} from 'es-toolkit/array';
+import {readPlace} from '../text/places';
+import {looksLikeBilling} from '../text/titles';
+import {isKnownCity, VENUE_WORD} from '../words/places';
+import {TOUR} from '../words/topics';
+import type {Line} from './labelLines';
+import {isAddress, isPromoter, isSupport} from './lineKinds';
+
+export interface PlacedLine extends Line {
+  position: number;
+  above?: Line;
+  below?: Line;
+}
+
+export function distance(
+  line: PlacedLine,
+  other: PlacedLine | undefined,
+): number {
+  return other ? Math.abs(line.position - other.position) : 0;
+}
+
+const pointsIf = (isTrue: boolean, points: number): number =>
+  isTrue ? points : 0;
+
+export function likeliestVenue(
+  names: PlacedLine[],
+  date: PlacedLine | undefined,
+): PlacedLine | undefined {
+  const score = (line: PlacedLine): number => {
+    const {name, city, country} = readPlace(line.text);
+    if (
+      !name ||
+      isAddress(line) ||
+      looksLikeBilling(line.text) ||
+      TOUR.test(name)
+    ) {
+      return 0;
+    }
+    const lastWord = name.split(' ').slice(1).at(-1) ?? '';
+    return (
+      pointsIf(VENUE_WORD.test(name), 3) +
+      pointsIf(country !== undefined || isKnownCity(city ?? lastWord), 4) +
+      pointsIf(isAddress(line.below), 4) -
+      distance(line, date) / 4
+    );
+  };
+  // Many a band sounds like a venue, but it is named first.
+  return maxBy(
+    names.filter(line => score(line) > 0),
+    line => score(line) + pointsIf(line !== names[0], 1),
+  );
+}
+
+export function likeliestTitle(
+  titles: PlacedLine[],
+  date: PlacedLine | undefined,
+  venue: PlacedLine | undefined,
+): PlacedLine | undefined {
+  const anchors = [date, venue].filter(line => line !== undefined);
+  if (anchors.length === 0) {
+    return titles.find(line => looksLikeBilling(line.text));
+  }
+  const isCheer = (line: Line): boolean => line.text.endsWith('!');
+  return maxBy(titles, line => {
+    const isBilling = looksLikeBilling(line.text);
+    const isSubtitle =
+      !isBilling &&
+      titles.some(
+        other => other.position === line.position - 1 && !isCheer(other),
+      );
+    return (
+      pointsIf(isPromoter(line.above), 5) +
+      pointsIf(
+        isBilling || (isSupport(line.below) && !TOUR.test(line.text)),
+        3,
+      ) +
+      pointsIf(
+        anchors.some(anchor => line.position < anchor.position),
+        3,
+      ) -
+      pointsIf(isSubtitle, 2.5) -
+      Math.min(...anchors.map(anchor => distance(line, anchor)))
+    );
+  });
+}

@@ -1,0 +1,97 @@
+import {flat, IN_BRITAIN} from '../../../test/importing';
+import {readTicketText} from './readTicketText';
+
+const showIn = text => flat(readTicketText(text, IN_BRITAIN)[0] ?? {});
+
+test.each([
+  [
+    'after a colon in the subject',
+    'Subject: Booking confirmed: Low\nVenue: Vega',
+  ],
+  ['under a theatre’s label', 'Performance: Low\nVenue: Vega'],
+  [
+    'in a sentence after its date',
+    'Join us on 12 March to hear Low at Usher Hall. Bring ID.',
+  ],
+  [
+    'under an app’s heading',
+    'Kommende Veranstaltungen\nLow\n12.03.2027\nStadthalle',
+  ],
+  ['under an app’s tabs', 'Próximos Pasados\nLow\n12/03/2027\nSala Sol'],
+  ['under a site’s name', 'listings.fm\nLow\nUsher Hall\n12 March 2027'],
+  [
+    'under a postal address',
+    'Billing address\nAna Ruiz\nLow\n12 March 2027\nUsher Hall',
+  ],
+  ['beside one button to buy', 'Low\nUsher Hall\n12 March 2027\nBuy tickets'],
+  ['in a bare note', 'Low\nVega\n12 March 2027'],
+])('finds the artist %s', (_, text) => {
+  expect(showIn(text).artist).toBe('Low');
+});
+
+test.each([
+  ['after "at"', 'Low\n12 March 2027\nat Vega', 'Vega'],
+  [
+    'under an age limit',
+    'Low\n12 March 2027\nAges 18 +\nUsher Hall',
+    'Usher Hall',
+  ],
+  [
+    'named after a website',
+    'Low\nShoes.com Arena\n12 March 2027',
+    'Shoes.com Arena',
+  ],
+  [
+    'in two scripts',
+    'Low\n2027/3/12 開場18:00 / 開演19:00\nABCホール',
+    'ABCホール',
+  ],
+])('finds a venue %s', (_, text, venue) => {
+  expect(showIn(text).venue).toBe(venue);
+});
+
+test.each(['MAR\n12', '12\nMar\n2027', 'Fri 12 Mar - Sat 13 Mar 2027'])(
+  '%j is 12 March',
+  date => {
+    expect(showIn(`${date}\nLow\nUsher Hall`).date).toBe('2027-03-12');
+  },
+);
+
+test.each([
+  'Doors:18:30',
+  'Doors: 12/03/2027 18:30',
+  'Einlass 12.03.2027, 18:30',
+  'DOORS TICKET HOLDER\n18:30 Ana Ruiz',
+  'Doors / Start\n18:30 / 20:00',
+  '6:30PM開場 7:30PM開演',
+])('the doors in %j open at 18:30', text => {
+  expect(showIn(text).doorsTime).toBe('18:30');
+});
+
+test.each([
+  ['a dated note', 'Notes\nBoiler Service\n12 March 2027\nRing Pat first'],
+  ['a day pass', 'Day Ticket\nValid on 12/03/2027'],
+  [
+    'a match',
+    'Tickets\nLeeds - Derby\n12 March 2027\nPremier League\nKick-off 15:00',
+  ],
+  ['a game between known teams', 'Cubs at Padres\n12 March 2027\nPetco Park'],
+  [
+    'a film',
+    'Your cinema tickets\nFilm\nVertigo\n12 March 2027\nRegent Theatre',
+  ],
+  ['a parking space', 'Parking for Low\nWembley Stadium\n12 March 2027'],
+  ['a newsletter', 'Low\nUsher Hall\n12 March 2027\nBuy tickets\nUnsubscribe'],
+])('%s names no artist', (_, text) => {
+  expect(showIn(text).artist).toBeUndefined();
+});
+
+test('one word of another topic may be a band’s name', () => {
+  expect(showIn('Modern Baseball\nUsher Hall\n12 March 2027').artist).toBe(
+    'Modern Baseball',
+  );
+});
+
+test('a total is shared between its items', () => {
+  expect(showIn('3 items\nTotal £60').priceMinor).toBe(2000);
+});

@@ -1,0 +1,26 @@
+import {wholeWord} from './patterns';
+
+export const SPORT =
+  wholeWord(`vs\\.?, versus, nba, wnba, nfl, nhl, mlb, mls, ncaa, ufc, wwe, fc, uefa, fifa, bundesliga,
+  (?:premier|champions|europa) league, la ?liga, eredivisie, football, soccer, basketball, baseball, (?:ice )?hockey, rugby, cricket,
+  tennis, golf, darts, snooker, boxing, wrestling, grand prix, playoffs?, regular season, kick-?off, tip-?off, fu(?:ß|ss)ball,
+  f[úu]tbol, voetbal, monster jam`);
+
+export const SPORTS_GROUND = wholeWord(
+  `arena, \\w*stadi(?:um|on), stade, estadio, field, park, ground, cent(?:er|re), garden, court, circuit, club, \\w*dome`,
+);
+
+const TEAM = wholeWord(
+  `lakers, clippers, warriors, celtics, knicks, nets, bulls, 76ers, raptors, mavericks, nuggets, yankees, mets, dodgers, cubs, astros,
+  padres, phillies, (?:red|white) sox, blue jays, 49ers, seahawks, packers, steelers, patriots, broncos, bruins, blackhawks, canucks, canadiens, maple leafs`,
+  'gi',
+);
+
+/** "A vs B", or a known team at another. Unlike a sport's name, which a band may share, this settles it. */
+export function isFixture(title: string): boolean {
+  const teams = title.match(TEAM) ?? [];
+  return (
+    /\S (?:vs?\.?|versus|gegen|contre) \S/i.test(title) ||
+    teams.length >= (/ (?:at|@) /.test(title) ? 1 : 2)
+  );
+}
