@@ -1,3 +1,4 @@
+import {delay} from 'es-toolkit/promise';
 import {Refusal} from '../domain/Refusal';
 import type {KnownNames} from './calendar/judgeEvent';
 import {parseIcs} from './calendar/parseIcs';
@@ -22,7 +23,7 @@ import {isPassFile} from './pass/openPass';
 import {readPass} from './pass/readPass';
 import {isHtml} from './text/plainText';
 import {isMimeMessage, readEmail} from './ticket/readEmail';
-import {listZip} from './unzip';
+import {listZip, uncompressed} from './unzip';
 
 /** What a file turned out to hold. */
 export type Reading =
@@ -61,7 +62,7 @@ export async function readFile(
     return {kind: 'image'};
   }
   if (signature.startsWith(OLD_EXCEL_SIGNATURE)) {
-    return tableReading(parseWorkbook(bytes), context);
+    return readWorkbook(bytes, context);
   }
   if (signature.startsWith(ZIP_SIGNATURE)) {
     return readArchive(bytes, context);
@@ -133,15 +134,31 @@ async function readIcs(
   return [...shows, ...others];
 }
 
-function readArchive(bytes: Uint8Array, context: ReadContext): Reading {
+async function readArchive(
+  bytes: Uint8Array,
+  context: ReadContext,
+): Promise<Reading> {
   const paths = parseOrRefuse('file', () => listZip(bytes));
   if (paths.some(isPassFile)) {
     return {kind: 'tickets', source: 'pass', shows: [readPass(bytes, context)]};
   }
   if (paths.some(path => path.startsWith('xl/'))) {
-    return tableReading(parseWorkbook(bytes), context);
+    // The spreadsheet library's own unpacking never returns from some damaged files.
+    const workbook = parseOrRefuse('spreadsheet', () => uncompressed(bytes));
+    return readWorkbook(workbook, context);
   }
   throw unknownFile();
+}
+
+/** Parsing cannot be sliced, so the screen gets to draw on each side of it. */
+async function readWorkbook(
+  bytes: Uint8Array,
+  context: ReadContext,
+): Promise<Reading> {
+  await delay(0);
+  const table = parseWorkbook(bytes);
+  await delay(0);
+  return tableReading(table, context);
 }
 
 function tableReading(table: Table, context: ReadContext): Reading {

@@ -1,4 +1,4 @@
-import {unzipSync} from 'fflate';
+import {unzipSync, zipSync} from 'fflate';
 import {checkFileSize} from './limits';
 
 /** Unpacks the wanted files. It refuses an archive that would be too big as a whole, wanted or not. */
@@ -23,4 +23,11 @@ export function listZip(bytes: Uint8Array): string[] {
     return false;
   });
   return paths;
+}
+
+export function uncompressed(bytes: Uint8Array): Uint8Array {
+  return zipSync(
+    unzip(bytes, () => true),
+    {level: 0},
+  );
 }

@@ -55,5 +55,8 @@ test('a ditto mark is not a venue', async () => {
 });
 
 test('with no header, a column of countries is not the artist', async () => {
-  expect(await lastShowIn('2018-02-13,Denmark,Low,Vega')).toMatchObject({artist: 'Low', venue: 'Vega'});
+  expect(await lastShowIn('2018-02-13,Denmark,Low,Vega')).toMatchObject({
+    artist: 'Low',
+    venue: 'Vega',
+  });
 });

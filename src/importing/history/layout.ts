@@ -69,7 +69,11 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
   } else {
     guessFromCells('artist', couldBeName);
     const artistAt = columns.indexOf('artist');
-    columns.fill('support', artistAt + 1, endOfLineUp(artistAt, headings, sample));
+    columns.fill(
+      'support',
+      artistAt + 1,
+      endOfLineUp(artistAt, headings, sample),
+    );
   }
   return withColumns(
     table,
@@ -80,9 +84,14 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
 }
 
 /** Under a heading such as "Bands", the acts can run on into columns that have none. */
-function endOfLineUp(artistAt: number, headings: string[], rows: Table): number {
+function endOfLineUp(
+  artistAt: number,
+  headings: string[],
+  rows: Table,
+): number {
   const isLineUp = /s$|line.?up/i.test(headings[artistAt] ?? '');
-  const holdsActs = (index: number): boolean => headings[index] === '' && rows.some(row => row[index]);
+  const holdsActs = (index: number): boolean =>
+    headings[index] === '' && rows.some(row => row[index]);
   let end = artistAt + 1;
   while (isLineUp && holdsActs(end)) {
     end += 1;

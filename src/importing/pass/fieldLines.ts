@@ -48,7 +48,8 @@ export function linesOf(field: PassField, {today}: ReadContext): Line[] {
   if (!label) {
     return labelLines([...caption, ...texts], today);
   }
-  const text = label === 'event' ? first : texts.join(', ');
+  const text =
+    label === 'event' || label === 'artist' ? first : texts.join(', ');
   const captionData = caption.filter(
     line =>
       VENUE_WORD.test(line) || readPlace(line).city || findDate(line, today),

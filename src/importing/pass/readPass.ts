@@ -12,6 +12,7 @@ import {readTimestamp} from '../text/timestamps';
 import {readTitle} from '../text/titles';
 import type {Line} from '../ticket/labelLines';
 import {isAboutSomethingElse} from '../ticket/otherTopics';
+import {preferringArtist} from '../ticket/pairLabels';
 import {readTicketLines} from '../ticket/readTicketText';
 import {labelNamed} from '../words/labels';
 import {findSeller} from '../words/sellers';
@@ -44,9 +45,11 @@ export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
   );
   // A printed date wins, since the relevant date may be in UTC. That still tells the year.
   const nearShow = {...context, today: date ?? context.today};
-  const lines = fields
-    .flatMap(field => linesOf(field, nearShow))
-    .filter(line => !CUT_SHORT.test(line.text));
+  const lines = preferringArtist(
+    fields
+      .flatMap(field => linesOf(field, nearShow))
+      .filter(line => !CUT_SHORT.test(line.text)),
+  );
   const [primary] = cleanLines(primaryFields[0]?.value ?? '');
   const hasEvent = lines.some(line => line.label === 'event');
   if (!pass.eventTicket && !hasEvent) {

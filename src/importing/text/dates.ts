@@ -49,7 +49,7 @@ const NO_YEAR = new RegExp(
   String.raw`(?<=\b${ANY_WEEKDAY}\.?,? )(\d\d?)([/.])(\d\d?)(?![\d.]\d| ?[ap]m)`,
   'i',
 );
-/** Spares most lines the cost of six parsers. */
+const MAX_MONTHS_IN_LINE = 8;
 const MONTH_STEM =
   /(?<![a-z])(?:j[aä]n|ene|f[eé][bv]|m[aä]+r|mrt|a[pbv]r|ma[iy]|mei|ju[nli]|a[uo][gûu]|ago|sep|o[ck]t|nov|d[eéi][cz])|月/i;
 
@@ -104,12 +104,17 @@ export function findNumericDate(
   };
 }
 
+/** Spares most lines the cost of six parsers, which grows with every date that they find. */
+function mayHoldWordedDate(line: string): boolean {
+  if (line.length > MAX_LINE_LENGTH || !/\d/.test(line)) {
+    return false;
+  }
+  const months = line.split(MONTH_STEM).length - 1;
+  return months > 0 && months <= MAX_MONTHS_IN_LINE;
+}
+
 function findWordedDate(line: string, today: Day): WrittenDate | undefined {
-  if (
-    line.length > MAX_LINE_LENGTH ||
-    !/\d/.test(line) ||
-    !MONTH_STEM.test(line)
-  ) {
+  if (!mayHoldWordedDate(line)) {
     return undefined;
   }
   const text = withoutTimes(line)

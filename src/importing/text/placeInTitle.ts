@@ -4,7 +4,8 @@ import {TOUR} from '../words/topics';
 import {ASIDE, SUPPORT} from './lineUp';
 import {readPlace, type Place} from './places';
 
-const AT = / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in|au|à|en) )|@(?=[^ -~])/g;
+const AT =
+  / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in|au|à|en) )|[@＠](?=[^ -~])/g;
 
 /** Parts "Artist at Venue" into who plays and where. */
 export function splitOffPlace(

@@ -38,7 +38,7 @@ test.each([
   'Low-Konzert',
   'Tix for Low',
   'RADICAL PRESENTE Low',
-  'Low@新宿ロフト',
+  'Low＠新宿ロフト',
   'Low 7.30pm',
   'Low setlist',
   'Low au Bataclan',

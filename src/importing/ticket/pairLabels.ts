@@ -35,13 +35,26 @@ export function pairLabels(texts: string[]): Pair[] {
     }
     isInRowOfLabels = alone !== undefined;
   }
-  return lines;
+  return preferringArtist(lines);
+}
+
+/** Where a ticket labels both, the event's name is only that of a tour or a club night. */
+export function preferringArtist<Item extends {label?: string}>(
+  lines: Item[],
+): Item[] {
+  return lines.some(line => line.label === 'artist')
+    ? lines
+        .filter(line => line.label !== 'event')
+        .map(line =>
+          line.label === 'artist' ? {...line, label: 'event'} : line,
+        )
+    : lines;
 }
 
 function isAnotherShow(headings: Label[], following: string[]): boolean {
   return (
     headings.length > 2 &&
-    headings.includes('event') &&
+    (headings.includes('event') || headings.includes('artist')) &&
     headings.includes('date') &&
     headings.every((label, index) => {
       const text = following[index] ?? '';

@@ -8,6 +8,7 @@ test.each([
     'after a colon in the subject',
     'Subject: Booking confirmed: Low\nVenue: Vega',
   ],
+  ['beside the event’s name', 'Event: Winter Warmer\nArtist: Low'],
   ['under a theatre’s label', 'Performance: Low\nVenue: Vega'],
   [
     'in a sentence after its date',

@@ -6,9 +6,10 @@ export const DOORS = `doors?(?: opens?| time| opening)?, gates?(?: opens?), einl
 
 /** What a ticket calls its fields, without accents. `other` lists the labels whose values are of no use. */
 const LABEL_WORDS = {
-  event: `event(?: name| title)?, artists?, artiste, artista, artiest, headliner, performer, performance, production, show (?:name|title), act, band, title, what, concert,
-    veranstaltung, kunstler, konzert, evenement, spectacle, manifestation, evento, actuacion, concierto, espectaculo, voorstelling, 公演名?, (?:公演)?タイトル,
-    イベント名?, アーティスト名?, 出演者?`,
+  artist: `artists?, headliner, performer, act, band, kunstler, artiste, artista, artiest, アーティスト名?, 出演者?`,
+  event: `event(?: name| title)?, performance, production, show (?:name|title), title, what, concert,
+    veranstaltung, konzert, evenement, spectacle, manifestation, evento, actuacion, concierto, espectaculo, voorstelling, 公演名?, (?:公演)?タイトル,
+    イベント名?`,
   venue: `venue(?: name)?, (?:event )?location, where, place, ort, veranstaltungsort, spielstatte, spielort, wo, salle, lieu, ou,
     recinto, lugar, sala, donde, locatie, zaal, waar, 会場名?, 場所`,
   address: `(?:venue )?address, adresse, anschrift, direccion, adres, 住所`,
