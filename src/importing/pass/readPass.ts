@@ -19,7 +19,7 @@ import {findSeller} from '../words/sellers';
 import {isFixture} from '../words/sport';
 import {SHOP_TALK} from '../words/ticketPhrases';
 import {linesOf} from './fieldLines';
-import {openPass, type PassField, type Semantics} from './openPass';
+import {openPass, type Semantics} from './openPass';
 
 const NOT_A_SHOW = /Sports|Conference|Convention|Workshop/;
 const CUT_SHORT = /\.\.\.$/;

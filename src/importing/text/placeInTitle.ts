@@ -44,7 +44,7 @@ function isPlaceOfShow(
   if (!name) {
     return isKnownCity(city ?? '');
   }
-  if (mark.includes('@') || /live/i.test(mark)) {
+  if (/[@＠]|live/i.test(mark)) {
     return true;
   }
   if (TOUR.test(name)) {

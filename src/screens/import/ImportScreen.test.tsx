@@ -106,13 +106,17 @@ test('a broken file is explained, and its copy is discarded', async () => {
 });
 
 test('a column can be corrected', async () => {
-  await importFile('a.csv', 'Date,Venue,Turn\n2018-11-03,Barbican,Low');
+  await importFile(
+    'a.csv',
+    'Date,Venue,Mood,Turn\n2018-11-03,Barbican,Calm,Low',
+  );
 
   await tap('Turn: Leave out');
   await choose('Artist');
   await tap('Preview 1 row');
 
   expect(screen.getByRole('button', {name: 'Import 1 show'})).toBeVisible();
+  expect(screen.getByText('Low')).toBeVisible();
 });
 
 test('the user settles day and month when the file does not', async () => {
