@@ -8,7 +8,8 @@ import {
   yearOf,
   type Day,
 } from '../../domain/dates';
-import {anyOf, wholeWord} from '../words/patterns';
+import {MAX_LINE_LENGTH} from '../limits';
+import {anyOf, wholeText, wholeWord} from '../words/patterns';
 import {withoutTimes} from './times';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -39,6 +40,7 @@ const WEEKDAY_WORDS = [
 ];
 const WEEKDAYS = WEEKDAY_WORDS.map(words => wholeWord(words));
 export const ANY_WEEKDAY = anyOf(WEEKDAY_WORDS.join(', '));
+export const WEEKDAY = wholeText(`${ANY_WEEKDAY}\\.?`);
 
 const YEAR_FIRST = /(?<![\d-])((?:19|20)\d\d)([-/.])(\d\d?)\2(\d\d?)(?!\d)/;
 const YEAR_LAST =
@@ -47,12 +49,17 @@ const NO_YEAR = new RegExp(
   String.raw`(?<=\b${ANY_WEEKDAY}\.?,? )(\d\d?)([/.])(\d\d?)(?![\d.]\d| ?[ap]m)`,
   'i',
 );
-/** Spares most lines the cost of six parsers. */
+const MAX_MONTHS_IN_LINE = 8;
 const MONTH_STEM =
   /(?<![a-z])(?:j[aä]n|ene|f[eé][bv]|m[aä]+r|mrt|a[pbv]r|ma[iy]|mei|ju[nli]|a[uo][gûu]|ago|sep|o[ck]t|nov|d[eéi][cz])|月/i;
 
 /** "12-abr-19", which only the English parser would know. */
 const DASHED = /(\d)[-/](\p{L}{3,}\.?)[-/](?=\d)/u;
+/** In "12 Feb - Sat 13 Feb 2027", what stands between the first day and its year. */
+const RANGE_END = new RegExp(
+  String.raw`(?<=\d \p{L}{3,}) [-–] (?:${ANY_WEEKDAY},? )?\d\d? \p{L}{3,}(?= \d{4})`,
+  'iu',
+);
 
 export function usualDateOrder(locale: string): DateOrder {
   return /^(?:en|.*-(?:US|PH))$/.test(locale) ? 'monthFirst' : 'dayFirst';
@@ -97,11 +104,22 @@ export function findNumericDate(
   };
 }
 
+/** Spares most lines the cost of six parsers, which grows with every date that they find. */
+function mayHoldWordedDate(line: string): boolean {
+  if (line.length > MAX_LINE_LENGTH || !/\d/.test(line)) {
+    return false;
+  }
+  const months = line.split(MONTH_STEM).length - 1;
+  return months > 0 && months <= MAX_MONTHS_IN_LINE;
+}
+
 function findWordedDate(line: string, today: Day): WrittenDate | undefined {
-  if (!/\d/.test(line) || !MONTH_STEM.test(line)) {
+  if (!mayHoldWordedDate(line)) {
     return undefined;
   }
-  const text = withoutTimes(line).replace(DASHED, '$1 $2 ');
+  const text = withoutTimes(line)
+    .replace(DASHED, '$1 $2 ')
+    .replace(RANGE_END, end => ' '.repeat(end.length));
   const asWritten = (matched: string, index: number): string =>
     withoutTimes(line)
       .slice(index, index + matched.length)
