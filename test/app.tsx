@@ -49,6 +49,12 @@ export const tap = (name: string | RegExp) => press('button', name);
 export const choose = (name: string | RegExp) => press('radio', name);
 export const openTab = (name: string) => tap(new RegExp(`^${name}, tab`));
 
+export async function flip(name: string) {
+  const control = await screen.findByRole('switch', {name});
+  fireEvent(control, 'valueChange', !control.props.value);
+  await settle();
+}
+
 export async function type(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();

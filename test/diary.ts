@@ -12,6 +12,7 @@ import {Diary} from '../src/storage/Diary';
 import {saveSettings} from '../src/storage/settings';
 import {AndroidSqlite} from './fakes/AndroidSqlite';
 import {fakeCoreServices} from './fakes/coreServices';
+import type {ServerAddress} from './fakes/sync';
 
 export {TODAY} from './fakes/coreServices';
 
@@ -65,14 +66,17 @@ export async function allShows(diary: Diary) {
 export interface DiarySetup {
   shows?: Partial<ConcertDraft>[];
   tier?: 'free' | 'subscriber';
+  /** Unless it is given one, each phone has a server to itself. */
+  server?: ServerAddress;
 }
 
 /** A diary on a fake phone. It may hold more shows than its tier allows, as one does after a trial. */
 export async function openDiary({
   shows = [],
   tier = 'subscriber',
+  server,
 }: DiarySetup = {}) {
-  const services = fakeCoreServices(new AndroidSqlite());
+  const services = fakeCoreServices(new AndroidSqlite(), server);
   const diary = await Diary.open(services);
   await saveSettings(diary, {isSubscriber: true});
   const ids = await addShows(diary, shows);

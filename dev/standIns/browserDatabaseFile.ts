@@ -26,8 +26,22 @@ async function open(): Promise<Database> {
     return rows;
   };
 
+  const save = (): Promise<void> => {
+    const file = sqlite.export();
+    // Exporting reopens the database, which switches foreign keys off.
+    sqlite.run('PRAGMA foreign_keys = ON');
+    return set(FILE_KEY, file);
+  };
+
   return {
-    query: async statement => execute(statement),
+    async query<Row>(statement: Statement) {
+      const rows = execute<Row>(statement);
+      // The one write that cannot be part of a batch.
+      if (statement.sql === 'VACUUM') {
+        await save();
+      }
+      return rows;
+    },
     async batch(statements) {
       sqlite.run('BEGIN');
       try {
@@ -37,10 +51,7 @@ async function open(): Promise<Database> {
         sqlite.run('ROLLBACK');
         throw error;
       }
-      const file = sqlite.export();
-      // Exporting reopens the database, which switches foreign keys off.
-      sqlite.run('PRAGMA foreign_keys = ON');
-      await set(FILE_KEY, file);
+      await save();
     },
   };
 }

@@ -1,4 +1,4 @@
-import {del, entries, get, set} from 'idb-keyval';
+import {del, delMany, entries, get, set} from 'idb-keyval';
 import {
   PHOTO_FOLDER,
   PHOTO_SIZES,
@@ -7,6 +7,7 @@ import {
   type PhotoSize,
 } from '../../src/domain/photos';
 import type {PhotoFiles} from '../../src/services/photos';
+import {Listeners} from '../../test/fakes/Listeners';
 
 async function encode(sourceUri: string, size: PhotoSize): Promise<Blob> {
   const image = new Image();
@@ -27,6 +28,8 @@ export async function openBrowserPhotoFiles(): Promise<PhotoFiles> {
   const urls = new Map(
     stored.map(([path, blob]) => [path, URL.createObjectURL(blob)]),
   );
+
+  const arrivals = new Listeners<string>();
 
   const keep = async (path: string, blob: Blob): Promise<void> => {
     await set(path, blob);
@@ -55,7 +58,10 @@ export async function openBrowserPhotoFiles(): Promise<PhotoFiles> {
       const small = await encode(URL.createObjectURL(full), 'small');
       await keep(photoPath(photoId, 'small'), small);
       await keep(photoPath(photoId, 'full'), full);
+      arrivals.notify(photoId);
     },
+
+    onArrival: arrivals.add,
 
     uri: (photoId, size) =>
       urls.get(photoPath(photoId, size)) ?? photoPath(photoId, size),
@@ -65,6 +71,11 @@ export async function openBrowserPhotoFiles(): Promise<PhotoFiles> {
         await del(photoPath(photoId, size));
         urls.delete(photoPath(photoId, size));
       }
+    },
+
+    async removeAll() {
+      await delMany([...urls.keys()]);
+      urls.clear();
     },
   };
 }

@@ -1,3 +1,5 @@
+import {version} from '../../package.json';
+import {parseOtherApps} from '../../src/domain/otherApps';
 import type {Locale} from '../../src/services/device';
 import type {Services} from '../../src/services/Services';
 import {
@@ -16,7 +18,10 @@ import {BrowserPdfView} from './BrowserPdfView';
 import {openBrowserPhotoFiles} from './browserPhotoFiles';
 import {browserPhotoPicker} from './browserPhotoPicker';
 import {browserReminderServices} from './browserReminderServices';
+import {browserShell} from './browserShell';
+import {browserSyncServices} from './browserSyncServices';
 import {browserTextRecognizer} from './browserTextRecognizer';
+import {BrowserTransferFiles} from './BrowserTransferFiles';
 import {currencyOfLocale} from './currencyOfLocale';
 import {OutlineMapView} from './OutlineMapView';
 import {sampleCalendar} from './sampleCalendar';
@@ -36,7 +41,14 @@ export async function createStandIns(): Promise<StandIns> {
   links.openSystemSettings = async () =>
     window.alert('A phone would open its settings for Loud Years now.');
 
+  const photoFiles = await openBrowserPhotoFiles();
+
   return {
+    about: {
+      version,
+      otherApps: parseOtherApps(import.meta.env.VITE_OTHER_APPS),
+      subscriptionsUrl: 'https://apps.apple.com/account/subscriptions',
+    },
     billing: new FakeBilling(network),
     calendar: sampleCalendar,
     cards: browserCardServices,
@@ -51,11 +63,14 @@ export async function createStandIns(): Promise<StandIns> {
     MapView: OutlineMapView,
     network,
     PdfView: BrowserPdfView,
-    photoFiles: await openBrowserPhotoFiles(),
+    photoFiles,
     photoPicker: browserPhotoPicker,
     randomId: () => crypto.randomUUID(),
     reminders: browserReminderServices,
+    shell: browserShell,
+    sync: browserSyncServices(network),
     textRecognizer: browserTextRecognizer,
+    transferFiles: new BrowserTransferFiles(photoFiles),
   };
 }
 

@@ -1,5 +1,6 @@
 import {randomUUID} from 'expo-crypto';
 import type {Services} from '../services/Services';
+import {readAbout} from './about';
 import {calendar} from './calendar';
 import {cardServices} from './cardServices';
 import {filePicker} from './filePicker';
@@ -13,15 +14,19 @@ import {PhonePdfView} from './PhonePdfView';
 import {photoFiles} from './photoFiles';
 import {photoPicker} from './photoPicker';
 import {createReminderServices} from './reminderServices';
+import {shell} from './shell';
 import {sqliteFile} from './sqliteFile';
+import {syncServices} from './syncServices';
 import {createClock, lifecycle, links} from './system';
 import {SystemDateTimePicker} from './SystemDateTimePicker';
 import {createTextRecognizer} from './textRecognizer';
+import {transferFiles} from './transferFiles';
 
 export function createPhoneServices(): Services {
   installTextDecoder();
   const locale = readLocale();
   return {
+    about: readAbout(),
     billing: noStoreBilling,
     calendar,
     cards: cardServices,
@@ -40,6 +45,9 @@ export function createPhoneServices(): Services {
     photoPicker,
     randomId: randomUUID,
     reminders: createReminderServices(),
+    shell,
+    sync: syncServices,
     textRecognizer: createTextRecognizer(locale),
+    transferFiles,
   };
 }

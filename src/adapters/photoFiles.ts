@@ -3,7 +3,6 @@ import {
   exists,
   mkdir,
   moveFile,
-  unlink,
 } from '@dr.pogodin/react-native-fs';
 import {File, Paths} from 'expo-file-system';
 import {
@@ -19,17 +18,18 @@ import {
   type PhotoSize,
 } from '../domain/photos';
 import type {PhotoFiles} from '../services/photos';
+import {pathIn, removeIfThere} from './paths';
 
-function pathOf(photoId: string, size: PhotoSize): string {
+const FOLDER_PATH = `${DocumentDirectoryPath}/${PHOTO_FOLDER}`;
+
+const arrivalListeners = new Set<(photoId: string) => void>();
+
+export function pathOf(photoId: string, size: PhotoSize): string {
   return `${DocumentDirectoryPath}/${photoPath(photoId, size)}`;
 }
 
 function uriOf(photoId: string, size: PhotoSize): string {
   return encodeURI(`file://${pathOf(photoId, size)}`);
-}
-
-function pathIn(uri: string): string {
-  return decodeURIComponent(new URL(uri).pathname);
 }
 
 /** Writes a JPEG from the pixels alone, so no metadata comes along, and gives its temporary path. */
@@ -52,7 +52,7 @@ async function storeSizes(
   sourceUri: string,
   sizes: readonly PhotoSize[],
 ): Promise<void> {
-  await mkdir(`${DocumentDirectoryPath}/${PHOTO_FOLDER}`);
+  await mkdir(FOLDER_PATH);
   const context = ImageManipulator.manipulate(sourceUri);
   const original = await context.renderAsync();
   try {
@@ -68,9 +68,7 @@ async function storeSizes(
 
 async function remove(photoId: string): Promise<void> {
   for (const path of PHOTO_SIZES.map(size => pathOf(photoId, size))) {
-    if (await exists(path)) {
-      await unlink(path);
-    }
+    await removeIfThere(path);
   }
 }
 
@@ -88,7 +86,14 @@ export const photoFiles: PhotoFiles = {
     await storeSizes(photoId, arrival.uri, ['small']);
     // Last, so that `has` is true only of a photo that is all there.
     await moveFile(pathIn(arrival.uri), pathOf(photoId, 'full'));
+    arrivalListeners.forEach(listener => listener(photoId));
+  },
+
+  onArrival(listener) {
+    arrivalListeners.add(listener);
+    return () => arrivalListeners.delete(listener);
   },
 
   remove,
+  removeAll: () => removeIfThere(FOLDER_PATH),
 };

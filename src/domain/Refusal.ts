@@ -1,5 +1,10 @@
 export type RefusalCode =
-  'freeLimit' | 'invalid' | 'missing' | 'newerFormat' | 'unavailable';
+  | 'cancelled'
+  | 'freeLimit'
+  | 'invalid'
+  | 'missing'
+  | 'newerFormat'
+  | 'unavailable';
 
 /** Something that the app will not do, with a message written for the user. */
 export class Refusal extends Error {

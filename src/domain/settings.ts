@@ -1,4 +1,5 @@
-export type ThemeChoice = 'system' | 'light' | 'dark';
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export type ThemeChoice = (typeof THEME_CHOICES)[number];
 
 /** This device's own choices. They are not part of the diary. */
 export interface Settings {
@@ -13,7 +14,10 @@ export interface Settings {
   isSubscriber: boolean;
   /** Stays set after the trial, which is how it is offered only once. */
   trialEndsAt: string | null;
+  /** Tells a subscription that has ended from one that never began. */
+  hasSubscribed: boolean;
   theme: ThemeChoice;
+  lastBackupAt: string | null;
 }
 
 export function defaultSettings(localCurrency: string): Settings {
@@ -24,6 +28,8 @@ export function defaultSettings(localCurrency: string): Settings {
     notifyAnniversaries: true,
     isSubscriber: false,
     trialEndsAt: null,
+    hasSubscribed: false,
     theme: 'system',
+    lastBackupAt: null,
   };
 }

@@ -3,21 +3,25 @@ import type {CalendarSource} from './calendar';
 import type {CardServices} from './cards';
 import type {DatabaseFile} from './database';
 import type {
+  About,
   Clock,
   DateTimePicker,
   Lifecycle,
   Links,
   Locale,
   Network,
+  Shell,
 } from './device';
-import type {FilePicker} from './files';
+import type {FilePicker, TransferFiles} from './files';
 import type {MapView} from './map';
 import type {PhotoFiles, PhotoPicker} from './photos';
 import type {ReminderServices} from './reminders';
+import type {SyncServices} from './sync';
 import type {Inbox, PdfView, TextRecognizer} from './tickets';
 
 /** What the layers below the screens need from the device. */
 export interface CoreServices {
+  about: About;
   billing: Billing;
   calendar: CalendarSource;
   clock: Clock;
@@ -33,7 +37,10 @@ export interface CoreServices {
   /** A random UUID. */
   randomId(): string;
   reminders: ReminderServices;
+  shell: Shell;
+  sync: SyncServices;
   textRecognizer: TextRecognizer;
+  transferFiles: TransferFiles;
 }
 
 /** An entry point builds this and hands it to `App`. It adds the views that only a phone can draw. */

@@ -1,4 +1,6 @@
 import type {ComponentType} from 'react';
+import type {OtherApp} from '../domain/otherApps';
+import type {ThemeChoice} from '../domain/settings';
 
 export type Unsubscribe = () => void;
 
@@ -41,3 +43,19 @@ export interface DateTimePickerProps {
 }
 
 export type DateTimePicker = ComponentType<DateTimePickerProps>;
+
+/** What this build says about itself. */
+export interface About {
+  version: string;
+  otherApps: OtherApp[];
+  /** The store's page for changing or cancelling a subscription. */
+  subscriptionsUrl: string;
+}
+
+export interface Shell {
+  copyText(text: string): Promise<void>;
+  /** In the browser, or in the app that owns the address. */
+  openUrl(url: string): Promise<void>;
+  /** Makes the system's own pickers and sheets match the app. */
+  setTheme(theme: ThemeChoice): void;
+}

@@ -1,4 +1,5 @@
 import type {PhotoSize} from '../domain/photos';
+import type {Unsubscribe} from './device';
 import type {Bytes} from './sync';
 
 /** Cancelling picks nothing. The addresses are temporary: store each photo at once. */
@@ -17,6 +18,9 @@ export interface PhotoFiles {
   read(photoId: string): Promise<Bytes>;
   /** Stores what `read` gave on another device, byte for byte, and makes the small size from it. */
   write(photoId: string, jpeg: Bytes): Promise<void>;
+  /** Calls back after each `write`, since a photo can arrive long after its show. */
+  onArrival(listener: (photoId: string) => void): Unsubscribe;
   /** Does nothing if the files are already gone. */
   remove(photoId: string): Promise<void>;
+  removeAll(): Promise<void>;
 }

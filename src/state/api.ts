@@ -2,12 +2,14 @@ import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import {RECORD_KINDS} from '../domain/records';
 import type {CoreServices} from '../services/Services';
 import type {Diary} from '../storage/Diary';
+import type {Sync} from '../sync/Sync';
 import {failureFrom, type Failure} from './failure';
 
 /** The store's extra argument. */
 export interface EndpointContext {
   diary: Diary;
   services: CoreServices;
+  sync: Sync;
 }
 
 /**

@@ -18,7 +18,7 @@ export async function keepEntitlement(
 ): Promise<boolean> {
   const isNews = (await readSettings(diary)).isSubscriber !== isSubscriber;
   if (isNews) {
-    await saveSettings(diary, {isSubscriber});
+    await saveSettings(diary, {isSubscriber, hasSubscribed: true});
   }
   return isNews;
 }

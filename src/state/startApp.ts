@@ -1,7 +1,9 @@
 import type {CoreServices} from '../services/Services';
 import {Diary} from '../storage/Diary';
 import {sweepLoosePhotos} from '../storage/photos';
+import {Sync} from '../sync/Sync';
 import type {AppContext, BackgroundTask} from './background/BackgroundTask';
+import {keepInSync} from './background/keepInSync';
 import {keepRemindersCurrent} from './background/keepRemindersCurrent';
 import {refreshEntitlement} from './background/refreshEntitlement';
 import {refreshQueries} from './background/refreshQueries';
@@ -14,6 +16,7 @@ const BACKGROUND_TASKS: BackgroundTask[] = [
   refreshEntitlement,
   tickPassedShows,
   keepRemindersCurrent,
+  keepInSync,
 ];
 
 export interface RunningApp extends AppContext {
@@ -23,12 +26,13 @@ export interface RunningApp extends AppContext {
 /** Everything below the screens: opens the diary, builds the store and starts the background tasks. */
 export async function startApp(services: CoreServices): Promise<RunningApp> {
   const diary = await Diary.open(services);
-  const store = createStore({diary, services});
+  const sync = new Sync(diary, services.sync);
+  const store = createStore({diary, services, sync});
   // This subscription is never ended, which keeps the settings in the store.
   await store.dispatch(settingsApi.endpoints.getSettings.initiate()).unwrap();
   await sweepLoosePhotos(diary);
 
-  const context = {diary, services, store};
+  const context = {diary, services, store, sync};
   const stops = BACKGROUND_TASKS.flatMap(start => start(context));
   return {...context, stop: () => stops.forEach(stop => stop())};
 }

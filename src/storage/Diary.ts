@@ -2,10 +2,11 @@ import {Mutex} from 'async-mutex';
 import {uniq} from 'es-toolkit/array';
 import sql from 'sql-template-tag';
 import {dayOf, type Day} from '../domain/dates';
-import type {RecordKind} from '../domain/records';
+import {RECORD_KINDS, type RecordKind} from '../domain/records';
 import type {Database} from '../services/database';
 import type {Unsubscribe} from '../services/device';
 import type {Services} from '../services/Services';
+import {eraseDatabase} from './eraseDatabase';
 import {migrate} from './migrations/migrate';
 import {Change} from './records/Change';
 import {isOfKnownKind, statementsFor} from './records/statementsFor';
@@ -75,7 +76,18 @@ export class Diary {
     });
   }
 
-  /** Calls back after each commit that changed a record. */
+  /** Empties the database for good, and records no deletion for sync to pass on. */
+  erase(): Promise<void> {
+    return this.writeLock.runExclusive(async () => {
+      try {
+        await eraseDatabase(this.db);
+      } finally {
+        this.listeners.forEach(listener => listener([...RECORD_KINDS]));
+      }
+    });
+  }
+
+  /** Calls back after each commit that changed a record, and after `erase`. */
   onChange(listener: ChangeListener): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);

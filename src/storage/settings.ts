@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import {tierAt, trialEndFrom, type Tier} from '../domain/access';
 import {Refusal} from '../domain/Refusal';
 import {defaultSettings, type Settings} from '../domain/settings';
+import type {Statement} from '../services/database';
 import type {Diary} from './Diary';
 import type {Change} from './records/Change';
 import {putRows} from './sql';
@@ -25,6 +26,14 @@ export function stageSettings(
     value: JSON.stringify(value),
   }));
   change.runLocally(putRows('settings', rows));
+}
+
+/** Sets only those that have not been chosen on this device. */
+export function fillSettings(settings: Partial<Settings>): Statement[] {
+  return Object.entries(settings).map(
+    ([name, value]) =>
+      sql`INSERT OR IGNORE INTO settings (name, value) VALUES (${name}, ${JSON.stringify(value)})`,
+  );
 }
 
 export function saveSettings(

@@ -9,15 +9,7 @@ import {countUnsettledPhotos} from '../storage/sync/photoStates';
 import {Membership} from './Membership';
 import {makeRecoveryCode, tidyRecoveryCode} from './recoveryCode';
 import {Runner} from './Runner';
-import type {SyncEvent, SyncStatus} from './status';
-
-const UNLINKED: SyncStatus = {
-  state: 'unlinked',
-  progress: null,
-  problem: null,
-  lastSyncedAt: null,
-  waiting: {records: 0, photos: 0},
-};
+import {UNLINKED, type SyncEvent, type SyncStatus} from './status';
 
 /**
  * Cloud sync, as the screens see it. The app makes one, and `scheduleSync` runs it when it should.

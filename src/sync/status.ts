@@ -21,6 +21,14 @@ export interface SyncStatus {
   waiting: {records: number; photos: number};
 }
 
+export const UNLINKED: SyncStatus = {
+  state: 'unlinked',
+  progress: null,
+  problem: null,
+  lastSyncedAt: null,
+  waiting: {records: 0, photos: 0},
+};
+
 /** After any of these, the status may differ. */
 export type SyncEvent =
   'switchedOn' | 'switchedOff' | 'progressed' | 'finished';

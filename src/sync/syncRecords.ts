@@ -2,6 +2,7 @@ import {chunk} from 'es-toolkit/array';
 import {START_CURSOR} from '../../protocol/cursor';
 import {REFUSALS} from '../../protocol/refusals';
 import {countThatFit} from '../../protocol/sync';
+import {catchUpTicks} from '../storage/plans/ticks';
 import {readLink, stageFreshLink} from '../storage/sync/link';
 import {mergePulled} from '../storage/sync/mergeRecords';
 import {acknowledge, countOutbox, readOutbox} from '../storage/sync/outbox';
@@ -56,6 +57,10 @@ async function pull({
     count += records.length;
     report({step: 'receiving', done: count, total: count + remaining});
   } while (remaining > 0);
+  if (count > 0) {
+    // A show from one device may meet a goal from another.
+    await catchUpTicks(diary);
+  }
   return {cursor, count};
 }
 

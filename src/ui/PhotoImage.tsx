@@ -1,4 +1,4 @@
-import {useState, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {Image, View} from 'react-native';
 import type {PhotoSize} from '../domain/photos';
 import {useServices} from '../services/ServicesContext';
@@ -11,12 +11,25 @@ interface Props {
   fit?: 'cover' | 'contain';
 }
 
-/** Fills its parent with a stored photo, or with a placeholder if the file is gone. */
+/** Fills its parent with a stored photo, or with a placeholder while the file is not there. */
 export function PhotoImage({photoId, size, fit = 'cover'}: Props): ReactNode {
   const styles = useStyles();
-  const uri = useServices().photoFiles.uri(photoId, size);
+  const {photoFiles} = useServices();
+  const uri = photoFiles.uri(photoId, size);
   // The address is kept, not a flag, because lists reuse this component for other photos.
   const [brokenUri, setBrokenUri] = useState<string | null>(null);
+  const [attempt, setAttempt] = useState(1);
+
+  useEffect(
+    () =>
+      photoFiles.onArrival(arrivedId => {
+        if (arrivedId === photoId) {
+          setBrokenUri(null);
+          setAttempt(count => count + 1);
+        }
+      }),
+    [photoFiles, photoId],
+  );
 
   if (uri === brokenUri) {
     return (
@@ -31,6 +44,8 @@ export function PhotoImage({photoId, size, fit = 'cover'}: Props): ReactNode {
   }
   return (
     <Image
+      // A new image, so that a load that began before the photo arrived cannot mark it as broken.
+      key={attempt}
       aria-hidden
       accessibilityIgnoresInvertColors
       source={{uri}}

@@ -9,10 +9,16 @@ interface Props {
   subtitle?: string;
   icon?: IconName;
   value: boolean;
+  disabled?: boolean;
   onChange(value: boolean): void;
 }
 
-export function SwitchRow({value, onChange, ...row}: Props): ReactNode {
+export function SwitchRow({
+  value,
+  disabled,
+  onChange,
+  ...row
+}: Props): ReactNode {
   const colors = useColors();
   return (
     <ListRow
@@ -21,6 +27,7 @@ export function SwitchRow({value, onChange, ...row}: Props): ReactNode {
         <Switch
           aria-label={row.title}
           value={value}
+          disabled={disabled}
           onValueChange={onChange}
           thumbColor={colors.onButton}
           trackColor={{true: colors.button, false: colors.secondary}}

@@ -11,9 +11,17 @@ export class FakeFilePicker implements FilePicker {
 
   /** Sets the file that the user will pick next. */
   offer(name: string, content: string | Uint8Array): void {
-    const bytes = new Uint8Array(Buffer.from(content));
-    this.nextPick = {name, uri: `file:///cache/${name}`, size: bytes.length};
-    this.copies.set(this.nextPick.uri, bytes);
+    this.nextPick = this.keep(name, new Uint8Array(Buffer.from(content)));
+  }
+
+  keep(name: string, bytes: Uint8Array): PickedFile {
+    const uri = `file:///cache/${name}`;
+    this.copies.set(uri, bytes);
+    return {name, uri, size: bytes.length};
+  }
+
+  clear(): void {
+    this.copies.clear();
   }
 
   async pick(): Promise<PickedFile | null> {

@@ -6,6 +6,7 @@ import type {
   PhotoPicker,
 } from '../../src/services/photos';
 import type {Bytes} from '../../src/services/sync';
+import {Listeners} from './Listeners';
 
 export class FakePhotoPicker implements PhotoPicker {
   nextPick: PhotoPick = {status: 'picked', uris: ['file:///picked/stage.heic']};
@@ -20,6 +21,9 @@ export const UNREADABLE_PHOTO = 'file:///picked/damaged.jpg';
 export class FakePhotoFiles implements PhotoFiles {
   /** The address that each stored photo came from, by its id. It also serves as the photo's bytes. */
   readonly stored = new Map<string, string>();
+  private readonly arrivals = new Listeners<string>();
+
+  onArrival = this.arrivals.add;
 
   async store(photoId: string, sourceUri: string): Promise<void> {
     if (sourceUri === UNREADABLE_PHOTO) {
@@ -44,11 +48,16 @@ export class FakePhotoFiles implements PhotoFiles {
     return strToU8(source);
   }
 
-  write(photoId: string, jpeg: Bytes): Promise<void> {
-    return this.store(photoId, strFromU8(jpeg));
+  async write(photoId: string, jpeg: Bytes): Promise<void> {
+    await this.store(photoId, strFromU8(jpeg));
+    this.arrivals.notify(photoId);
   }
 
   async remove(photoId: string): Promise<void> {
     this.stored.delete(photoId);
+  }
+
+  async removeAll(): Promise<void> {
+    this.stored.clear();
   }
 }

@@ -3,6 +3,7 @@ import {pickBy} from 'es-toolkit/object';
 import {isEqual} from 'es-toolkit/predicate';
 import {membersOf, type DiaryRecord, type Fields} from '../../domain/records';
 import {isClearedStamp} from '../../domain/stamps';
+import type {Statement} from '../../services/database';
 import type {Diary} from '../Diary';
 import {stageLoosePhotos, sweepPhotos} from '../photos';
 import type {Change} from '../records/Change';
@@ -40,9 +41,11 @@ export function mergePulled(
 export function mergeBackup(
   diary: Diary,
   records: DiaryRecord[],
+  localStatements: Statement[] = [],
 ): Promise<void> {
   const held = records.filter(record => !isTombstone(record));
   return mergeRecords(diary, held, 'backup', (change, merges) => {
+    change.runLocally(localStatements);
     for (const {ours, theirs, merged} of merges) {
       if (ours && isTombstone(ours)) {
         const clearedValues = pickBy(theirs.fields, (_, name) =>

@@ -1,8 +1,9 @@
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {isSameName} from '../../../../domain/names';
 import {useSuggestNamesQuery} from '../../../../state/diaryApi';
 import type {NameTable} from '../../../../storage/suggestions';
 import {Suggestions} from '../../../../ui/form/Suggestions';
+import {OnlineArtists} from '../../../settings/sync/OnlineArtists';
 
 interface Props {
   table: NameTable;
@@ -24,5 +25,22 @@ export function NameSuggestions({
   const names = isWanted
     ? data.filter(name => !except.some(chosen => isSameName(chosen, name)))
     : [];
-  return <Suggestions items={names} labelOf={name => name} onPick={onPick} />;
+  // A name that the form opened with was not typed, so it is never sent.
+  const [openedWith] = useState(typed);
+  const isNewArtist =
+    table === 'artists' &&
+    typed !== openedWith &&
+    !data.some(name => isSameName(name, typed));
+  return (
+    <>
+      <Suggestions items={names} labelOf={name => name} onPick={onPick} />
+      {isNewArtist && (
+        <OnlineArtists
+          typed={typed}
+          except={[...except, ...names]}
+          onPick={onPick}
+        />
+      )}
+    </>
+  );
 }

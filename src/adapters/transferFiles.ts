@@ -1,0 +1,118 @@
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  exists,
+  readDir,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {delay} from 'es-toolkit/promise';
+import {Directory, File, Paths} from 'expo-file-system';
+import {
+  BEST_SPEED,
+  getUncompressedSize,
+  subscribe,
+  unzip,
+  zip,
+} from 'react-native-zip-archive';
+import type {PickedFile, TransferFiles, Watcher} from '../services/files';
+import {openShareSheet} from './openShareSheet';
+import {pathIn, removeIfThere} from './paths';
+import {pathOf} from './photoFiles';
+
+async function emptyFolder(name: string): Promise<Directory> {
+  const folder = new Directory(Paths.cache, name);
+  await removeIfThere(pathIn(folder.uri));
+  folder.create();
+  return folder;
+}
+
+function described({name, size, uri}: File): PickedFile {
+  return {name, size, uri};
+}
+
+function filesIn(folder: Directory): PickedFile[] {
+  return folder
+    .list()
+    .flatMap(entry =>
+      entry instanceof Directory ? filesIn(entry) : described(entry),
+    );
+}
+
+/** Passes on the progress of work that fills `folder`, and removes what it leaves if it fails. */
+async function fill(
+  folder: Directory,
+  {onProgress}: Watcher,
+  work: () => Promise<unknown>,
+): Promise<void> {
+  const subscription = subscribe(({progress}) => onProgress?.(progress));
+  try {
+    await work();
+  } catch (error) {
+    await removeIfThere(pathIn(folder.uri));
+    throw error;
+  } finally {
+    subscription.remove();
+  }
+}
+
+export const transferFiles: TransferFiles = {
+  async write(name, parts) {
+    const file = new File(await emptyFolder('exports'), name);
+    file.create();
+    for (const part of parts) {
+      file.write(part, {append: true});
+      // Writing holds the thread that answers touches.
+      await delay(0);
+    }
+    return described(file);
+  },
+
+  async zip(name, {file, photoIds}, watcher) {
+    const folder = new File(file.uri).parentDirectory;
+    const archive = new File(folder, name);
+    const paths = [pathIn(file.uri), ...photoIds.map(id => pathOf(id, 'full'))];
+    await fill(folder, watcher, () =>
+      zip(paths, pathIn(archive.uri), {
+        compressionLevel: BEST_SPEED,
+        signal: watcher.signal,
+      }),
+    );
+    return described(archive);
+  },
+
+  share: ({uri}, mimeType) => openShareSheet(uri, mimeType),
+
+  async readStart({uri}, byteCount) {
+    const handle = new File(uri).open();
+    try {
+      return handle.readBytes(byteCount);
+    } finally {
+      handle.close();
+    }
+  },
+
+  async unzip({uri}, watcher) {
+    const folder = await emptyFolder('unzipped');
+    if ((await getUncompressedSize(pathIn(uri))) > Paths.availableDiskSpace) {
+      throw new Error('No space left to unzip the file.');
+    }
+    await fill(folder, watcher, () =>
+      unzip(pathIn(uri), pathIn(folder.uri), {signal: watcher.signal}),
+    );
+    return filesIn(folder);
+  },
+
+  async clearCache() {
+    // On iOS the pickers copy to the temporary folder, and other apps to the inbox.
+    for (const folder of [
+      CachesDirectoryPath,
+      TemporaryDirectoryPath,
+      `${DocumentDirectoryPath}/Inbox`,
+    ]) {
+      const entries = (await exists(folder)) ? await readDir(folder) : [];
+      // The system keeps a few items of its own there, which an app may not remove.
+      await Promise.allSettled(entries.map(({path}) => unlink(path)));
+    }
+  },
+};

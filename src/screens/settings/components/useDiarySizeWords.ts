@@ -1,0 +1,11 @@
+import {useGetDiarySizeQuery} from '../../../state/backupApi';
+import {useFormat} from '../../../ui/useFormat';
+
+/** "212 shows, 40 photos" */
+export function useDiarySizeWords(): string {
+  const format = useFormat();
+  const {data} = useGetDiarySizeQuery();
+  return data
+    ? `${format.count(data.showCount, 'show')}, ${format.count(data.photoCount, 'photo')}`
+    : 'Your diary';
+}

@@ -1,0 +1,105 @@
+import {photoFileName, type Backup} from '../../importing/backup/format';
+import type {PickedFile, Watcher} from '../../services/files';
+import type {BackupPreview} from '../../storage/backup/previewBackup';
+import {stopIfCancelled} from '../../storage/backup/stopIfCancelled';
+import {stageLoosePhotos, sweepPhotos} from '../../storage/photos';
+import {catchUpTicks} from '../../storage/plans/ticks';
+import {fillSettings} from '../../storage/settings';
+import {mergeBackup} from '../../storage/sync/mergeRecords';
+import type {EndpointContext} from '../api';
+import {failureFrom} from '../failure';
+
+export type BackupContext = Pick<EndpointContext, 'diary' | 'services'>;
+
+export interface RestoreResult {
+  unreadablePhotoCount: number;
+}
+
+/** A backup that has been read and checked, and waits for the user's word. As a class, it is not walked by the store. */
+export class OpenBackup {
+  readonly preview: BackupPreview;
+  /** Photos that are neither in the file nor on this device. */
+  readonly missingPhotoCount: number;
+  private readonly app: BackupContext;
+  private readonly backup: Backup;
+  private readonly files: PickedFile[];
+  private readonly newPhotos: {id: string; file: PickedFile}[];
+
+  constructor(
+    app: BackupContext,
+    backup: Backup,
+    preview: BackupPreview,
+    files: PickedFile[],
+  ) {
+    const filesByName = new Map(files.map(file => [file.name, file]));
+    this.app = app;
+    this.backup = backup;
+    this.preview = preview;
+    this.files = files;
+    this.newPhotos = preview.wantedPhotoIds.flatMap(id => {
+      const file = filesByName.get(photoFileName(id));
+      return file ? {id, file} : [];
+    });
+    this.missingPhotoCount =
+      preview.wantedPhotoIds.length - this.newPhotos.length;
+  }
+
+  /** Photos go first and the records in one transaction, so a restore that fails or is cancelled changes nothing. */
+  async restore(watcher: Watcher): Promise<RestoreResult> {
+    const {diary} = this.app;
+    const photoIds = this.newPhotos.map(({id}) => id);
+    await diary.write(change => stageLoosePhotos(change, photoIds));
+    try {
+      const unreadablePhotoCount = await this.storePhotos(watcher);
+      stopIfCancelled(watcher);
+      watcher.onProgress?.(1);
+      await mergeBackup(
+        diary,
+        this.backup.records,
+        fillSettings(this.backup.settings),
+      );
+      // The diary is restored by now, and a launch makes up for ticks that fail here.
+      await Promise.allSettled([catchUpTicks(diary)]);
+      return {unreadablePhotoCount};
+    } finally {
+      await sweepPhotos(diary, photoIds);
+    }
+  }
+
+  /** Removes its temporary files. */
+  close(): Promise<void> {
+    return discardAll(this.app, this.files.splice(0));
+  }
+
+  private async storePhotos(watcher: Watcher): Promise<number> {
+    const {filePicker, photoFiles} = this.app.services;
+    let unreadableCount = 0;
+    for (const [index, {id, file}] of this.newPhotos.entries()) {
+      stopIfCancelled(watcher);
+      watcher.onProgress?.(index / this.newPhotos.length);
+      try {
+        await photoFiles.write(
+          id,
+          new Uint8Array(await filePicker.readBytes(file)),
+        );
+      } catch (error) {
+        if (failureFrom(error).code === 'storageFull') {
+          throw error;
+        }
+        // One bad picture should not cost the diary.
+        unreadableCount += 1;
+      }
+    }
+    return unreadableCount;
+  }
+}
+
+/** A file that will not go is left for the system, which empties the cache in time. */
+export async function discardAll(
+  {services}: BackupContext,
+  files: PickedFile[],
+): Promise<void> {
+  await Promise.allSettled(
+    files.map(file => services.filePicker.discard(file)),
+  );
+}
