@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {Switch} from 'react-native';
+import type {Tone} from '../theme/colors';
 import {useColors} from '../theme/useTheme';
 import type {IconName} from './Icon';
 import {ListRow} from './ListRow';
@@ -8,6 +9,7 @@ interface Props {
   title: string;
   subtitle?: string;
   icon?: IconName;
+  tone?: Tone;
   value: boolean;
   disabled?: boolean;
   onChange(value: boolean): void;

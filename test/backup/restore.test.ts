@@ -68,6 +68,17 @@ test.each([
     text => text.replace('"records"', '"recods"'),
     /damaged at “records”/,
   ],
+  [
+    'has lost a line',
+    text => text.replace(/.*"kind":"artist".*/, '').replace(/,\s*]/, ']'),
+    /should hold 1 “artist”/,
+  ],
+  [
+    'has a misspelt kind',
+    text => text.replace('"kind":"concert"', '"kind":"Concert"'),
+    /should hold 1 “concert”/,
+  ],
+  ['was saved again as Latin-1', text => Buffer.from(text, 'latin1'), /UTF-8/],
   ['is another app’s', () => '{"shows": []}', /isn’t a Loud Years backup/],
   ['is empty', () => '', /isn’t a Loud Years backup/],
   [

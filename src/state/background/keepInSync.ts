@@ -7,18 +7,13 @@ const STATUS_DELAY_MS = 200;
 
 /** Runs sync when it is due, and keeps its status on screen current. */
 export const keepInSync: BackgroundTask = ({diary, services, store, sync}) => {
-  const {getRunningQueryThunk, invalidateTags} = syncApi.util;
+  const {invalidateTags} = syncApi.util;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const refreshStatus = async (): Promise<void> => {
-    // A query that is under way ignores invalidation, and its answer may be from before the event.
-    await store.dispatch(getRunningQueryThunk('getSyncStatus', undefined));
-    store.dispatch(invalidateTags(['syncStatus']));
-  };
   const refreshStatusSoon = (): void => {
     timer ??= setTimeout(() => {
       timer = undefined;
-      refreshStatus();
+      store.dispatch(invalidateTags(['syncStatus']));
     }, STATUS_DELAY_MS);
   };
 
@@ -27,8 +22,7 @@ export const keepInSync: BackgroundTask = ({diary, services, store, sync}) => {
     diary.onChange(refreshStatusSoon),
     sync.onEvent(event => {
       if (event === 'switchedOn' || event === 'switchedOff') {
-        store.dispatch(invalidateTags(['settings', 'syncLink']));
-        refreshStatus();
+        store.dispatch(invalidateTags(['settings', 'syncLink', 'syncStatus']));
       } else {
         refreshStatusSoon();
       }

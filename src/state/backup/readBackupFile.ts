@@ -28,7 +28,7 @@ export async function readBackupFile(
         `That file is over ${MAX_JSON_MEGABYTES} MB without its photos, which is the most that can be restored.`,
       );
     }
-    const backup = parseBackup(await filePicker.readBytes(json));
+    const backup = await parseBackup(await filePicker.readBytes(json), watcher);
     const preview = await previewBackup(app.diary, backup);
     stopIfCancelled(watcher);
     return new OpenBackup(app, backup, preview, files);

@@ -1,3 +1,4 @@
+import {countBy} from 'es-toolkit/array';
 import {pick} from 'es-toolkit/object';
 import sql from 'sql-template-tag';
 import {BACKUP_FORMAT, BACKUP_VERSION} from '../../importing/backup/format';
@@ -30,6 +31,8 @@ export async function readBackupText(
     }
   };
 
+  const kinds: string[] = [];
+
   // Empty pages put the lists in order, and into the file even if the diary has nothing for them.
   addPage({
     ...entitiesOfConcerts([]),
@@ -42,6 +45,7 @@ export async function readBackupText(
     watcher,
     async ids => {
       const records = await readRecords(diary.db, ids);
+      kinds.push(...records.map(({kind}) => kind));
       addPage({
         ...entitiesOfConcerts(await concertsFrom(diary, records)),
         records,
@@ -62,6 +66,7 @@ export async function readBackupText(
       'trialEndsAt',
       'theme',
     ]),
+    recordCounts: countBy(kinds, kind => kind),
   };
   const headLines = Object.entries(head).map(
     ([name, value]) => `"${name}": ${JSON.stringify(value)}`,

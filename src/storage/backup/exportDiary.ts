@@ -40,10 +40,7 @@ export async function exportDiary(
   files: TransferFiles,
   request: ExportRequest,
 ): Promise<ExportResult> {
-  // It takes a turn among the writes, so that a sync cannot change the diary between two pages.
-  const {file, missingPhotoCount} = await diary.write(() =>
-    makeFile(diary, files, request),
-  );
+  const {file, missingPhotoCount} = await makeFile(diary, files, request);
   stopIfCancelled(request);
 
   const outcome = await files.share(file, MIME_TYPES[request.format]);
@@ -62,14 +59,13 @@ async function makeFile(
 ): Promise<{file: PickedFile; missingPhotoCount: number}> {
   const name = `loud-years-${diary.today()}.${format}`;
   if (format !== 'zip') {
-    const readText = format === 'csv' ? readCsvText : readBackupText;
-    const text = await readText(diary, {signal, onProgress});
+    const text = await readText(diary, format, {signal, onProgress});
     return {file: await files.write(name, text), missingPhotoCount: 0};
   }
 
   const json = await files.write(
     'diary.json',
-    await readBackupText(diary, {
+    await readText(diary, 'json', {
       signal,
       onProgress: share => onProgress?.(share * TEXT_SHARE),
     }),
@@ -90,6 +86,16 @@ async function makeFile(
     },
   );
   return {file, missingPhotoCount: photos.length - photoIds.length};
+}
+
+/** It takes a turn among the writes, so that a sync cannot change the diary between two pages. */
+function readText(
+  diary: Diary,
+  format: 'json' | 'csv',
+  watcher: Watcher,
+): Promise<string[]> {
+  const read = format === 'csv' ? readCsvText : readBackupText;
+  return diary.write(() => read(diary, watcher));
 }
 
 async function readCsvText(diary: Diary, watcher: Watcher): Promise<string[]> {

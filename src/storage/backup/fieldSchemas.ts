@@ -13,7 +13,7 @@ const {type, date, familiarity, rating, priceMinor, currency} =
 const {country, lat, lng, capacity, pickedTier} = venueSchema.shape;
 const text = z.string();
 const day = text.refine(isDay);
-const moment = z.iso.datetime();
+const moment = z.iso.datetime({offset: true});
 const setlist = z.array(
   z.object({
     artistId: text,

@@ -2,6 +2,7 @@ import {difference, uniq} from 'es-toolkit/array';
 import type {ConcertDate} from '../../domain/dates';
 import type {DiaryRecord, Fields, RecordKind} from '../../domain/records';
 import type {Backup} from '../../importing/backup/format';
+import {mapInSlices} from '../../importing/inSlices';
 import type {Diary} from '../Diary';
 import {readRecords} from '../records/readRecords';
 import {mergeRecord} from '../sync/mergeRecord';
@@ -35,8 +36,11 @@ export async function previewBackup(
   const ourShows = new Map(stored.map(record => [record.id, record]));
 
   const shows = {added: 0, updated: 0, unchanged: 0};
-  for (const theirs of concerts) {
-    shows[effectOn(ourShows.get(theirs.id), theirs)] += 1;
+  const effects = await mapInSlices(concerts, theirs =>
+    effectOn(ourShows.get(theirs.id), theirs),
+  );
+  for (const effect of effects) {
+    shows[effect] += 1;
   }
   const dates = concerts
     .flatMap(({fields}) => (fields as Fields<'concert'>).date ?? [])

@@ -15,7 +15,7 @@ const FORMATS: {
     format: 'zip',
     icon: 'folder-zip-outline',
     title: 'Full backup',
-    subtitle: 'Every show, plan and photo, in one .zip file',
+    subtitle: 'A .zip file with all your shows, plans and photos',
   },
   {
     format: 'json',

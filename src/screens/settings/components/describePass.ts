@@ -1,8 +1,4 @@
-import {
-  FREE_CONCERT_LIMIT,
-  TRIAL_DAYS,
-  trialDaysLeft,
-} from '../../../domain/access';
+import {TRIAL_DAYS, trialDaysLeft} from '../../../domain/access';
 import {clockTimeOf, dayOf} from '../../../domain/dates';
 import type {Formatter} from '../../../domain/format';
 import type {Settings} from '../../../domain/settings';
@@ -33,6 +29,6 @@ export function describePass(
     title,
     detail: trialEnd
       ? `Your trial ended on ${format.date(dayOf(trialEnd))}.`
-      : `Holds ${FREE_CONCERT_LIMIT} shows. Try All Access free for ${TRIAL_DAYS} days.`,
+      : `Try All Access free for ${TRIAL_DAYS} days.`,
   };
 }

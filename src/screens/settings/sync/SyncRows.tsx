@@ -44,6 +44,7 @@ export function SyncRows(): ReactNode {
         icon={icon}
         title="Cloud sync"
         subtitle={title}
+        tone={status.state === 'paused' ? 'warning' : undefined}
         value={isLinked && status.state !== 'off'}
         disabled={isLoading}
         onChange={handleSwitch}
