@@ -106,7 +106,7 @@ export function DeleteDataScreen({
         <ListRow
           icon="folder-outline"
           title="Files outside the app"
-          subtitle="Saved backups, and your photo library"
+          subtitle="Exported files, your phone’s own backups and its photo library"
         />
       </RowGroup>
       <ConfirmSheet
