@@ -1,5 +1,6 @@
 import {delay} from 'es-toolkit/promise';
 import {Refusal} from '../domain/Refusal';
+import {readShowsCsv} from './backup/readShowsCsv';
 import type {KnownNames} from './calendar/judgeEvent';
 import {parseIcs} from './calendar/parseIcs';
 import {dayOfEvent, keyOfEvent, readEvents} from './calendar/readEvents';
@@ -162,7 +163,10 @@ async function readWorkbook(
 }
 
 function tableReading(table: Table, context: ReadContext): Reading {
-  return {kind: 'table', table, layout: guessLayout(table, context)};
+  const candidates = readShowsCsv(table);
+  return candidates
+    ? {kind: 'list', source: 'history', candidates}
+    : {kind: 'table', table, layout: guessLayout(table, context)};
 }
 
 function unknownFile(): Refusal {

@@ -26,7 +26,7 @@ export interface ImportRequest {
   /** What the list of past imports calls it. */
   name: string;
   source: ConcertSource;
-  /** Needed unless every show is merged. */
+  /** For the added shows that do not say. */
   familiarity?: Familiarity;
   add: FoundShow[];
   /** These fill the blanks of the saved show with the same artist and date. */
@@ -69,9 +69,9 @@ export function saveImport(
     );
     const asDraft = (show: FoundShow): ConcertDraft =>
       draftOf({
+        familiarity,
         ...show,
         source,
-        familiarity,
         festivalId: festivalIds.get(show) ?? null,
       });
 

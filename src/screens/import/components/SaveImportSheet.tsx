@@ -47,6 +47,7 @@ export function SaveImportSheet({
     0,
     saving.originalArgs && isSaving ? saving.originalArgs.add.length : room,
   );
+  const needsFamiliarity = fitting.some(({show}) => !show.familiarity);
   const isOverLimit = fitting.length < toAdd.length;
   const count = fitting.length + toMerge.length;
 
@@ -87,7 +88,7 @@ export function SaveImportSheet({
           />
         </>
       )}
-      {fitting.length > 0 && (
+      {needsFamiliarity && (
         <Field label={QUESTION} hint="You can change it on any show later.">
           <ChoiceChips
             label={QUESTION}
@@ -112,7 +113,7 @@ export function SaveImportSheet({
               ? `Save only ${format.count(count, 'show')}`
               : 'Save to my diary'
           }
-          disabled={fitting.length > 0 && !familiarity}
+          disabled={needsFamiliarity && !familiarity}
           isBusy={isSaving}
           onPress={handleSave}
         />
