@@ -3,7 +3,7 @@ import {concertSchema} from '../domain/concertSchema';
 import {precisionOf} from '../domain/dates';
 import {matchKey} from '../domain/names';
 import {firstKnown, type Candidate, type FoundShow} from './found';
-import {mapInSlices} from './inSlices';
+import {mapInSlices} from '../domain/mapInSlices';
 
 /** `add` on a duplicate keeps both. */
 export type Decision = 'add' | 'merge' | 'skip';

@@ -59,7 +59,7 @@ export class Diary {
         tieBreak: this.services.randomId().slice(-TIE_BREAK_LENGTH),
       });
 
-      const statements = statementsFor(outcome);
+      const statements = await statementsFor(outcome);
       if (statements.length > 0) {
         await this.db.batch(statements);
       }

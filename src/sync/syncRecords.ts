@@ -49,7 +49,7 @@ async function pull({
     if (page.records.length === 0) {
       break;
     }
-    const records = await mapInSlices(page.records, record =>
+    const records = await mapThroughCipher(page.records, record =>
       sealer.openRecord(record),
     );
     await mergePulled(diary, records, page.cursor);
@@ -77,7 +77,7 @@ async function push(
       done,
       total: done + (await countOutbox(diary.db)),
     });
-    const sealed = await mapInSlices(entries, ({record}) =>
+    const sealed = await mapThroughCipher(entries, ({record}) =>
       sealer.sealRecord(record),
     );
     const records = sealed.slice(0, countThatFit(sealed));
@@ -93,7 +93,7 @@ async function push(
 }
 
 /** Compressing runs on the thread that answers touches, which is free again while each slice is with the cipher. */
-async function mapInSlices<Item, Result>(
+async function mapThroughCipher<Item, Result>(
   items: Item[],
   convert: (item: Item) => Promise<Result>,
 ): Promise<Result[]> {

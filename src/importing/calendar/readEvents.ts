@@ -9,7 +9,7 @@ import {
   type FoundShow,
   type ReadContext,
 } from '../found';
-import {mapInSlices} from '../inSlices';
+import {mapInSlices} from '../../domain/mapInSlices';
 import {MAX_LINE_LENGTH} from '../limits';
 import {readSupportLine, splitActs} from '../text/lineUp';
 import {readPlace, venueFrom, type Place} from '../text/places';

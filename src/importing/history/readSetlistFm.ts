@@ -7,7 +7,7 @@ import {
   type FoundShow,
   type ReadContext,
 } from '../found';
-import {mapInSlices} from '../inSlices';
+import {mapInSlices} from '../../domain/mapInSlices';
 import {checkRowCount, parseOrRefuse} from '../limits';
 import {venueFrom} from '../text/places';
 import {looseList, looseText, maybe} from '../ticket/looseJson';

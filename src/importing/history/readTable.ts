@@ -2,7 +2,7 @@ import {decodeHTMLStrict} from 'entities';
 import {compact} from 'es-toolkit/array';
 import {memoize} from 'es-toolkit/function';
 import type {Candidate, ReadContext} from '../found';
-import {mapInSlices} from '../inSlices';
+import {mapInSlices} from '../../domain/mapInSlices';
 import {readCity, readPlace, type Place} from '../text/places';
 import {wholeText} from '../words/patterns';
 import {isKnownCity} from '../words/places';

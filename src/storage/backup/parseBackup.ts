@@ -10,7 +10,7 @@ import {
   BACKUP_VERSION,
   type Backup,
 } from '../../importing/backup/format';
-import {mapInSlices} from '../../importing/inSlices';
+import {mapInSlices} from '../../domain/mapInSlices';
 import {parseOrRefuse} from '../../importing/limits';
 import type {Watcher} from '../../services/files';
 import {recordSchema} from '../sync/recordSchema';

@@ -2,7 +2,7 @@ import {difference, uniq} from 'es-toolkit/array';
 import type {ConcertDate} from '../../domain/dates';
 import type {DiaryRecord, Fields, RecordKind} from '../../domain/records';
 import type {Backup} from '../../importing/backup/format';
-import {mapInSlices} from '../../importing/inSlices';
+import {mapInSlices} from '../../domain/mapInSlices';
 import type {Diary} from '../Diary';
 import {readRecords} from '../records/readRecords';
 import {mergeRecord} from '../sync/mergeRecord';

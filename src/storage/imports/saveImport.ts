@@ -10,7 +10,7 @@ import {isSameName} from '../../domain/names';
 import type {AnyFields} from '../../domain/records';
 import {changedFields} from '../../domain/stamps';
 import type {FoundShow} from '../../importing/found';
-import {mapInSlices} from '../../importing/inSlices';
+import {mapInSlices} from '../../domain/mapInSlices';
 import {draftOf} from '../../importing/review';
 import {changeConcerts} from '../concerts/changeConcerts';
 import {duplicateKey, findDuplicates} from '../concerts/findDuplicates';

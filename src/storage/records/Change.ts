@@ -1,6 +1,7 @@
-import {partition} from 'es-toolkit/array';
+import {compact, partition} from 'es-toolkit/array';
 import {omitBy} from 'es-toolkit/object';
 import {isNil} from 'es-toolkit/predicate';
+import {mapInSlices} from '../../domain/mapInSlices';
 import type {
   AnyFields,
   DiaryRecord,
@@ -21,13 +22,16 @@ export interface Transition<Kind extends RecordKind> {
   after: Fields<Kind> | null;
 }
 
-export interface Outcome {
+export interface RecordsOutcome {
   /** Tombstones too. */
   saved: DiaryRecord[];
   /** Erased without a trace. */
   removed: DiaryRecord[];
-  localStatements: Statement[];
   now: number;
+}
+
+export interface Outcome extends RecordsOutcome {
+  localStatements: Statement[];
 }
 
 /** Collects the edits of one transaction. Nothing reaches the database until `Diary.write` commits it. */
@@ -107,28 +111,25 @@ export class Change {
     kind: Kind,
   ): Promise<Transition<Kind>[]> {
     await this.load([...this.edits.keys()]);
-    return [...this.edits]
-      .filter(([, edit]) => edit.kind === kind)
-      .map(
-        ([id]) =>
-          ({
-            id,
-            before: liveFields(this.stored.get(id) ?? null),
-            after: this.editedFields(id),
-          }) as Transition<Kind>,
-      );
+    return mapInSlices(
+      [...this.edits.values()].filter(edit => edit.kind === kind),
+      ({id}) =>
+        ({
+          id,
+          before: liveFields(this.stored.get(id) ?? null),
+          after: this.editedFields(id),
+        }) as Transition<Kind>,
+    );
   }
 
   /** What there is to write. Only the fields that really changed get a new stamp. */
   async outcome(source: StampSource): Promise<Outcome> {
     await this.load([...this.edits.keys()]);
     const changed = new Map(this.wholeRecords);
-    for (const [id, edit] of this.edits) {
-      const record = applyEdit(edit, this.stored.get(id) ?? null, source);
-      if (record) {
-        changed.set(id, record);
-      }
-    }
+    const edited = await mapInSlices([...this.edits.values()], edit =>
+      applyEdit(edit, this.stored.get(edit.id) ?? null, source),
+    );
+    compact(edited).forEach(record => changed.set(record.id, record));
 
     const records = [...changed.values()];
     const [tombstones, live] = partition(records, isTombstone);

@@ -4,11 +4,15 @@ import type {DiaryRecord} from '../../domain/records';
 import {PHOTO_FIELD} from '../../domain/stamps';
 import type {Statement} from '../../services/database';
 import {deleteRows, putRows, type TableRow} from '../sql';
-import type {Outcome} from './Change';
+import type {RecordsOutcome} from './Change';
 import {isTombstone, valuesOf} from './tombstones';
 
 /** The SQL that stores a change's records, and what sync needs to know of them. */
-export function recordStatements({saved, removed, now}: Outcome): Statement[] {
+export function recordStatements({
+  saved,
+  removed,
+  now,
+}: RecordsOutcome): Statement[] {
   const [tombstones, live] = partition(saved, isTombstone);
   const onceDeleted = live.filter(record => 'deletedAt' in record.fields);
   const idsOf = (records: DiaryRecord[]): string[] => records.map(({id}) => id);

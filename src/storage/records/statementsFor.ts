@@ -1,4 +1,5 @@
-import {groupBy} from 'es-toolkit/array';
+import {chunk, groupBy} from 'es-toolkit/array';
+import {mapInSlices} from '../../domain/mapInSlices';
 import type {DiaryRecord, Fields, RecordKind} from '../../domain/records';
 import type {Statement} from '../../services/database';
 import {concertProjection} from '../projections/concert';
@@ -16,9 +17,12 @@ import {
 } from '../projections/plans';
 import type {Projection, RowsByTable} from '../projections/Projection';
 import {deleteRows, putRows, type TableRow} from '../sql';
-import type {Outcome} from './Change';
+import type {Outcome, RecordsOutcome} from './Change';
 import {recordStatements} from './recordStatements';
 import {isTombstone} from './tombstones';
+
+/** A big import's SQL is written a part at a time, so that the screen keeps drawing. */
+const RECORDS_PER_PART = 200;
 
 const PROJECTIONS: {[Kind in RecordKind]: Projection<Kind>} = {
   concert: concertProjection,
@@ -38,7 +42,29 @@ export function isOfKnownKind({kind}: DiaryRecord): boolean {
 }
 
 /** The SQL that stores a change: its records, and their rows in the tables that queries read. */
-export function statementsFor(outcome: Outcome): Statement[] {
+export async function statementsFor({
+  saved,
+  removed,
+  localStatements,
+  now,
+}: Outcome): Promise<Statement[]> {
+  const parts = [
+    ...chunk(removed, RECORDS_PER_PART).map(records => ({
+      saved: [],
+      removed: records,
+      now,
+    })),
+    ...chunk(saved, RECORDS_PER_PART).map(records => ({
+      saved: records,
+      removed: [],
+      now,
+    })),
+  ];
+  const statements = await mapInSlices(parts, statementsForPart);
+  return [...statements.flat(), ...localStatements];
+}
+
+function statementsForPart(outcome: RecordsOutcome): Statement[] {
   const saved = outcome.saved.filter(isOfKnownKind);
   const staleRecords = groupBy(
     [...saved, ...outcome.removed],
@@ -63,7 +89,6 @@ export function statementsFor(outcome: Outcome): Statement[] {
     ...Object.entries(freshRows).flatMap(([table, rows]) =>
       putRows(table, rows),
     ),
-    ...outcome.localStatements,
   ];
 }
 
