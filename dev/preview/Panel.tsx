@@ -2,6 +2,7 @@ import {xor} from 'es-toolkit/array';
 import {useState, type ReactNode} from 'react';
 import type {Tier} from '../../src/domain/access';
 import {PERMISSIONS, readConditions, type Conditions} from './conditions';
+import {OutsideTheApp} from './OutsideTheApp';
 import type {PreviewPhone} from './PreviewPhone';
 
 const TIERS: Tier[] = ['free', 'trial', 'subscriber'];
@@ -77,6 +78,7 @@ export function Panel({phone}: {phone: PreviewPhone}): ReactNode {
           Share a file to the app
         </button>
       </fieldset>
+      <OutsideTheApp phone={phone} />
     </>
   );
 }

@@ -4,8 +4,14 @@ import {trialEndFrom, type Tier} from '../../src/domain/access';
 import {Diary} from '../../src/storage/Diary';
 import {readSettings, saveSettings} from '../../src/storage/settings';
 import {loadSample} from '../sample/loadSample';
+import {browserReminderServices} from '../standIns/browserReminderServices';
 import {createStandIns, type StandIns} from '../standIns/createStandIns';
-import {keepConditions, readConditions, type Conditions} from './conditions';
+import {
+  isDenied,
+  keepConditions,
+  readConditions,
+  type Conditions,
+} from './conditions';
 import {drawStagePhoto} from './drawStagePhoto';
 
 /** The stand-in phone, with the levers that the panel pulls. */
@@ -38,6 +44,9 @@ export class PreviewPhone {
 
   setConditions(conditions: Conditions): void {
     keepConditions(conditions);
+    browserReminderServices.permission.answer = isDenied('notifications')
+      ? 'denied'
+      : 'granted';
     this.services.clock.set(
       conditions.moment ? new Date(conditions.moment) : null,
     );

@@ -1,4 +1,4 @@
-export const PERMISSIONS = ['calendar', 'photos'] as const;
+export const PERMISSIONS = ['calendar', 'photos', 'notifications'] as const;
 export type Permission = (typeof PERMISSIONS)[number];
 
 /** What the panel has set about the world outside the app. */

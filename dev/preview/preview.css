@@ -66,17 +66,20 @@ body,
 }
 .desk aside {
   display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(260px, 1fr));
   gap: 14px;
-  width: 260px;
+  width: min(620px, 100vw - 490px);
   max-height: 94vh;
   overflow-y: auto;
 }
 .desk h1 {
+  grid-column: 1 / -1;
   margin: 0;
   font-size: 20px;
 }
 .desk fieldset {
   display: grid;
+  align-content: start;
   gap: 8px;
   margin: 0;
   border: 1px solid #555966;
@@ -86,4 +89,19 @@ body,
 .desk input {
   padding: 6px;
   font: inherit;
+}
+.desk .item {
+  display: grid;
+  gap: 2px;
+  padding: 10px 12px;
+  border: 0;
+  border-radius: 12px;
+  background: #15171d;
+  text-align: left;
+  white-space: pre-line;
+  cursor: pointer;
+}
+.desk .scheduled {
+  max-height: 260px;
+  overflow-y: auto;
 }

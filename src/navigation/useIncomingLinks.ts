@@ -1,28 +1,40 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
+import {isUnlocked} from '../domain/access';
 import {targetOfLink} from '../domain/links';
 import {useAddConcert} from '../screens/diary/useAddConcert';
+import {useOpenPaywall} from '../screens/paywall/PaywallProvider';
 import {useServices} from '../services/ServicesContext';
+import {useTier} from '../state/useTier';
 
-/** Opens the screen that a link names, whether the link launched the app or arrived while it ran. */
+/** Opens the screen that a link or a notification names, whether it launched the app or arrived while it ran. */
 export function useIncomingLinks(): void {
-  const {links} = useServices();
+  const {links, reminders} = useServices();
   const navigation = useNavigation();
   const addConcert = useAddConcert();
+  const openPaywall = useOpenPaywall();
+  const tier = useTier();
 
   const handleLink = useEffectEvent((url: string): void => {
     const target = targetOfLink(url);
     if (target?.screen === 'concert') {
       navigation.navigate('Concert', {concertId: target.concertId});
+    } else if (target?.screen === 'festival') {
+      navigation.navigate('Festival', {festivalId: target.festivalId});
     } else if (target?.screen === 'add') {
       addConcert();
     } else if (target?.screen === 'import') {
       navigation.dispatch(StackActions.push('Import', {incomingUrl: url}));
+    } else if (target?.screen === 'widgets' && !isUnlocked(tier)) {
+      openPaywall('widgets');
     }
   });
 
   useEffect(() => {
-    links.initial().then(url => url && handleLink(url));
-    return links.onIncoming(url => handleLink(url));
-  }, [links]);
+    const stops = [links, reminders.taps].map(source => {
+      source.initial().then(url => url && handleLink(url));
+      return source.onIncoming(url => handleLink(url));
+    });
+    return () => stops.forEach(stop => stop());
+  }, [links, reminders]);
 }

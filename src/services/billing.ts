@@ -2,6 +2,8 @@ export interface Offer {
   /** Written by the store, in the buyer's currency. */
   price: string;
   period: 'month' | 'year';
+  /** The pages that the store requires beside the price. */
+  legalPages?: {title: string; url: string}[];
 }
 
 export type PurchaseOutcome = 'purchased' | 'cancelled' | 'refused' | 'pending';

@@ -12,6 +12,7 @@ import {Loaded} from '../../ui/Loaded';
 import {RoundButton} from '../../ui/RoundButton';
 import {Screen} from '../../ui/Screen';
 import {TabHeader} from '../../ui/TabHeader';
+import {TonightBanner} from '../reminders/TonightBanner';
 import {DiaryList} from './components/DiaryList';
 import {FirstShowPrompt} from './components/FirstShowPrompt';
 import {OnThisDay} from './components/OnThisDay';
@@ -103,7 +104,14 @@ export function DiaryScreen(): ReactNode {
             <DiaryList
               pages={pages}
               filterKey={`${type} ${search}`}
-              header={type === null && !isSearching ? <OnThisDay /> : null}
+              header={
+                type === null && !isSearching ? (
+                  <>
+                    <TonightBanner />
+                    <OnThisDay />
+                  </>
+                ) : null
+              }
               onEndReached={() =>
                 shown.hasNextPage && !shown.isFetching && shown.fetchNextPage()
               }

@@ -71,3 +71,26 @@ test('a subscription that has ended is noticed on coming forward', async () => {
 
   expect(await readTier(diary)).toBe('free');
 });
+
+test('after the trial the paywall says when it ended', async () => {
+  const {services} = await reachPaywall();
+  await tap('Start 14-day free trial');
+  await tap('Close');
+
+  await meanwhile(() => services.clock.set(momentOf('2027-02-01', '12:00')));
+  await tap('Add a show');
+
+  expect(
+    screen.getByText('Your free trial ended on 21 Jan 2027.'),
+  ).toBeVisible();
+});
+
+test('with nothing on sale, the paywall says so and still offers the trial', async () => {
+  const {services} = await launchApp({tier: 'free', shows: manyShows(10)});
+  services.billing.offer = null;
+
+  await tap('Add a show');
+
+  expect(screen.getByText(/aren’t on sale.*free trial works/)).toBeVisible();
+  expect(screen.getByRole('button', {name: /free trial/})).toBeVisible();
+});

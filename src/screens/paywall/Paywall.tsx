@@ -1,5 +1,5 @@
 import {useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Linking, StyleSheet, View} from 'react-native';
 import {FREE_CONCERT_LIMIT, TRIAL_DAYS} from '../../domain/access';
 import type {PurchaseOutcome} from '../../services/billing';
 import {
@@ -16,12 +16,15 @@ import {Card} from '../../ui/Card';
 import {Icon} from '../../ui/Icon';
 import {Notice} from '../../ui/Notice';
 import {PAID_FEATURES} from './paidFeatures';
+import {TrialStanding} from './TrialStanding';
 
 const PURCHASE_PROBLEMS: Partial<Record<PurchaseOutcome, string>> = {
   refused: 'The store didn’t accept the purchase. You haven’t been charged.',
   pending:
     'Your purchase is waiting for approval. Everything unlocks once it goes through.',
 };
+
+const NO_OFFER = 'Subscriptions aren’t on sale for this device yet.';
 
 export function Paywall({onUnlocked}: {onUnlocked(): void}): ReactNode {
   const {trialEndsAt} = useSettings();
@@ -55,6 +58,7 @@ export function Paywall({onUnlocked}: {onUnlocked(): void}): ReactNode {
 
   return (
     <>
+      <TrialStanding />
       <AppText tone="secondary">
         The free diary holds {FREE_CONCERT_LIMIT} shows. Whatever you choose,
         all that you’ve logged stays yours to read and edit.
@@ -98,12 +102,25 @@ export function Paywall({onUnlocked}: {onUnlocked(): void}): ReactNode {
             isBusy={restoring.isLoading}
             onPress={handleRestore}
           />
+          {offer.data.legalPages?.map(({title, url}) => (
+            <Button
+              key={url}
+              kind="plain"
+              label={title}
+              onPress={() => Linking.openURL(url)}
+            />
+          ))}
         </>
       )}
       {offer.data === null && (
-        <SmallPrint>
-          Subscriptions aren’t on sale for this device yet.
-        </SmallPrint>
+        <Notice
+          tone="accent"
+          message={
+            trialEndsAt
+              ? NO_OFFER
+              : `${NO_OFFER} The free trial works all the same.`
+          }
+        />
       )}
       <Notice tone="accent" message={offer.error?.message}>
         <Button kind="plain" label="Try again" onPress={offer.refetch} />

@@ -1,3 +1,62 @@
+import {Mutex} from 'async-mutex';
+import {debounce, noop} from 'es-toolkit/function';
+import {PlanApplier} from '../../reminders/PlanApplier';
+import type {Unsubscribe} from '../../services/device';
+import {readReminderPlan, remindersApi} from '../remindersApi';
+import {settingsApi} from '../settingsApi';
+import type {AppStore} from '../store';
 import type {BackgroundTask} from './BackgroundTask';
 
-export const keepRemindersCurrent: BackgroundTask = () => [];
+/** The database takes one call at a time, and after a launch or a save the screen's own queries should go first. */
+const DELAY_MS = 400;
+
+/** Keeps notifications, live status and widgets in step with the diary, the settings and the clock. */
+export const keepRemindersCurrent: BackgroundTask = ({
+  diary,
+  services: {clock, lifecycle, reminders},
+  store,
+}) => {
+  const applier = new PlanApplier(reminders);
+  const turn = new Mutex();
+
+  const refresh = async (): Promise<void> => {
+    await applier.apply(await readReminderPlan(diary), clock.now());
+    const access = await reminders.permission.read();
+    store.dispatch(
+      remindersApi.util.updateQueryData(
+        'getNotificationAccess',
+        undefined,
+        () => access,
+      ),
+    );
+  };
+  // A run that fails is made up for at the clock's next tick.
+  const refreshSoon = debounce(
+    () => turn.runExclusive(refresh).catch(noop),
+    DELAY_MS,
+  );
+
+  refreshSoon();
+  return [
+    refreshSoon.cancel,
+    diary.onChange(refreshSoon),
+    onSettingsReload(store, refreshSoon),
+    clock.onTick(refreshSoon),
+    lifecycle.onForeground(() => {
+      applier.renewLiveActivity();
+      refreshSoon();
+    }),
+  ];
+};
+
+function onSettingsReload(store: AppStore, listener: () => void): Unsubscribe {
+  const selectSettings = settingsApi.endpoints.getSettings.select();
+  let lastRequestId = selectSettings(store.getState()).requestId;
+  return store.subscribe(() => {
+    const {requestId} = selectSettings(store.getState());
+    if (requestId !== lastRequestId) {
+      lastRequestId = requestId;
+      listener();
+    }
+  });
+}

@@ -6,6 +6,7 @@ import {planTables} from './002-plans';
 import {importTables} from './003-imports';
 import {syncTables} from './004-sync';
 import {cardTables} from './005-cards';
+import {reminderIndexes} from './006-reminders';
 
 /** A database's version is how many of these it has run. A released one is never edited. */
 export const MIGRATIONS: string[][] = [
@@ -14,6 +15,7 @@ export const MIGRATIONS: string[][] = [
   importTables,
   syncTables,
   cardTables,
+  reminderIndexes,
 ];
 
 export async function migrate(

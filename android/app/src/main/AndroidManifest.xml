@@ -3,6 +3,8 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.READ_CALENDAR" />
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
 
     <!-- Libraries add these. The app uses system pickers and its own folders instead. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
@@ -10,6 +12,19 @@
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
     <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_CALENDAR" tools:node="remove" />
+
+    <!-- The keychain adds these, and the app keeps nothing behind a fingerprint. -->
+    <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
+    <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+
+    <!-- notifee adds these, for running services, action buttons and overriding Do Not Disturb. -->
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
+    <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
+    <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
+
+    <queries>
+        <package android:name="com.instagram.android" />
+    </queries>
 
     <application
         android:name=".MainApplication"
@@ -66,6 +81,32 @@
                 <data android:mimeType="text/*" />
             </intent-filter>
         </activity>
+
+        <receiver
+            android:name=".widget.NextShow"
+            android:exported="false"
+            android:label="@string/widget_next_show">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+                <action android:name="${applicationId}.WIDGET_CLICK" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_next_show" />
+        </receiver>
+        <receiver
+            android:name=".widget.LastShow"
+            android:exported="false"
+            android:label="@string/widget_last_show">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+                <action android:name="${applicationId}.WIDGET_CLICK" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/widget_last_show" />
+        </receiver>
+        <service
+            android:name="com.reactnativeandroidwidget.RNWidgetCollectionService"
+            android:permission="android.permission.BIND_REMOTEVIEWS" />
+
+        <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
 
         <!-- ML Kit uploads its usage figures through this service. -->
         <service

@@ -1,0 +1,32 @@
+import {compact} from 'es-toolkit/array';
+import {createFormatter} from '../domain/format';
+import type {LiveStatus, WidgetTimelines} from '../services/reminders';
+import {liveStatusAt} from './liveStatus';
+import type {Outlook} from './Outlook';
+import {planNotifications, type PlannedNotification} from './planNotifications';
+import {planWidgets} from './planWidgets';
+
+export interface ReminderPlan {
+  notifications: PlannedNotification[];
+  live: LiveStatus | null;
+  widgets: WidgetTimelines;
+}
+
+/** What should be scheduled, live and on the widgets. */
+export function planReminders(
+  outlook: Outlook,
+  now: Date,
+  locale: string,
+): ReminderPlan {
+  // A formatter keeps the time zone that it was made in, and the phone may have travelled since the last plan.
+  const format = createFormatter(locale);
+  const live = compact(
+    outlook.comingShows.map(show => liveStatusAt(now.getTime(), show, format)),
+  );
+  return {
+    notifications: planNotifications(outlook, now.getTime(), format),
+    // Of two shows in a day, the one that has yet to start matters more.
+    live: live.find(status => status.countdown) ?? live.at(-1) ?? null,
+    widgets: planWidgets(outlook, now, format),
+  };
+}

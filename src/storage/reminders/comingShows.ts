@@ -1,0 +1,53 @@
+import sql from 'sql-template-tag';
+import {shiftDay, type Day} from '../../domain/dates';
+import type {ComingShow} from '../../reminders/Outlook';
+import {MAX_PENDING} from '../../reminders/planNotifications';
+import {readSummaries} from '../concerts/readSummaries';
+import type {Diary} from '../Diary';
+import {readRecords} from '../records/readRecords';
+import {allOf} from '../sql';
+
+/** From yesterday on, leaving out those that are cancelled, marked as seen, or known only by month or year. */
+export async function readComingShows(
+  diary: Diary,
+  before?: Day,
+): Promise<ComingShow[]> {
+  const shows = await readSummaries(diary, {
+    where: allOf([
+      sql`sortKey >= ${shiftDay(diary.today(), -1)}`,
+      before !== undefined && sql`sortKey < ${before}`,
+      sql`attendedAfter = date AND length(date) = length('yyyy-mm-dd')`,
+    ]),
+    order: 'oldestFirst',
+    limit: MAX_PENDING,
+  });
+  const liveIds = await idsWithLiveStatus(
+    diary,
+    shows.map(show => show.id),
+  );
+  return shows.map(show => ({
+    ...show,
+    hasLiveStatus: liveIds.includes(show.id),
+  }));
+}
+
+export async function idsWithLiveStatus(
+  {db}: Diary,
+  concertIds: string[],
+): Promise<string[]> {
+  const records = await readRecords(db, concertIds);
+  return records.filter(({fields}) => !fields.liveStatusOff).map(({id}) => id);
+}
+
+export function switchLiveStatus(
+  diary: Diary,
+  concertId: string,
+  isOn: boolean,
+): Promise<void> {
+  return diary.write(async change => {
+    // Setting a field would bring back a show that another device has just deleted.
+    if ((await change.read('concert', [concertId])).has(concertId)) {
+      change.set('concert', concertId, {liveStatusOff: isOn ? null : true});
+    }
+  });
+}

@@ -1,0 +1,47 @@
+import sql from 'sql-template-tag';
+import {yearOf, type Day} from '../../domain/dates';
+import type {Anniversary} from '../../reminders/Outlook';
+import {readSummaries} from '../concerts/readSummaries';
+import type {Diary} from '../Diary';
+import {attended} from '../sql';
+
+/** The nearest anniversaries of shows rated 4 or more, or with photos, from today to the end of next year. */
+export async function readAnniversaries(
+  diary: Diary,
+  limit: number,
+): Promise<Anniversary[]> {
+  const today = diary.today();
+  const thisYear = await readRestOfYear(diary, today, limit);
+  if (thisYear.length === limit) {
+    return thisYear;
+  }
+  const newYear = `${Number(yearOf(today)) + 1}-01-01`;
+  return [
+    ...thisYear,
+    ...(await readRestOfYear(diary, newYear, limit - thisYear.length)),
+  ];
+}
+
+async function readRestOfYear(
+  diary: Diary,
+  from: Day,
+  limit: number,
+): Promise<Anniversary[]> {
+  const year = yearOf(from);
+  // A festival day is one group, and max() picks its best rated set. The index is in this very order.
+  const nearest = sql`SELECT id, max(coalesce(rating, 0) || sortKey) FROM concerts INDEXED BY memorableConcerts
+    WHERE (rating >= 4 OR coverPhotoId IS NOT NULL) AND substr(date, 6) >= ${from.slice('yyyy-'.length)}
+      AND length(date) = length('yyyy-mm-dd') AND date < ${year} AND ${attended('concerts', diary.today())}
+    GROUP BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
+    ORDER BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
+    LIMIT ${limit}`;
+  const shows = await readSummaries(diary, {
+    where: sql`id IN (SELECT id FROM (${nearest}))`,
+    order: 'newestFirst',
+    limit,
+  });
+  return shows.map(show => ({
+    show,
+    years: Number(year) - Number(yearOf(show.date)),
+  }));
+}

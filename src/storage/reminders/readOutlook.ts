@@ -1,0 +1,39 @@
+import sql from 'sql-template-tag';
+import {festivalDayAt} from '../../domain/plans/setTimes';
+import type {Outlook, PlannedSet} from '../../reminders/Outlook';
+import {MAX_PENDING} from '../../reminders/planNotifications';
+import {readSummaries} from '../concerts/readSummaries';
+import type {Diary} from '../Diary';
+import {readSettings} from '../settings';
+import {attended} from '../sql';
+import {readComingShows} from './comingShows';
+import {readAnniversaries} from './readAnniversaries';
+
+/** Leaves room for those of today that have already gone off. */
+const LIST_LENGTH = 2 * MAX_PENDING;
+
+export async function readOutlook(diary: Diary): Promise<Outlook> {
+  const [settings, comingShows, [lastShow = null], plannedSets, anniversaries] =
+    await Promise.all([
+      readSettings(diary),
+      readComingShows(diary),
+      readSummaries(diary, {
+        where: attended('concerts', diary.today()),
+        order: 'newestFirst',
+        limit: 1,
+      }),
+      readPlannedSets(diary),
+      readAnniversaries(diary, LIST_LENGTH),
+    ]);
+  return {settings, comingShows, lastShow, plannedSets, anniversaries};
+}
+
+function readPlannedSets({db, services}: Diary): Promise<PlannedSet[]> {
+  return db.query(sql`SELECT sets.id, sets.festivalId, festivals.name AS festival, artists.name AS artist, stage, day, start
+    FROM festivalSets AS sets INDEXED BY plannedSets
+    JOIN festivals ON festivals.id = sets.festivalId
+    JOIN artists ON artists.id = sets.artistId
+    WHERE planned = 1 AND NOT dropped AND start IS NOT NULL AND day >= ${festivalDayAt(services.clock.now())}
+      AND NOT EXISTS (SELECT 1 FROM concerts WHERE id = sets.concertId AND (markedSeen OR attendedAfter IS NULL))
+    ORDER BY day, startMinute, sets.id LIMIT ${LIST_LENGTH}`);
+}
