@@ -1,95 +1,95 @@
 import {difference} from 'es-toolkit/array';
+import {isEqual} from 'es-toolkit/predicate';
 import type {NotificationAccess, ReminderServices} from '../services/reminders';
 import type {PlannedNotification} from './planNotifications';
 import type {ReminderPlan} from './planReminders';
 
-const LIVE_ACTIVITY = 'liveActivity';
-const WIDGETS = 'widgets';
+/** What the phone has accepted, as JSON. Whatever it refused is missing, and so is tried again with the next plan. */
+type Sent = Map<string, string>;
 
-/** Makes the phone match a plan, sending only what differs from the last one. */
+/**
+ * Makes the phone match a plan, sending only what differs from the last one. It remembers nothing between launches:
+ * a force stop drops Android's alarms unannounced, so each launch has to set them all again.
+ */
 export class PlanApplier {
   private readonly services: ReminderServices;
-  /**
-   * What the phone has accepted, as JSON. Whatever it refused is missing, and so is tried again with the next plan.
-   * It is kept only in memory: a force stop drops Android's alarms unannounced, so each launch sets them all again.
-   */
-  private readonly sent = new Map<string, string>();
+  private readonly displays: Sent = new Map();
+  private readonly notifications: Sent = new Map();
+  private lastAccess: NotificationAccess | null = null;
 
   constructor(services: ReminderServices) {
     this.services = services;
   }
 
   /** One part failing, as a Live Activity does when switched off, holds no other back. */
-  async apply(plan: ReminderPlan, now: Date): Promise<void> {
+  async apply(plan: ReminderPlan, access: NotificationAccess): Promise<void> {
     const {liveActivity, widgets} = this.services;
     await Promise.allSettled([
-      this.send(LIVE_ACTIVITY, plan.live, () => liveActivity.show(plan.live)),
-      this.send(WIDGETS, plan.widgets, () => widgets.show(plan.widgets)),
-      this.applyNotifications(plan.notifications, now.getTime()),
+      sendIfNew(this.displays, 'live', plan.live, () =>
+        liveActivity.show(plan.live),
+      ),
+      sendIfNew(this.displays, 'widgets', plan.widgets, () =>
+        widgets.show(plan.widgets),
+      ),
+      this.applyNotifications(plan, access),
     ]);
   }
 
   /** iOS ends an activity after 8 hours, so the next plan starts it again. */
   renewLiveActivity(): void {
-    this.sent.delete(LIVE_ACTIVITY);
+    this.displays.delete('live');
   }
 
   private async applyNotifications(
-    planned: PlannedNotification[],
-    now: number,
+    {notifications, madeAt}: ReminderPlan,
+    access: NotificationAccess,
   ): Promise<void> {
-    const {scheduler} = this.services;
-    await this.cancelAllBut(planned.map(({id}) => id));
-    if (planned.length === 0) {
-      return;
+    if (!isEqual(access, this.lastAccess)) {
+      this.lastAccess = access;
+      this.notifications.clear();
     }
-    const {permission, isPunctual} = await this.askOnce();
-    if (permission !== 'granted') {
-      planned.forEach(({id}) => this.sent.delete(id));
-      return;
+    await this.cancelAllBut(notifications.map(({id}) => id));
+    if (access.permission === 'granted') {
+      await Promise.allSettled(
+        notifications.map(each => this.schedule(each, madeAt)),
+      );
     }
-
-    await Promise.allSettled(
-      planned.map(({id, from, payload}) =>
-        this.send(id, {payload, isPunctual}, async () => {
-          if (from > now || payload.live) {
-            await scheduler.schedule(id, new Date(from), payload);
-          } else if (this.sent.has(id)) {
-            // Its words have changed since it was shown, and it is not worth a second alert.
-            await scheduler.cancel(id);
-          }
-        }),
-      ),
-    );
   }
 
   private async cancelAllBut(ids: string[]): Promise<void> {
     const {scheduler} = this.services;
-    const kept = [...ids, LIVE_ACTIVITY, WIDGETS];
-    difference([...this.sent.keys()], kept).forEach(id => this.sent.delete(id));
+    for (const id of difference([...this.notifications.keys()], ids)) {
+      this.notifications.delete(id);
+    }
     const stale = difference(await scheduler.listIds(), ids);
     await Promise.allSettled(stale.map(id => scheduler.cancel(id)));
   }
 
-  private async askOnce(): Promise<NotificationAccess> {
-    const {permission} = this.services;
-    const access = await permission.read();
-    if (access.permission !== 'unasked') {
-      return access;
-    }
-    await permission.request();
-    return permission.read();
-  }
-
-  private async send(
-    key: string,
-    content: unknown,
-    deliver: () => Promise<void>,
+  private schedule(
+    {id, from, payload}: PlannedNotification,
+    now: number,
   ): Promise<void> {
-    const json = JSON.stringify(content);
-    if (this.sent.get(key) !== json) {
-      await deliver();
-      this.sent.set(key, json);
-    }
+    const {scheduler} = this.services;
+    return sendIfNew(this.notifications, id, payload, async () => {
+      if (from > now || payload.live) {
+        await scheduler.schedule(id, new Date(from), payload);
+      } else if (this.notifications.has(id)) {
+        // Its words have changed since it was shown, and it is not worth a second alert.
+        await scheduler.cancel(id);
+      }
+    });
+  }
+}
+
+async function sendIfNew(
+  sent: Sent,
+  key: string,
+  content: unknown,
+  send: () => Promise<void>,
+): Promise<void> {
+  const json = JSON.stringify(content);
+  if (sent.get(key) !== json) {
+    await send();
+    sent.set(key, json);
   }
 }

@@ -7,6 +7,7 @@ import {planNotifications, type PlannedNotification} from './planNotifications';
 import {planWidgets} from './planWidgets';
 
 export interface ReminderPlan {
+  madeAt: number;
   notifications: PlannedNotification[];
   live: LiveStatus | null;
   widgets: WidgetTimelines;
@@ -20,11 +21,13 @@ export function planReminders(
 ): ReminderPlan {
   // A formatter keeps the time zone that it was made in, and the phone may have travelled since the last plan.
   const format = createFormatter(locale);
+  const madeAt = now.getTime();
   const live = compact(
-    outlook.comingShows.map(show => liveStatusAt(now.getTime(), show, format)),
+    outlook.comingShows.map(show => liveStatusAt(madeAt, show, format)),
   );
   return {
-    notifications: planNotifications(outlook, now.getTime(), format),
+    madeAt,
+    notifications: planNotifications(outlook, madeAt, format),
     // Of two shows in a day, the one that has yet to start matters more.
     live: live.find(status => status.countdown) ?? live.at(-1) ?? null,
     widgets: planWidgets(outlook, now, format),

@@ -10,7 +10,8 @@ const TONIGHT = {...GIG, date: TODAY, doorsTime: '17:15'};
 
 const liveStatusSwitch = () =>
   screen.queryByRole('switch', {name: 'Live status'});
-const tonightBanner = () => screen.queryByRole('button', {name: /^Tonight/});
+const tonightBanner = () =>
+  screen.queryByRole('button', {name: /^Tonight.*Little Simz/});
 
 async function reachAnniversary() {
   const {services} = await openDiary({
@@ -94,7 +95,7 @@ test('the banner outlasts midnight and goes at 03:00', async () => {
 
 test('switching live status off clears the lock screen', async () => {
   const {services} = await launchApp({shows: [TONIGHT]});
-  await tap(/^Tonight/);
+  await tap(/^Tonight.*Little Simz/);
 
   await meanwhile(() => fireEvent(liveStatusSwitch(), 'valueChange', false));
 
@@ -115,7 +116,7 @@ test('refused notifications are explained, with a way to the system’s settings
   const {services} = await openDiary({shows: [TONIGHT]});
   services.reminders.permission.answer = 'denied';
   await mountApp(services);
-  await tap(/^Tonight/);
+  await tap(/^Tonight.*Little Simz/);
 
   await tap('Open system settings');
 
@@ -126,7 +127,7 @@ test('refused notifications are explained, with a way to the system’s settings
 test('the explanation goes once notifications have been allowed', async () => {
   const {services} = await launchApp({shows: [TONIGHT]});
   services.reminders.permission.answer = 'denied';
-  await tap(/^Tonight/);
+  await tap(/^Tonight.*Little Simz/);
   screen.getByText(/^Notifications are off/);
 
   services.reminders.permission.answer = 'granted';

@@ -19,8 +19,7 @@ export const keepRemindersCurrent: BackgroundTask = ({
   const applier = new PlanApplier(reminders);
   const turn = new Mutex();
 
-  const refresh = async (): Promise<void> => {
-    await applier.apply(await readReminderPlan(diary), clock.now());
+  const applyPlan = async (): Promise<{needsPermission: boolean}> => {
     const access = await reminders.permission.read();
     store.dispatch(
       remindersApi.util.updateQueryData(
@@ -29,12 +28,23 @@ export const keepRemindersCurrent: BackgroundTask = ({
         () => access,
       ),
     );
+    const plan = await readReminderPlan(diary);
+    await applier.apply(plan, access);
+    return {
+      needsPermission:
+        access.permission === 'unasked' && plan.notifications.length > 0,
+    };
+  };
+  const refresh = async (): Promise<void> => {
+    const {needsPermission} = await turn.runExclusive(applyPlan);
+    if (needsPermission) {
+      // Between turns, so that a prompt left unanswered holds nothing up.
+      await reminders.permission.request();
+      await turn.runExclusive(applyPlan);
+    }
   };
   // A run that fails is made up for at the clock's next tick.
-  const refreshSoon = debounce(
-    () => turn.runExclusive(refresh).catch(noop),
-    DELAY_MS,
-  );
+  const refreshSoon = debounce(() => refresh().catch(noop), DELAY_MS);
 
   refreshSoon();
   return [

@@ -106,6 +106,12 @@
             android:name="com.reactnativeandroidwidget.RNWidgetCollectionService"
             android:permission="android.permission.BIND_REMOTEVIEWS" />
 
+        <!-- It would let any app read the widgets' pictures. The patched library hands them to the launcher instead. -->
+        <provider
+            android:name="com.reactnativeandroidwidget.RNWidgetImageProvider"
+            android:authorities="${applicationId}.rnwidget.imageprovider"
+            tools:node="remove" />
+
         <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
 
         <!-- ML Kit uploads its usage figures through this service. -->
