@@ -22,12 +22,15 @@ export interface Anniversary {
   years: number;
 }
 
-/** The part of the diary that a plan is made from. Each list holds only the nearest, as many as a plan can use. */
-export interface Outlook {
+export interface WidgetOutlook {
   settings: Settings;
   /** In order from yesterday on, since last night's show is live until 03:00. */
   comingShows: ComingShow[];
   lastShow: ConcertSummary | null;
+}
+
+/** The part of the diary that a plan is made from. Each list holds only the nearest, as many as a plan can use. */
+export interface Outlook extends WidgetOutlook {
   plannedSets: PlannedSet[];
   anniversaries: Anniversary[];
 }

@@ -1,3 +1,4 @@
+import {addDays} from 'date-fns/addDays';
 import {uniq} from 'es-toolkit/array';
 import {range} from 'es-toolkit/math';
 import {isEqual} from 'es-toolkit/predicate';
@@ -12,7 +13,7 @@ import type {
   WidgetTimeline,
   WidgetTimelines,
 } from '../services/reminders';
-import type {Outlook} from './Outlook';
+import type {WidgetOutlook} from './Outlook';
 import {
   EMPTY_FACES,
   lastShowFace,
@@ -25,7 +26,7 @@ const COUNTDOWN_DAYS = 45;
 
 /** What each widget shows from today on, so that it stays right while the app is closed. */
 export function planWidgets(
-  {settings, comingShows, lastShow}: Outlook,
+  {settings, comingShows, lastShow}: WidgetOutlook,
   now: Date,
   format: Formatter,
 ): WidgetTimelines {
@@ -34,7 +35,7 @@ export function planWidgets(
   const shows = comingShows.filter(show => show.date >= today);
   const changeovers = [today, ...shows.map(show => shiftDay(show.date, 1))];
   const countdownDays = [
-    ...range(COUNTDOWN_DAYS + 1).map(days => shiftDay(today, days)),
+    ...range(COUNTDOWN_DAYS + 1).map(days => dayOf(addDays(now, days))),
     ...shows.map(show => show.date),
   ];
 

@@ -1,6 +1,8 @@
 import {shiftDay} from '../domain/dates';
+import {createFormatter} from '../domain/format';
 import type {ComingShow} from '../reminders/Outlook';
 import {planReminders, type ReminderPlan} from '../reminders/planReminders';
+import {planWidgets} from '../reminders/planWidgets';
 import type {NotificationAccess, WidgetTimelines} from '../services/reminders';
 import type {Diary} from '../storage/Diary';
 import {
@@ -8,7 +10,7 @@ import {
   readComingShows,
   switchLiveStatus,
 } from '../storage/reminders/comingShows';
-import {readOutlook} from '../storage/reminders/readOutlook';
+import {readOutlook, readWidgetOutlook} from '../storage/reminders/readOutlook';
 import {saveSettings} from '../storage/settings';
 import {api, CONCERT_TAGS, run} from './api';
 
@@ -33,7 +35,13 @@ export const remindersApi = api.injectEndpoints({
       providesTags: ['concert'],
     }),
     getWidgets: build.query<WidgetTimelines, void>({
-      queryFn: run(async ({diary}) => (await readReminderPlan(diary)).widgets),
+      queryFn: run(async ({diary, services: {clock, locale}}) =>
+        planWidgets(
+          await readWidgetOutlook(diary),
+          clock.now(),
+          createFormatter(locale.tag),
+        ),
+      ),
       providesTags: [...CONCERT_TAGS, 'settings'],
     }),
     /** `keepRemindersCurrent` keeps this up to date. */

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {festivalDayAt} from '../../domain/plans/setTimes';
-import type {Outlook, PlannedSet} from '../../reminders/Outlook';
+import type {Outlook, PlannedSet, WidgetOutlook} from '../../reminders/Outlook';
 import {MAX_PENDING} from '../../reminders/planNotifications';
 import {readSummaries} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
@@ -13,19 +13,25 @@ import {readAnniversaries} from './readAnniversaries';
 const LIST_LENGTH = 2 * MAX_PENDING;
 
 export async function readOutlook(diary: Diary): Promise<Outlook> {
-  const [settings, comingShows, [lastShow = null], plannedSets, anniversaries] =
-    await Promise.all([
-      readSettings(diary),
-      readComingShows(diary),
-      readSummaries(diary, {
-        where: attended('concerts', diary.today()),
-        order: 'newestFirst',
-        limit: 1,
-      }),
-      readPlannedSets(diary),
-      readAnniversaries(diary, LIST_LENGTH),
-    ]);
-  return {settings, comingShows, lastShow, plannedSets, anniversaries};
+  const [forWidgets, plannedSets, anniversaries] = await Promise.all([
+    readWidgetOutlook(diary),
+    readPlannedSets(diary),
+    readAnniversaries(diary, LIST_LENGTH),
+  ]);
+  return {...forWidgets, plannedSets, anniversaries};
+}
+
+export async function readWidgetOutlook(diary: Diary): Promise<WidgetOutlook> {
+  const [settings, comingShows, [lastShow = null]] = await Promise.all([
+    readSettings(diary),
+    readComingShows(diary),
+    readSummaries(diary, {
+      where: attended('concerts', diary.today()),
+      order: 'newestFirst',
+      limit: 1,
+    }),
+  ]);
+  return {settings, comingShows, lastShow};
 }
 
 function readPlannedSets({db, services}: Diary): Promise<PlannedSet[]> {
