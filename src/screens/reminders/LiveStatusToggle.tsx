@@ -28,10 +28,11 @@ export function LiveStatusToggle({concert}: {concert: Concert}): ReactNode {
   if (!canBeLive || isOn === undefined) {
     return null;
   }
-  const start =
+  const end = format.time(LIVE_UNTIL);
+  const hours =
     now < from
-      ? `from ${format.time(clockTimeOf(new Date(from)))} on the day`
-      : 'now';
+      ? `from ${format.time(clockTimeOf(new Date(from)))} to ${end} on the day`
+      : `until ${end}`;
   return (
     <>
       <Card style={styles.card}>
@@ -40,7 +41,7 @@ export function LiveStatusToggle({concert}: {concert: Concert}): ReactNode {
           title="Live status"
           subtitle={
             isOn
-              ? `On your lock screen ${start}, until ${format.time(LIVE_UNTIL)}`
+              ? `On your lock screen ${hours}`
               : 'This show stays off your lock screen'
           }
           value={isOn}
