@@ -1,4 +1,5 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const {setFlagsFromString} = require('node:v8');
 const Parser = require('web-tree-sitter');
 
 async function parserOf(language) {
@@ -14,6 +15,8 @@ async function parserOf(language) {
 module.exports = class extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
+    // Otherwise Node goes on optimising the huge Swift grammar long after the tests have passed.
+    setFlagsFromString('--liftoff-only');
     await Parser.init();
     this.global.parsers = {
       swift: await parserOf('swift'),
