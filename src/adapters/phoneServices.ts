@@ -1,6 +1,7 @@
 import {randomUUID} from 'expo-crypto';
 import type {Services} from '../services/Services';
 import {readAbout} from './about';
+import {billing} from './billing';
 import {calendar} from './calendar';
 import {cardServices} from './cardServices';
 import {filePicker} from './filePicker';
@@ -8,7 +9,6 @@ import {inbox} from './inbox';
 import {installTextDecoder} from './installTextDecoder';
 import {readLocale} from './locale';
 import {createNetwork} from './network';
-import {noStoreBilling} from './noStoreBilling';
 import {PhoneMapView} from './PhoneMapView';
 import {PhonePdfView} from './PhonePdfView';
 import {photoFiles} from './photoFiles';
@@ -27,7 +27,7 @@ export function createPhoneServices(): Services {
   const locale = readLocale();
   return {
     about: readAbout(),
-    billing: noStoreBilling,
+    billing,
     calendar,
     cards: cardServices,
     clock: createClock(),

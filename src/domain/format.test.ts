@@ -1,7 +1,8 @@
-import {createFormatter} from './format';
+/** @jest-environment ./test/travellingEnvironment.js */
+import {formatterFor} from './format';
 import {ordinal} from './words';
 
-const british = createFormatter('en-GB');
+const british = formatterFor('en-GB');
 
 test.each([
   ['2026-12-01', '1 Dec 2026'],
@@ -21,7 +22,7 @@ test.each([
 });
 
 test('times follow the locale', () => {
-  expect(createFormatter('en-US').time('18:30')).toMatch(/^6:30\sPM$/);
+  expect(formatterFor('en-US').time('18:30')).toMatch(/^6:30\sPM$/);
 });
 
 test('ordinals take the right ending', () => {
@@ -35,4 +36,13 @@ test('ordinals take the right ending', () => {
     '21st',
     '113th',
   ]);
+});
+
+test('after a flight, a show keeps its day and its time', () => {
+  const written = () => [british.date('2027-01-15'), british.time('19:00')];
+  written();
+
+  globalThis.travelTo('Asia/Tokyo');
+
+  expect(written()).toEqual(['15 Jan 2027', '19:00']);
 });

@@ -1,11 +1,6 @@
+import {parseISO} from 'date-fns/parseISO';
 import {memoize, once} from 'es-toolkit/function';
-import {
-  momentOf,
-  precisionOf,
-  type ClockTime,
-  type ConcertDate,
-  type Day,
-} from './dates';
+import {precisionOf, type ClockTime, type ConcertDate, type Day} from './dates';
 import {decimalsOf, majorUnitsOf, type Money} from './money';
 
 /** Writes dates, times and numbers in one locale. A date shows only the parts that are known. */
@@ -37,13 +32,26 @@ export interface Formatter {
   decimalMark(): string;
 }
 
-export function createFormatter(locale: string): Formatter {
+/** An Intl formatter keeps the time zone that it was made in. Working in UTC throughout makes it right after a flight. */
+function inUtc(date: ConcertDate, time: ClockTime = '00:00'): Date {
+  return parseISO(`${date}T${time}Z`);
+}
+
+export const formatterFor: (locale: string) => Formatter =
+  memoize(createFormatter);
+
+function createFormatter(locale: string): Formatter {
   // Building an Intl formatter is a slow native call on a phone, so each is built once, when first used.
   const dateFormat = (
     options: Intl.DateTimeFormatOptions,
   ): (() => Intl.DateTimeFormat) =>
     once(
-      () => new Intl.DateTimeFormat(locale, {calendar: 'gregory', ...options}),
+      () =>
+        new Intl.DateTimeFormat(locale, {
+          calendar: 'gregory',
+          timeZone: 'UTC',
+          ...options,
+        }),
     );
   const monthFormat = dateFormat({month: 'long', year: 'numeric'});
   const monthNameFormat = dateFormat({month: 'short'});
@@ -74,16 +82,14 @@ export function createFormatter(locale: string): Formatter {
   const roundMoneyFormat = moneyFormat(() => 0);
 
   const month = (date: ConcertDate): string =>
-    precisionOf(date) === 'year' ? date : monthFormat().format(momentOf(date));
+    precisionOf(date) === 'year' ? date : monthFormat().format(inUtc(date));
 
   const day = (
     options: Intl.DateTimeFormatOptions,
   ): ((date: ConcertDate) => string) => {
     const format = dateFormat({day: 'numeric', ...options});
     return date =>
-      precisionOf(date) === 'day'
-        ? format().format(momentOf(date))
-        : month(date);
+      precisionOf(date) === 'day' ? format().format(inUtc(date)) : month(date);
   };
 
   return {
@@ -93,14 +99,14 @@ export function createFormatter(locale: string): Formatter {
     // Put together here because American English would write "12 Sat".
     dayInMonth: date =>
       precisionOf(date) === 'day'
-        ? `${weekdayFormat().format(momentOf(date))} ${momentOf(date).getDate()}`
+        ? `${weekdayFormat().format(inUtc(date))} ${inUtc(date).getUTCDate()}`
         : '',
     month,
     monthName: number =>
-      monthNameFormat().format(new Date(2000, number - 1, 15)),
-    monthInitial: date => monthInitialFormat().format(momentOf(date)),
-    weekday: date => weekdayFormat().format(momentOf(date)),
-    time: time => timeFormat().format(momentOf('2000-01-15', time)),
+      monthNameFormat().format(Date.UTC(2000, number - 1, 15)),
+    monthInitial: date => monthInitialFormat().format(inUtc(date)),
+    weekday: date => weekdayFormat().format(inUtc(date)),
+    time: time => timeFormat().format(inUtc('2000-01-15', time)),
     number: value => numberFormat().format(value),
     average: value => averageFormat().format(value),
     count: (value, singular, plural = `${singular}s`) =>

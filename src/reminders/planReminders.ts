@@ -1,5 +1,5 @@
 import {compact} from 'es-toolkit/array';
-import {createFormatter} from '../domain/format';
+import {formatterFor} from '../domain/format';
 import type {LiveStatus, WidgetTimelines} from '../services/reminders';
 import {liveStatusAt} from './liveStatus';
 import type {Outlook} from './Outlook';
@@ -19,8 +19,7 @@ export function planReminders(
   now: Date,
   locale: string,
 ): ReminderPlan {
-  // A formatter keeps the time zone that it was made in, and the phone may have travelled since the last plan.
-  const format = createFormatter(locale);
+  const format = formatterFor(locale);
   const madeAt = now.getTime();
   const live = compact(
     outlook.comingShows.map(show => liveStatusAt(madeAt, show, format)),

@@ -1,5 +1,5 @@
 import {shiftDay} from '../domain/dates';
-import {createFormatter} from '../domain/format';
+import {formatterFor} from '../domain/format';
 import type {ComingShow} from '../reminders/Outlook';
 import {planReminders, type ReminderPlan} from '../reminders/planReminders';
 import {planWidgets} from '../reminders/planWidgets';
@@ -11,7 +11,6 @@ import {
   switchLiveStatus,
 } from '../storage/reminders/comingShows';
 import {readOutlook, readWidgetOutlook} from '../storage/reminders/readOutlook';
-import {saveSettings} from '../storage/settings';
 import {api, CONCERT_TAGS, run} from './api';
 
 export async function readReminderPlan(diary: Diary): Promise<ReminderPlan> {
@@ -39,7 +38,7 @@ export const remindersApi = api.injectEndpoints({
         planWidgets(
           await readWidgetOutlook(diary),
           clock.now(),
-          createFormatter(locale.tag),
+          formatterFor(locale.tag),
         ),
       ),
       providesTags: [...CONCERT_TAGS, 'settings'],
@@ -52,12 +51,6 @@ export const remindersApi = api.injectEndpoints({
     switchLiveStatus: build.mutation<void, {id: string; isOn: boolean}>({
       queryFn: run(({diary}, {id, isOn}) => switchLiveStatus(diary, id, isOn)),
     }),
-    switchAnniversaries: build.mutation<void, boolean>({
-      queryFn: run(({diary}, notifyAnniversaries) =>
-        saveSettings(diary, {notifyAnniversaries}),
-      ),
-      invalidatesTags: ['settings'],
-    }),
   }),
 });
 
@@ -67,5 +60,4 @@ export const {
   useGetWidgetsQuery,
   useGetNotificationAccessQuery,
   useSwitchLiveStatusMutation,
-  useSwitchAnniversariesMutation,
 } = remindersApi;

@@ -1,5 +1,5 @@
 import {momentOf} from '../../src/domain/dates';
-import {remindersApi} from '../../src/state/remindersApi';
+import {settingsApi} from '../../src/state/settingsApi';
 import {deleteConcert} from '../../src/storage/concerts/saveConcert';
 import {TODAY} from '../diary';
 import {runApp, TOMORROW} from './phone';
@@ -90,7 +90,9 @@ test('switching anniversaries off cancels them', async () => {
 
   await phone.after(() =>
     phone.store.dispatch(
-      remindersApi.endpoints.switchAnniversaries.initiate(false),
+      settingsApi.endpoints.savePreferences.initiate({
+        notifyAnniversaries: false,
+      }),
     ),
   );
 

@@ -14,7 +14,7 @@ import {SwitchRow} from '../../ui/SwitchRow';
 import {useFormat} from '../../ui/useFormat';
 import {CalendarDenied} from './components/CalendarDenied';
 import {ScanProgressBar} from './components/ScanProgressBar';
-import {ScrollPage} from './components/ScrollPage';
+import {ScrollPage} from '../../ui/ScrollPage';
 import {useCalendarScan} from './useCalendarScan';
 
 const SPANS = [1, 5, USUAL_YEARS_BACK, 25];

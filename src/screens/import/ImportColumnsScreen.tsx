@@ -15,7 +15,7 @@ import {useFormat} from '../../ui/useFormat';
 import {useToday} from '../../ui/useToday';
 import {ColumnRow} from './components/ColumnRow';
 import {DateOrderField} from './components/DateOrderField';
-import {ScrollPage} from './components/ScrollPage';
+import {ScrollPage} from '../../ui/ScrollPage';
 
 export function ImportColumnsScreen({
   navigation,

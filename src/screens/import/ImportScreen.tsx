@@ -8,7 +8,7 @@ import {PermissionNotice} from '../../ui/PermissionNotice';
 import {SectionCard} from '../../ui/SectionCard';
 import {CalendarBanner} from './components/CalendarBanner';
 import {RecentImports} from './components/RecentImports';
-import {ScrollPage} from './components/ScrollPage';
+import {ScrollPage} from '../../ui/ScrollPage';
 import {useImporter} from './useImporter';
 
 const PHOTOS_DENIED =

@@ -13,7 +13,7 @@ import {Screen} from '../../ui/Screen';
 import {BucketCard} from './components/bucket/BucketCard';
 import {BucketProgress} from './components/bucket/BucketProgress';
 import {KIND_ICONS} from './components/bucket/kinds';
-import {CardList} from './components/CardList';
+import {CardList} from '../../ui/CardList';
 import {Controls} from './components/Controls';
 
 const KIND_FILTERS: Choice<BucketKind | null>[] = [

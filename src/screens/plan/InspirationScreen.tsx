@@ -19,7 +19,7 @@ import {Loaded} from '../../ui/Loaded';
 import {Notice} from '../../ui/Notice';
 import {Screen} from '../../ui/Screen';
 import {Thumbnail} from '../../ui/Thumbnail';
-import {CardList} from './components/CardList';
+import {CardList} from '../../ui/CardList';
 import {Controls} from './components/Controls';
 import {ItemCard} from './components/ItemCard';
 import {Segments} from './components/Segments';

@@ -9,7 +9,7 @@ import {RoundButton} from '../../ui/RoundButton';
 import {Screen} from '../../ui/Screen';
 import {TabHeader} from '../../ui/TabHeader';
 import {useSheet} from '../../ui/useSheet';
-import {CardList} from './components/CardList';
+import {CardList} from '../../ui/CardList';
 import {useFestivalClock} from './components/festival/useFestivalClock';
 import {useWhenUnlocked} from './components/festival/useWhenUnlocked';
 import {BucketSummary} from './components/overview/BucketSummary';

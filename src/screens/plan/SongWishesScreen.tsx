@@ -17,7 +17,7 @@ import {Thumbnail} from '../../ui/Thumbnail';
 import {useFormat} from '../../ui/useFormat';
 import {useSheet} from '../../ui/useSheet';
 import {SongWishSheet} from './components/bucket/SongWishSheet';
-import {CardList} from './components/CardList';
+import {CardList} from '../../ui/CardList';
 import {ItemCard} from './components/ItemCard';
 
 export function SongWishesScreen({

@@ -4,11 +4,8 @@ import {
   MINUTES_BEFORE_SET,
 } from '../../reminders/planNotifications';
 import {useServices} from '../../services/ServicesContext';
-import {
-  useGetNotificationAccessQuery,
-  useSwitchAnniversariesMutation,
-} from '../../state/remindersApi';
-import {useSettings} from '../../state/settingsApi';
+import {useGetNotificationAccessQuery} from '../../state/remindersApi';
+import {useSavePreferencesMutation, useSettings} from '../../state/settingsApi';
 import {Icon} from '../../ui/Icon';
 import {ListRow} from '../../ui/ListRow';
 import {Notice} from '../../ui/Notice';
@@ -22,7 +19,7 @@ export function ReminderSettings(): ReactNode {
   const format = useFormat();
   const {notifyAnniversaries} = useSettings();
   const {data: access} = useGetNotificationAccessQuery();
-  const [switchAnniversaries, {error}] = useSwitchAnniversariesMutation();
+  const [savePreferences, {error}] = useSavePreferencesMutation();
   const leavesApp = <Icon name="open-in-new" size={20} tone="secondary" />;
 
   return (
@@ -33,7 +30,7 @@ export function ReminderSettings(): ReactNode {
         title="Anniversaries"
         subtitle={`At ${format.time(ANNIVERSARY_TIME)}, for shows with photos or at least 4 stars`}
         value={notifyAnniversaries}
-        onChange={switchAnniversaries}
+        onChange={isOn => savePreferences({notifyAnniversaries: isOn})}
       />
       <Notice message={error?.message} />
       <ListRow

@@ -9,7 +9,7 @@ import {LinkRow} from '../../ui/LinkRow';
 import {ListRow} from '../../ui/ListRow';
 import {Loaded} from '../../ui/Loaded';
 import {useSheet} from '../../ui/useSheet';
-import {ScrollPage} from '../import/components/ScrollPage';
+import {ScrollPage} from '../../ui/ScrollPage';
 import {useLastBackup} from './backup/useLastBackup';
 import {RowGroup} from './components/RowGroup';
 import {StatusCard} from './components/StatusCard';

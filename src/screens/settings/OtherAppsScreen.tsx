@@ -3,7 +3,7 @@ import {useServices} from '../../services/ServicesContext';
 import {BarHeader} from '../../ui/BarHeader';
 import {EmptyState} from '../../ui/EmptyState';
 import {Screen} from '../../ui/Screen';
-import {ScrollPage} from '../import/components/ScrollPage';
+import {ScrollPage} from '../../ui/ScrollPage';
 import {OutsideLinkRow} from './components/OutsideLinkRow';
 
 export function OtherAppsScreen(): ReactNode {

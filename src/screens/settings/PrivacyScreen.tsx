@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useSettings} from '../../state/settingsApi';
 import {ListRow} from '../../ui/ListRow';
-import {ScrollPage} from '../import/components/ScrollPage';
+import {ScrollPage} from '../../ui/ScrollPage';
 import {RowGroup} from './components/RowGroup';
 import {StatusCard} from './components/StatusCard';
 

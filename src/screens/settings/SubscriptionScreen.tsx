@@ -5,7 +5,7 @@ import {useGetOfferQuery} from '../../state/billingApi';
 import {useTier} from '../../state/useTier';
 import {Icon} from '../../ui/Icon';
 import {ListRow} from '../../ui/ListRow';
-import {ScrollPage} from '../import/components/ScrollPage';
+import {ScrollPage} from '../../ui/ScrollPage';
 import {PAID_FEATURES} from '../paywall/paidFeatures';
 import {Paywall} from '../paywall/Paywall';
 import {OutsideLinkRow} from './components/OutsideLinkRow';

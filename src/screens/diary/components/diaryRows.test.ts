@@ -1,6 +1,6 @@
 import {addShows, manyShows, openDiary} from '../../../../test/diary';
 import {addFestival} from '../../../../test/plans';
-import {createFormatter} from '../../../domain/format';
+import {formatterFor} from '../../../domain/format';
 import {readDiaryPage} from '../../../storage/concerts/readDiaryPage';
 import {diaryRows} from './diaryRows';
 
@@ -33,9 +33,7 @@ async function pagesAroundFestival(search = '') {
 }
 
 const rowsOf = (pages, type) =>
-  diaryRows(pages, createFormatter('en-GB'), []).filter(
-    row => row.type === type,
-  );
+  diaryRows(pages, formatterFor('en-GB'), []).filter(row => row.type === type);
 
 test('a festival’s card is whole on the page where it first appears', async () => {
   const [firstPage] = await pagesAroundFestival();

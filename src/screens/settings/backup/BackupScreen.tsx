@@ -6,7 +6,7 @@ import {AppText} from '../../../ui/AppText';
 import {Button} from '../../../ui/Button';
 import {Notice} from '../../../ui/Notice';
 import {useFormat} from '../../../ui/useFormat';
-import {ScrollPage} from '../../import/components/ScrollPage';
+import {ScrollPage} from '../../../ui/ScrollPage';
 import {RowGroup} from '../components/RowGroup';
 import {StatusCard} from '../components/StatusCard';
 import {useDiarySizeWords} from '../components/useDiarySizeWords';

@@ -6,7 +6,7 @@ import {BarHeader} from '../../../ui/BarHeader';
 import {EmptyState} from '../../../ui/EmptyState';
 import {Loaded} from '../../../ui/Loaded';
 import {Screen} from '../../../ui/Screen';
-import {CardList} from '../../plan/components/CardList';
+import {CardList} from '../../../ui/CardList';
 import {DeletedShowCard} from './DeletedShowCard';
 
 const RULE = `A show that you delete on any device waits here for ${DAYS_KEPT} days, with its photos and setlist.`;

@@ -5,7 +5,7 @@ import {AppText} from '../../../ui/AppText';
 import {Button} from '../../../ui/Button';
 import {ListRow} from '../../../ui/ListRow';
 import {Notice} from '../../../ui/Notice';
-import {ScrollPage} from '../../import/components/ScrollPage';
+import {ScrollPage} from '../../../ui/ScrollPage';
 import {RowGroup} from '../components/RowGroup';
 import {RecoveryCodeCard} from './RecoveryCodeCard';
 

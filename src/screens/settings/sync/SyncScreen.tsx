@@ -4,7 +4,7 @@ import {useGetSyncStatusQuery} from '../../../state/syncApi';
 import {DAYS_KEPT} from '../../../storage/sync/recentlyDeleted';
 import {LinkRow} from '../../../ui/LinkRow';
 import {Loaded} from '../../../ui/Loaded';
-import {ScrollPage} from '../../import/components/ScrollPage';
+import {ScrollPage} from '../../../ui/ScrollPage';
 import {RowGroup} from '../components/RowGroup';
 import {LeaveSyncRows} from './LeaveSyncRows';
 import {SyncSetup} from './SyncSetup';

@@ -4,7 +4,7 @@ import {useControlSyncMutation} from '../../../state/syncApi';
 import {Button} from '../../../ui/Button';
 import {ListRow} from '../../../ui/ListRow';
 import {Notice} from '../../../ui/Notice';
-import {ScrollPage} from '../../import/components/ScrollPage';
+import {ScrollPage} from '../../../ui/ScrollPage';
 import {RowGroup} from '../components/RowGroup';
 import {StatusCard} from '../components/StatusCard';
 

@@ -12,7 +12,7 @@ import {joinKnown} from '../../../../domain/words';
 import {AppText} from '../../../../ui/AppText';
 import {Thumbnail} from '../../../../ui/Thumbnail';
 import {useFormat} from '../../../../ui/useFormat';
-import {CardList} from '../CardList';
+import {CardList} from '../../../../ui/CardList';
 import {ItemCard} from '../ItemCard';
 
 interface Props {

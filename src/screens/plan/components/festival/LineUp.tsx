@@ -6,7 +6,7 @@ import {useGetSetsQuery} from '../../../../state/festivalApi';
 import {EmptyState} from '../../../../ui/EmptyState';
 import {TextBox} from '../../../../ui/form/TextBox';
 import {Loaded} from '../../../../ui/Loaded';
-import {CardList} from '../CardList';
+import {CardList} from '../../../../ui/CardList';
 import {Controls} from '../Controls';
 import {usePlanner} from './PlannerContext';
 import {SetCard} from './SetCard';

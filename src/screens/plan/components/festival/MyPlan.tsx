@@ -5,7 +5,8 @@ import {slotsOf} from '../../../../domain/plans/setTimes';
 import {Button} from '../../../../ui/Button';
 import {EmptyState} from '../../../../ui/EmptyState';
 import {useFormat} from '../../../../ui/useFormat';
-import {CardList} from '../CardList';
+import {CardList} from '../../../../ui/CardList';
+import {NotificationsOffNotice} from '../../../reminders/NotificationsOffNotice';
 import {NowAndNext} from './NowAndNext';
 import {SetCard} from './SetCard';
 import {useFestivalClock} from './useFestivalClock';
@@ -42,7 +43,12 @@ export function MyPlan({
       keyOf={set => set.id}
       groupOf={groupOf}
       renderItem={set => <SetCard set={set} />}
-      header={<NowAndNext sets={sets} />}
+      header={
+        <>
+          <NotificationsOffNotice loss="remind you before your sets" />
+          <NowAndNext sets={sets} />
+        </>
+      }
       whenEmpty={
         <EmptyState
           picture="star-outline"

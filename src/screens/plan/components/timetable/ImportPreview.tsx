@@ -18,7 +18,7 @@ import {RoundButton} from '../../../../ui/RoundButton';
 import {Screen} from '../../../../ui/Screen';
 import {SwitchRow} from '../../../../ui/SwitchRow';
 import {useFormat} from '../../../../ui/useFormat';
-import {CardList} from '../CardList';
+import {CardList} from '../../../../ui/CardList';
 import {ItemCard} from '../ItemCard';
 import {previewRows, type PreviewRow} from './previewRows';
 

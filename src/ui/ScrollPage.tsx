@@ -1,10 +1,10 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {space} from '../../../theme/metrics';
-import {BarHeader} from '../../../ui/BarHeader';
-import {PinnedBar} from '../../../ui/PinnedBar';
-import {Screen} from '../../../ui/Screen';
+import {space} from '../theme/metrics';
+import {BarHeader} from './BarHeader';
+import {PinnedBar} from './PinnedBar';
+import {Screen} from './Screen';
 
 interface Props {
   title: string;

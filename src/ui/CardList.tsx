@@ -2,8 +2,8 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {space} from '../../../theme/metrics';
-import {LabelledDivider} from '../../../ui/LabelledDivider';
+import {space} from '../theme/metrics';
+import {LabelledDivider} from './LabelledDivider';
 
 interface Props<Item> {
   items: Item[];
