@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Download, Locator, Page} from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -11,7 +11,7 @@ export class Driver {
   }
 
   async open(path: string = '/'): Promise<void> {
-    await this.page.goto(path);
+    await this.page.goto(path, {waitUntil: 'commit'});
     await this.heading('Diary').waitFor({timeout: 120_000});
   }
 
@@ -29,6 +29,15 @@ export class Driver {
 
   tap(name: Name): Promise<void> {
     return this.button(name).first().click();
+  }
+
+  /** Taps a button that shares a file, which the preview downloads. */
+  async download(name: Name): Promise<Download> {
+    const [file] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.tap(name),
+    ]);
+    return file;
   }
 
   choose(name: Name): Promise<void> {

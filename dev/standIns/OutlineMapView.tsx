@@ -1,22 +1,16 @@
-import type {GeoJSON} from 'geojson';
 import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Path} from 'react-native-svg';
+import type {Size} from '../../src/domain/cards/crop';
 import type {MapMarker, MapViewProps} from '../../src/services/map';
 import {TAP_SIZE} from '../../src/theme/metrics';
 import {useScheme} from '../../src/theme/useTheme';
 import {Icon} from '../../src/ui/Icon';
 import {ClusterBubble} from '../../src/ui/map/ClusterBubble';
+import {outlinesOf, projectionFor} from '../../src/ui/map/outlines';
 import {Touchable} from '../../src/ui/Touchable';
-import {
-  loadCountries,
-  outlinesOf,
-  placeAt,
-  projectionFor,
-  regionInView,
-  type Size,
-} from './outlineProjection';
+import {placeAt, regionInView} from './outlineProjection';
 
 const INKS = {
   dark: {sea: '#0F1826', land: '#262C38', border: '#4A5364'},
@@ -48,19 +42,12 @@ function Outlines({
   size,
 }: MapViewProps & {size: Size}): ReactNode {
   const {land, border} = INKS[useScheme()];
-  const [countries, setCountries] = useState<GeoJSON | null>(null);
   const [drag, setDrag] = useState(AT_REST);
   const [dragged, setDragged] = useState({from: target, to: target});
   const region = dragged.from === target ? dragged.to : target;
   const projection = useMemo(() => projectionFor(region, size), [region, size]);
-  const outlines = useMemo(
-    () => (countries ? outlinesOf(countries, projection) : ''),
-    [countries, projection],
-  );
+  const outlines = useMemo(() => outlinesOf(projection), [projection]);
 
-  useEffect(() => {
-    loadCountries().then(setCountries);
-  }, []);
   useEffect(
     () => onMoved(regionInView(projection, size, AT_REST)),
     [projection, size, onMoved],

@@ -17,7 +17,7 @@ export function stageLoosePhotos(change: Change, photoIds: string[]): void {
   );
 }
 
-/** Copies an image into the app's folder. It stays only if a show is saved with it. */
+/** Copies an image into the app's folder. It stays only if a show or a card is saved with it. */
 export async function storePhoto(
   diary: Diary,
   sourceUri: string,
@@ -28,7 +28,7 @@ export async function storePhoto(
   return {id, cropJson: null};
 }
 
-/** Removes the files of those of these photos that no show holds. A deleted show holds its own while it can be restored. */
+/** Removes the files of those of these photos that no show or card holds. A deleted show holds its own while it can be restored. */
 export async function sweepPhotos(
   diary: Diary,
   photoIds: string[],
@@ -41,7 +41,8 @@ export async function sweepPhotos(
       const held = await queryByIds<{id: string}>(
         diary.db,
         photoIds,
-        list => sql`SELECT id FROM namedPhotos WHERE isKept AND id IN ${list}`,
+        list => sql`SELECT id FROM namedPhotos WHERE isKept AND id IN ${list}
+          UNION ALL SELECT id FROM pickedCardPhotos WHERE isKept`,
       );
       const unheld = difference(
         photoIds,
@@ -53,6 +54,7 @@ export async function sweepPhotos(
       change.runLocally([
         ...deleteRows('loosePhotos', photoIds),
         ...deleteRows('settledPhotos', unheld),
+        ...deleteRows('cardPhotos', unheld, 'photoId'),
       ]);
     });
   } catch {
@@ -63,7 +65,7 @@ export async function sweepPhotos(
 /** For launch only: later on, an open form may hold photos that it has not saved yet. */
 export async function sweepLoosePhotos(diary: Diary): Promise<void> {
   const loose = await diary.db.query<{id: string}>(
-    sql`SELECT id FROM loosePhotos`,
+    sql`SELECT id FROM loosePhotos UNION SELECT id FROM pickedCardPhotos WHERE NOT isKept`,
   );
   await sweepPhotos(
     diary,

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../theme/metrics';
 import {themedStyles} from '../theme/useTheme';
 import {BarHeader} from './BarHeader';
+import {PinnedBar} from './PinnedBar';
 
 interface Props {
   /** Shown in the bar once the banner has scrolled away. */
@@ -12,6 +13,8 @@ interface Props {
   banner: ReactNode;
   /** Round buttons. */
   actions: ReactNode;
+  /** The main action, which stays at the foot. */
+  pinned?: ReactNode;
   children: ReactNode;
 }
 
@@ -23,6 +26,7 @@ export function BannerPage({
   title,
   banner,
   actions,
+  pinned,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -48,10 +52,13 @@ export function BannerPage({
         onScroll={event =>
           setIsPastBanner(event.nativeEvent.contentOffset.y > BANNER_SCROLL)
         }
-        contentContainerStyle={{paddingBottom: bottom + space.group}}>
+        contentContainerStyle={{
+          paddingBottom: (pinned ? 0 : bottom) + space.group,
+        }}>
         {banner}
         <View style={styles.sections}>{children}</View>
       </ScrollView>
+      {pinned && <PinnedBar>{pinned}</PinnedBar>}
     </View>
   );
 }

@@ -1,11 +1,62 @@
-import type {ReactNode} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useState, type ReactNode} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {CARD_GROUPS, type CardGroup} from '../../domain/cards/catalogue';
+import {useGetCardGroupQuery} from '../../state/cardsApi';
+import {space} from '../../theme/metrics';
+import {ChoiceChips} from '../../ui/ChoiceChips';
+import {Loaded} from '../../ui/Loaded';
 import {Screen} from '../../ui/Screen';
 import {TabHeader} from '../../ui/TabHeader';
+import {Controls} from '../stats/components/Controls';
+import {CardTile} from './components/CardTile';
+
+const GROUPS = (Object.keys(CARD_GROUPS) as CardGroup[]).map(group => ({
+  value: group,
+  label: group,
+}));
+const WIDEST_TILE = 240;
 
 export function ShareScreen(): ReactNode {
+  const [group, setGroup] = useState<CardGroup>('Recaps');
+  // While another screen is in front, a change to the diary does not redraw these cards.
+  const query = useGetCardGroupQuery(group, {skip: !useIsFocused()});
+  const row = useWindowDimensions().width - 2 * space.gutter + space.md;
+  const tileWidth = Math.floor(row / Math.ceil(row / WIDEST_TILE) - space.md);
+
   return (
     <Screen>
       <TabHeader title="Share" />
+      <Controls>
+        <ChoiceChips
+          scrolls
+          label="Kind of card"
+          choices={GROUPS}
+          value={group}
+          onChange={setGroup}
+        />
+      </Controls>
+      <Loaded query={query}>
+        {cards => (
+          <ScrollView key={cards[0]?.id} contentContainerStyle={styles.tiles}>
+            {cards.map(card => (
+              <CardTile key={card.id} content={card} width={tileWidth} />
+            ))}
+          </ScrollView>
+        )}
+      </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    rowGap: space.card,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
+    paddingBottom: space.group,
+  },
+});
