@@ -99,7 +99,7 @@ function showsOf({shows, artists, names}: Recipe, today: Day): ConcertDraft[] {
     const variant = Math.floor(index / list.length) % variants;
     return `${list[index % list.length]}${variant > 0 ? ` ${variant + 1}` : ''}`;
   };
-  const daysApart = Math.min(200, Math.floor(14_000 / shows));
+  const daysApart = shows > 3 ? 11 : 200;
   // The last is still to come.
   return range(shows + 1).map(index => {
     const {currency, ...place} = PLACES[index % PLACES.length] ?? PLACES[0];

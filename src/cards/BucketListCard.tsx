@@ -107,7 +107,7 @@ export function BucketListCard({
                 y={0}
                 width={width - 12}
                 height={height - 14}
-                size={width / 5.4}
+                size={columns > 2 ? 18 : 36}
               />
             ) : (
               <Path

@@ -47,7 +47,7 @@ const LAYOUTS: Print[][] = [
 
 /** Prints in a scrapbook. */
 export function CollageCard({
-  facts: {period, totals},
+  facts: {period, shows},
   photos,
   format,
 }: CardProps<'collage'>): ReactNode {
@@ -100,7 +100,7 @@ export function CollageCard({
         <Label
           text={joinKnown([
             periodLabel(period, format),
-            format.count(totals.shows, 'show'),
+            format.count(shows, 'show'),
           ])}
           y={512}
           width={240}

@@ -11,6 +11,8 @@ import {Label, Words} from './kit/Words';
 const PINE = '#12362B';
 const PAINTS = ['#FF6A4D', '#FFD23F', '#FFF7E3', '#FF9EC4', '#63D6A6'] as const;
 const MOST_SIGNS = 6;
+/** These fill a post that has only an act or two. */
+const SPARE_SIGNS = ['The bar', 'Home, eventually'];
 
 /** A signpost in a field, pointing to the best sets. */
 export function FestivalCard({
@@ -23,7 +25,7 @@ export function FestivalCard({
           ...acts.slice(0, MOST_SIGNS - 1),
           `and ${acts.length - MOST_SIGNS + 1} more`,
         ]
-      : acts;
+      : [...acts, ...SPARE_SIGNS.slice(acts.length - 1)];
   const step = Math.min(84, 282 / signs.length);
   const half = step / 2 - 4;
   return (

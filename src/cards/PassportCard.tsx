@@ -1,4 +1,3 @@
-import {chunk} from 'es-toolkit/array';
 import type {ReactNode} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
 import {periodLabel} from '../domain/period';
@@ -25,15 +24,24 @@ const BORDERS = [
   ['M-50 -40H50L70 0L50 40H-50L-70 0z', 'M-47 -36H47L65 0L47 36H-47L-65 0z'],
 ] as const;
 
+/** The stamps zigzag down the page. These are for one stamp, for two, and so on. */
+const LAYOUTS = [
+  {scale: 2, sway: 0},
+  {scale: 1.56, sway: 30},
+  {scale: 1.16, sway: 60},
+  {scale: 1.06, sway: 74},
+  {scale: 1.02, sway: 76},
+  {scale: 0.96, sway: 76},
+];
+const FULL_PAGE = {scale: 0.76, sway: 72};
+
 /** A passport page, with a stamp for each country. */
 export function PassportCard({
   facts: {period, rows, totals},
   format,
 }: CardProps<'passport'>): ReactNode {
-  const columns = rows.length > 3 ? 2 : 1;
-  const lines = chunk(rows, columns);
-  const lineHeight = 318 / lines.length;
-  const scale = Math.min(columns > 1 ? 1.02 : 1.9, lineHeight / 88);
+  const {scale, sway} = LAYOUTS[rows.length - 1] ?? FULL_PAGE;
+  const step = (310 - 96 * scale) / Math.max(1, rows.length - 1);
   const code = `${totals.countries}<${unitOf(totals.countries, 'country', 'countries')}<<${totals.cities}<${unitOf(totals.cities, 'city', 'cities')}<<${totals.shows}<${unitOf(totals.shows, 'show')}`;
   return (
     <Poster paper={COVER} ink="#2A2420" markInk={GOLD}>
@@ -60,17 +68,15 @@ export function PassportCard({
         y={147}
       />
       {rows.map(({id, name, count}, index) => {
-        const line = Math.floor(index / columns);
-        const isAlone = lines[line]?.length === 1;
-        const sway = rows.length > 1 && columns === 1 ? 34 : 0;
-        const x = 180 + (index % 2 ? 1 : -1) * (isAlone ? sway : 76);
+        const x = 180 + (index % 2 ? sway : -sway);
+        const y = 323 + (index - (rows.length - 1) / 2) * step;
         const ink = inTurn(INKS, index);
         const [outer, inner] = inTurn<readonly string[]>(BORDERS, index);
         return (
           <G
             key={id}
             opacity={0.9}
-            transform={`translate(${x} ${162 + (line + 0.5) * lineHeight}) rotate(${inTurn([-7, 6, 4, -8, -3], index)}) scale(${scale})`}>
+            transform={`translate(${x} ${y}) rotate(${inTurn([-7, 6, 4, -8, -3], index)}) scale(${scale})`}>
             <Path d={outer} fill="none" stroke={ink} strokeWidth={2.6} />
             <Path
               d={inner}

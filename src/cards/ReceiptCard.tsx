@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {G, Path} from 'react-native-svg';
 import {priceText, type Money} from '../domain/money';
 import {periodLabel} from '../domain/period';
+import {joinKnown} from '../domain/words';
 import {Poster} from './kit/Poster';
 import {At, Barcode, disc, repeat} from './kit/shapes';
 import type {CardProps} from './kit/stage';
@@ -21,7 +22,13 @@ export function ReceiptCard({
     hidesPrices ? '**.**' : priceText(money);
   const [main] = spend;
   const others = (main?.tickets ?? 0) - tickets.length;
-  const items = tickets.map(ticket => [ticket.name, price(ticket)]);
+  const items = tickets.map(ticket => [
+    ticket.name,
+    joinKnown(
+      [ticket.currency !== main?.currency && ticket.currency, price(ticket)],
+      ' ',
+    ),
+  ]);
   if (main && others > 0) {
     items.push([
       format.count(others, 'other'),
@@ -39,7 +46,7 @@ export function ReceiptCard({
     ['Tickets', format.number(sumBy(spend, total => total.tickets))],
     ['Regrets', '0'],
   ];
-  const row = Math.min(30, 268 / (items.length + totals.length + notes.length));
+  const row = Math.min(38, 268 / (items.length + totals.length + notes.length));
   const totalsTop = 80 + items.length * row + 10;
   const notesTop = totalsTop + totals.length * row + 10;
   const foot = notesTop + notes.length * row + 72;

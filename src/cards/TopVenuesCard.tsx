@@ -9,14 +9,22 @@ import {Label, Words} from './kit/Words';
 
 const NAVY = '#10205A';
 const RED = '#E1251B';
+const LEAST_STOPS = 3;
 
 /** An underground line, with a venue at each stop. */
 export function TopVenuesCard({
   facts: {period, rows},
   format,
 }: CardProps<'topVenues'>): ReactNode {
-  const step = 320 / rows.length;
-  const nameHeight = Math.min(120, step * 0.56);
+  const stops = rows.map(({name, detail, count}) => ({
+    name,
+    note: joinKnown([format.count(count, 'visit'), detail]),
+  }));
+  if (stops.length < LEAST_STOPS) {
+    stops.push({name: 'Next stop', note: 'To be announced'});
+  }
+  const step = 320 / stops.length;
+  const nameHeight = Math.min(66, step * 0.56);
   return (
     <Poster paper="#FAF8F2" ink={NAVY}>
       <G fill="none" strokeWidth={9} strokeLinejoin="round">
@@ -52,8 +60,8 @@ export function TopVenuesCard({
         y={173}
         width={270}
       />
-      {rows.map(({id, name, detail, count}, index) => (
-        <At key={id} y={198 + (index + 0.5) * step}>
+      {stops.map(({name, note}, index) => (
+        <At key={index} y={198 + (index + 0.5) * step}>
           <Circle
             cx={56}
             cy={0}
@@ -80,7 +88,7 @@ export function TopVenuesCard({
             size={Math.min(50, nameHeight * 0.76)}
           />
           <Label
-            text={joinKnown([format.count(count, 'visit'), detail])}
+            text={note}
             left={88}
             y={nameHeight / 2 + 6}
             width={240}

@@ -19,6 +19,7 @@ export interface TextBox {
 export const LEADING = 1.16;
 const SMALLEST_SIZE = 6;
 const LEAST_UNSPLIT_SIZE = 7;
+const LONGEST_WORD = 28;
 const SHRINK = 0.94;
 
 /** Chinese, Japanese, Korean and emoji. They are square, and a line may break between any two. */
@@ -62,9 +63,11 @@ export function fitText(
 ): {size: number; lines: string[]} {
   const widthOf = (line: string): number => textWidth(line, face, tracking);
   const runs = (text.replace(/[ \t\r\n]+/g, ' ').match(UNBREAKABLE_RUN) ?? [])
-    // A word is split only if no legible size would hold it.
+    // A word is split only if keeping it whole would make the type tiny.
     .flatMap(run =>
-      widthOf(run) * LEAST_UNSPLIT_SIZE > width ? Array.from(run) : run,
+      run.length > LONGEST_WORD || widthOf(run) * LEAST_UNSPLIT_SIZE > width
+        ? Array.from(run)
+        : run,
     )
     .map(run => ({
       text: run,

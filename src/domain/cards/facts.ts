@@ -80,7 +80,7 @@ export interface CardFacts {
   anniversary: ShowFacts & {years: number; isToday: boolean};
   countdown: ShowFacts & {days: number};
   festival: {name: string; startDate: Day; sets: number; acts: string[]};
-  collage: {period: Period; totals: Tally};
+  collage: {period: Period; shows: number};
   topArtists: Chart;
   topSongs: Chart;
   artistHistory: {

@@ -4,10 +4,13 @@ import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 import {CARD_GROUPS, type CardGroup} from '../../domain/cards/catalogue';
 import {useGetCardGroupQuery} from '../../state/cardsApi';
 import {space} from '../../theme/metrics';
+import {Button} from '../../ui/Button';
 import {ChoiceChips} from '../../ui/ChoiceChips';
 import {Loaded} from '../../ui/Loaded';
+import {Notice} from '../../ui/Notice';
 import {Screen} from '../../ui/Screen';
 import {TabHeader} from '../../ui/TabHeader';
+import {useAddConcert} from '../diary/useAddConcert';
 import {Controls} from '../stats/components/Controls';
 import {CardTile} from './components/CardTile';
 
@@ -21,6 +24,7 @@ export function ShareScreen(): ReactNode {
   const [group, setGroup] = useState<CardGroup>('Recaps');
   // While another screen is in front, a change to the diary does not redraw these cards.
   const query = useGetCardGroupQuery(group, {skip: !useIsFocused()});
+  const addConcert = useAddConcert();
   const row = useWindowDimensions().width - 2 * space.gutter + space.md;
   const tileWidth = Math.floor(row / Math.ceil(row / WIDEST_TILE) - space.md);
 
@@ -35,6 +39,11 @@ export function ShareScreen(): ReactNode {
           value={group}
           onChange={setGroup}
         />
+        {query.data?.every(card => card.facts === null) && (
+          <Notice tone="accent" message="Cards are made from your own shows.">
+            <Button kind="plain" label="Add a show" onPress={addConcert} />
+          </Notice>
+        )}
       </Controls>
       <Loaded query={query}>
         {cards => (

@@ -1,3 +1,4 @@
+import {sumBy} from 'es-toolkit/math';
 import sql from 'sql-template-tag';
 import type {Chart, Counted} from '../../domain/cards/facts';
 import {
@@ -10,12 +11,12 @@ import {isPlaced, VENUE_TIERS} from '../../domain/venue';
 import {joinKnown} from '../../domain/words';
 import {readSummaries} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
+import {queryCount} from '../sql';
 import {readTop} from '../stats/readOverview';
 import {readRanking} from '../stats/readRanking';
 import {readShows} from '../stats/readShows';
 import {readSpend, readTickets} from '../stats/readSpend';
 import {showsIn} from '../stats/scopeSql';
-import {sumBy} from 'es-toolkit/math';
 import type {CardReaders, Figures} from './Figures';
 import {readPersonality} from './readPersonality';
 
@@ -82,19 +83,20 @@ export const periodReaders = {
     if (!main) {
       return null;
     }
-    // The dearest tickets come a currency at a time, from A to Z. The receipt itemises the one most used.
-    const offset = sumBy(spend, ({currency, tickets}) =>
-      currency < main.currency ? tickets : 0,
-    );
-    const limit = Math.min(RECEIPT_LINES, main.tickets);
+    // The dearest tickets come a currency at a time, from A to Z. If not all fit, those in the most used are listed.
+    const slice =
+      sumBy(spend, total => total.tickets) <= RECEIPT_LINES
+        ? {limit: RECEIPT_LINES}
+        : {
+            limit: Math.min(RECEIPT_LINES, main.tickets),
+            offset: sumBy(spend, ({currency, tickets}) =>
+              currency < main.currency ? tickets : 0,
+            ),
+          };
     return {
       period,
       spend,
-      tickets: await readTickets(
-        diary,
-        {period},
-        {limit, offset, order: 'dearest'},
-      ),
+      tickets: await readTickets(diary, {period}, {...slice, order: 'dearest'}),
     };
   }, yearToReview),
 
@@ -108,9 +110,12 @@ export const periodReaders = {
     return personality && {...personality, period};
   }, periodWithCharacter),
 
-  collage: overPeriod(async ({totals}, period) => ({
+  collage: overPeriod(async ({diary}, period) => ({
     period,
-    totals: await totals(period),
+    shows: await queryCount(
+      diary.db,
+      sql`SELECT count(*) AS count FROM concerts WHERE ${showsIn({period}, diary.today())}`,
+    ),
   })),
   topArtists: overPeriod(async ({artists}, period) =>
     chartOf(period, await artists(period)),

@@ -2,6 +2,7 @@ import {manyShows, openDiary, songs, support, TODAY} from '../../../test/diary';
 import {loadSample} from '../../../dev/sample/loadSample';
 import {CARD_GROUPS} from '../../domain/cards/catalogue';
 import {shiftDay} from '../../domain/dates';
+import {recordMatch} from '../plans/matches';
 import {readCard, readCardGroup} from './readCards';
 import {readSubjects} from './readSubjects';
 
@@ -53,8 +54,9 @@ test('a year that has barely begun gives way to the one before', async () => {
   });
 });
 
-test('the receipt itemises the most used currency and totals each apart', async () => {
+test('a long receipt itemises the most used currency and totals each apart', async () => {
   const facts = await factsOf('receipt', [
+    ...manyShows(5).map(show => ({...show, priceMinor: 100, currency: 'GBP'})),
     {artist: 'A', priceMinor: 9000, currency: 'EUR'},
     {artist: 'B', priceMinor: 1000, currency: 'GBP'},
     {artist: 'C', priceMinor: 2000, currency: 'GBP'},
@@ -62,9 +64,9 @@ test('the receipt itemises the most used currency and totals each apart', async 
   ]);
 
   expect(facts).toMatchObject({
-    tickets: [{name: 'C'}, {name: 'B'}],
+    tickets: [{name: 'C'}, {name: 'B'}, ...Array(4).fill({minor: 100})],
     spend: [
-      {currency: 'GBP', minor: 3000},
+      {currency: 'GBP', minor: 3500},
       {currency: 'EUR', minor: 9000},
       {currency: 'JPY', minor: 8000},
     ],
@@ -88,6 +90,16 @@ test.each([
   );
 
   expect(facts.strongest).toEqual({trait, count});
+});
+
+test('best shows go by their battles, and leave out a show that has had none', async () => {
+  const {diary, ids} = await openDiary({shows: manyShows(3)});
+
+  await recordMatch(diary, 'bestShows', {winnerId: ids[0], loserId: ids[1]});
+
+  expect((await readCard(diary, {id: 'bestShows'})).facts).toMatchObject({
+    shows: [{title: 'Band 1'}, {title: 'Band 2'}],
+  });
 });
 
 test('the milestone is the latest one reached', async () => {

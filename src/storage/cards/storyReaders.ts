@@ -1,16 +1,16 @@
 import {orderBy, uniq} from 'es-toolkit/array';
+import sql from 'sql-template-tag';
 import {precisionOf} from '../../domain/dates';
 import {ALL_TIME, yearsOf} from '../../domain/period';
 import {MAX_FESTIVAL_SETS} from '../../domain/plans/festival';
 import {readBucketList} from '../plans/bucketList';
-import {readRanking as readBattleRanking} from '../plans/contenders';
 import {readCalendar} from '../stats/readCalendar';
 import {readDiscoveries} from '../stats/readDiscoveries';
 import {readTop} from '../stats/readOverview';
 import {readShows} from '../stats/readShows';
 import {readTotals} from '../stats/readTotals';
-import sql from 'sql-template-tag';
 import type {CardReaders} from './Figures';
+import {readBestShows} from './readBestShows';
 import {readSubjects} from './readSubjects';
 
 const TOUR_DATES = 10;
@@ -100,9 +100,7 @@ export const storyReaders = {
   },
 
   bestShows: async ({diary}) => {
-    const shows = (await readBattleRanking(diary, 'bestShows'))
-      .filter(show => show.matches > 0)
-      .slice(0, BEST_SHOWS);
+    const shows = (await readBestShows(diary)).slice(0, BEST_SHOWS);
     return shows.length > 0 ? {facts: {shows}} : NOTHING;
   },
 

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.sm,
     padding: space.md,
-    backgroundColor: `${PALETTES.dark.page}AA`,
+    backgroundColor: `${PALETTES.dark.page}66`,
   },
   needs: {textAlign: 'center'},
 });
