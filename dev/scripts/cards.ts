@@ -1,7 +1,7 @@
 // Exports every card through the app's own editor: npm run cards -- DIR [--diary long] [--card receipt]
 import {join} from 'node:path';
 import {parseArgs} from 'node:util';
-import {CARD_GROUPS, CARDS} from '../../src/domain/cards/catalogue';
+import {CARD_GROUPS, CARDS} from '../../src/domain/sharing/catalogue';
 import {Driver} from './Driver';
 import {withPreview} from './withPreview';
 

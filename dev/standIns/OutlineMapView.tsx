@@ -2,7 +2,7 @@ import {useEffect, useMemo, useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Svg, {Path} from 'react-native-svg';
-import type {Size} from '../../src/domain/cards/crop';
+import type {Size} from '../../src/domain/sharing/crop';
 import type {MapMarker, MapViewProps} from '../../src/services/map';
 import {TAP_SIZE} from '../../src/theme/metrics';
 import {useScheme} from '../../src/theme/useTheme';

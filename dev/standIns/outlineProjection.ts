@@ -1,5 +1,5 @@
 import type {GeoProjection} from 'd3-geo';
-import type {Size} from '../../src/domain/cards/crop';
+import type {Size} from '../../src/domain/sharing/crop';
 import type {Coordinates} from '../../src/domain/coordinates';
 import type {MapRegion} from '../../src/domain/mapRegion';
 

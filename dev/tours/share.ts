@@ -1,4 +1,4 @@
-import {CARD_GROUPS} from '../../src/domain/cards/catalogue';
+import {CARD_GROUPS} from '../../src/domain/sharing/catalogue';
 import type {Tour} from '../scripts/screens';
 
 export const tour: Tour = async (app, snap) => {

@@ -1,8 +1,8 @@
 import {uniqBy} from 'es-toolkit/array';
 import {memo, type ComponentType, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {CardId} from '../domain/cards/catalogue';
-import type {CardContent} from '../domain/cards/content';
+import type {CardId} from '../domain/sharing/catalogue';
+import type {CardContent} from '../domain/sharing/content';
 import {useFormat} from '../ui/useFormat';
 import {DESIGNS} from './designs';
 import {

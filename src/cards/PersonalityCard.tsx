@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {Circle, Path, Rect} from 'react-native-svg';
-import type {Trait} from '../domain/cards/personality';
+import type {Trait} from '../domain/sharing/personality';
 import {periodLabel} from '../domain/period';
 import type {IconName} from '../ui/Icon';
 import {Emblem} from './kit/Badges';

@@ -1,5 +1,5 @@
 import type {ComponentType} from 'react';
-import type {CardId} from '../domain/cards/catalogue';
+import type {CardId} from '../domain/sharing/catalogue';
 import {AnniversaryCard} from './AnniversaryCard';
 import {ArtistHistoryCard} from './ArtistHistoryCard';
 import {BestShowsCard} from './BestShowsCard';

@@ -2,18 +2,18 @@ import type {
   CardGroup,
   StubStyle,
   SubjectList,
-} from '../domain/cards/catalogue';
+} from '../domain/sharing/catalogue';
 import type {
   CardContent,
   CardPhoto,
   CardRequest,
   PhotoSlot,
-} from '../domain/cards/content';
+} from '../domain/sharing/content';
 import {RECORD_KINDS} from '../domain/records';
-import {chooseCardPhoto, saveCrop} from '../storage/cards/cardPhotos';
-import {readCard, readCardGroup} from '../storage/cards/readCards';
-import {readSubjects, type Subject} from '../storage/cards/readSubjects';
-import {readStubStyle, saveStubStyle} from '../storage/cards/stubStyles';
+import {chooseCardPhoto, saveCrop} from '../storage/sharing/cardPhotos';
+import {readCard, readCardGroup} from '../storage/sharing/readCards';
+import {readSubjects, type Subject} from '../storage/sharing/readSubjects';
+import {readStubStyle, saveStubStyle} from '../storage/sharing/stubStyles';
 import {api, CONCERT_TAGS, run} from './api';
 
 const CARD_TAGS = [...RECORD_KINDS, 'cardPhotos'] as const;

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import type {CardPhoto} from '../../domain/cards/content';
+import type {CardPhoto} from '../../domain/sharing/content';
 import {
   coverSize,
   dragged,
@@ -14,7 +14,7 @@ import {
   zoomed,
   type Crop,
   type Size,
-} from '../../domain/cards/crop';
+} from '../../domain/sharing/crop';
 import {useServices} from '../../services/ServicesContext';
 import {StageContext} from './stage';
 

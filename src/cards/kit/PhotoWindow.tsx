@@ -1,6 +1,6 @@
 import {use, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {CardPhoto} from '../../domain/cards/content';
+import type {CardPhoto} from '../../domain/sharing/content';
 import {HOUSE_LIGHTS, stageLightsFor} from '../../theme/colors';
 import {StageArt} from '../../ui/StageArt';
 import {CroppedPhoto} from './CroppedPhoto';

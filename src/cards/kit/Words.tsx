@@ -74,7 +74,7 @@ export function Words({
       letterSpacing={tracking * size}
       fill={ink ?? usualInk}
       stroke={isThickened ? (ink ?? usualInk) : 'none'}
-      strokeWidth={size * (face === 'poster' ? 0.055 : 0.03)}>
+      strokeWidth={size * (face === 'poster' ? 0.045 : 0.03)}>
       <TSpan inlineSize={isBoxed ? width : undefined}>{line}</TSpan>
     </Text>
   ));

@@ -4,8 +4,8 @@ export type Motion = 'pop' | 'spin';
 
 const POPS_IN_A_LOOP = 2;
 /** As shares of the time between pops. */
-const POP_LENGTH = 0.55;
-const STAGGER = 0.14;
+const POP_LENGTH = 0.42;
+const STAGGER = 0.28;
 
 /** Depends on `time` alone, so a video's frames match the preview. At 0 and 1 everything is at rest, as in the image. */
 export function poseAt(
@@ -24,7 +24,7 @@ export function poseAt(
   }
   const swell = Math.sin(Math.PI * progress);
   return {
-    scale: 1 + 0.16 * swell,
+    scale: 1 + 0.11 * swell,
     degrees: 7 * swell * Math.sin(3 * Math.PI * progress),
   };
 }

@@ -1,5 +1,5 @@
 import type {Badge} from '../../domain/badges';
-import type {ShowFacts, StubFacts} from '../../domain/cards/facts';
+import type {ShowFacts, StubFacts} from '../../domain/sharing/facts';
 import {joinKnown} from '../../domain/words';
 
 /** "Paradiso, Amsterdam" */

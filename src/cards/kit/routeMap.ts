@@ -1,7 +1,7 @@
 import {geoDistance} from 'd3-geo';
 import {sortBy, uniqBy} from 'es-toolkit/array';
 import {sumBy} from 'es-toolkit/math';
-import type {CardFacts} from '../../domain/cards/facts';
+import type {CardFacts} from '../../domain/sharing/facts';
 import {regionAround} from '../../domain/mapRegion';
 import {outlinesOf, projectionFor} from '../../ui/map/outlines';
 import {textWidth} from './fitText';

@@ -1,10 +1,10 @@
 import {createContext} from 'react';
 import type {ViewStyle} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
-import type {CardId} from '../../domain/cards/catalogue';
-import type {CardPhoto} from '../../domain/cards/content';
-import type {Size} from '../../domain/cards/crop';
-import type {CardFacts} from '../../domain/cards/facts';
+import type {CardId} from '../../domain/sharing/catalogue';
+import type {CardPhoto} from '../../domain/sharing/content';
+import type {Size} from '../../domain/sharing/crop';
+import type {CardFacts} from '../../domain/sharing/facts';
 import type {Formatter} from '../../domain/format';
 import type {PhotoSize} from '../../domain/photos';
 

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
-import {CARD_GROUPS, type CardGroup} from '../../domain/cards/catalogue';
+import {CARD_GROUPS, type CardGroup} from '../../domain/sharing/catalogue';
 import {useGetCardGroupQuery} from '../../state/cardsApi';
 import {space} from '../../theme/metrics';
 import {Button} from '../../ui/Button';

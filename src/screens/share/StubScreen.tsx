@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {FREE_STUB_STYLE} from '../../domain/cards/catalogue';
+import {FREE_STUB_STYLE} from '../../domain/sharing/catalogue';
 import type {ScreenProps} from '../../navigation/routes';
 import {useGetStubStyleQuery} from '../../state/cardsApi';
 import {Loaded} from '../../ui/Loaded';

@@ -1,4 +1,4 @@
-import type {CardRequest} from '../../domain/cards/content';
+import type {CardRequest} from '../../domain/sharing/content';
 import type {ScreensOf} from '../../navigation/routes';
 import {CardEditorScreen} from './CardEditorScreen';
 import {StubScreen} from './StubScreen';

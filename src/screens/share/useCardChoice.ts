@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {isStubStyle, type StubStyle} from '../../domain/cards/catalogue';
-import type {CardRequest} from '../../domain/cards/content';
+import {isStubStyle, type StubStyle} from '../../domain/sharing/catalogue';
+import type {CardRequest} from '../../domain/sharing/content';
 import {
   useLazyGetStubStyleQuery,
   useSaveStubStyleMutation,

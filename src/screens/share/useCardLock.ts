@@ -1,5 +1,5 @@
 import {isUnlocked} from '../../domain/access';
-import {CARDS, type CardId} from '../../domain/cards/catalogue';
+import {CARDS, type CardId} from '../../domain/sharing/catalogue';
 import {useTier} from '../../state/useTier';
 import {useOpenPaywall} from '../paywall/PaywallProvider';
 

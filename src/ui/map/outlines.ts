@@ -5,7 +5,7 @@ import {feature} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';
 import roughAtlas from 'world-atlas/countries-110m.json';
 import fineAtlas from 'world-atlas/countries-50m.json';
-import type {Size} from '../../domain/cards/crop';
+import type {Size} from '../../domain/sharing/crop';
 import type {MapRegion} from '../../domain/mapRegion';
 
 /** Points to a radian. Below this a continent fits the view, and finer coasts would not show. */

@@ -1,12 +1,12 @@
 import {useState, type ReactNode} from 'react';
 import type {Privacy} from '../../../cards/kit/stage';
-import {CARDS, isStubStyle} from '../../../domain/cards/catalogue';
+import {CARDS, isStubStyle} from '../../../domain/sharing/catalogue';
 import {
   withCrops,
   type CardPhoto,
   type CardRequest,
-} from '../../../domain/cards/content';
-import type {Crop} from '../../../domain/cards/crop';
+} from '../../../domain/sharing/content';
+import type {Crop} from '../../../domain/sharing/crop';
 import {useGetCardQuery, useSaveCropMutation} from '../../../state/cardsApi';
 import {BarHeader} from '../../../ui/BarHeader';
 import {Chip} from '../../../ui/Chip';

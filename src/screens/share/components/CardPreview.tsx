@@ -10,8 +10,8 @@ import {
 import {CardPicture} from '../../../cards/CardPicture';
 import {LOOP_SECONDS} from '../../../cards/kit/motion';
 import {CARD, type Privacy} from '../../../cards/kit/stage';
-import {CARDS} from '../../../domain/cards/catalogue';
-import type {CardContent, CardPhoto} from '../../../domain/cards/content';
+import {CARDS} from '../../../domain/sharing/catalogue';
+import type {CardContent, CardPhoto} from '../../../domain/sharing/content';
 import {radius, space} from '../../../theme/metrics';
 import {useColors} from '../../../theme/useTheme';
 import {UnfilledCard} from './UnfilledCard';

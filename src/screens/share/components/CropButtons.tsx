@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
-import type {CardPhoto} from '../../../domain/cards/content';
-import {dragged, zoomed, type Crop} from '../../../domain/cards/crop';
+import type {CardPhoto} from '../../../domain/sharing/content';
+import {dragged, zoomed, type Crop} from '../../../domain/sharing/crop';
 import {ChipRow} from '../../../ui/ChipRow';
 import type {IconName} from '../../../ui/Icon';
 import {RoundButton} from '../../../ui/RoundButton';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import type {CardPhoto, CardPhotos} from '../../../domain/cards/content';
-import {CENTRED} from '../../../domain/cards/crop';
+import type {CardPhoto, CardPhotos} from '../../../domain/sharing/content';
+import {CENTRED} from '../../../domain/sharing/crop';
 import {useChooseCardPhotoMutation} from '../../../state/cardsApi';
 import {usePickPhotosMutation} from '../../../state/photosApi';
 import {radius, space} from '../../../theme/metrics';

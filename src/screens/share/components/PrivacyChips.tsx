@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import type {Privacy} from '../../../cards/kit/stage';
-import {CARDS, type CardId} from '../../../domain/cards/catalogue';
+import {CARDS, type CardId} from '../../../domain/sharing/catalogue';
 import {Chip} from '../../../ui/Chip';
 
 interface Props {

@@ -3,7 +3,7 @@ import {
   CARDS,
   STUB_STYLES,
   type StubStyle,
-} from '../../../domain/cards/catalogue';
+} from '../../../domain/sharing/catalogue';
 import {ChoiceChips} from '../../../ui/ChoiceChips';
 import {useCardLock} from '../useCardLock';
 

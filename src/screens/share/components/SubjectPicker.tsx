@@ -3,8 +3,8 @@ import {
   CARDS,
   SUBJECTS_LISTED,
   type SubjectList,
-} from '../../../domain/cards/catalogue';
-import type {CardContent} from '../../../domain/cards/content';
+} from '../../../domain/sharing/catalogue';
+import type {CardContent} from '../../../domain/sharing/content';
 import {ALL_TIME} from '../../../domain/period';
 import {joinKnown} from '../../../domain/words';
 import {useGetCardSubjectsQuery} from '../../../state/cardsApi';

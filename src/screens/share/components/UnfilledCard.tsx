@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CARD} from '../../../cards/kit/stage';
-import {CARDS, type CardId} from '../../../domain/cards/catalogue';
+import {CARDS, type CardId} from '../../../domain/sharing/catalogue';
 import {PALETTES, stageLightsFor} from '../../../theme/colors';
 import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';

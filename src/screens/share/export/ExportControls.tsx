@@ -1,8 +1,8 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Privacy} from '../../../cards/kit/stage';
-import {CARDS} from '../../../domain/cards/catalogue';
-import type {CardContent} from '../../../domain/cards/content';
+import {CARDS} from '../../../domain/sharing/catalogue';
+import type {CardContent} from '../../../domain/sharing/content';
 import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';
 import {Button} from '../../../ui/Button';

@@ -3,7 +3,7 @@ import {PixelRatio, StyleSheet, View} from 'react-native';
 import {useSharedValue} from 'react-native-reanimated';
 import {CardPicture} from '../../../cards/CardPicture';
 import type {Privacy} from '../../../cards/kit/stage';
-import type {CardContent} from '../../../domain/cards/content';
+import type {CardContent} from '../../../domain/sharing/content';
 import {EXPORT_SIZE, type CardCamera} from '../../../services/cards';
 import {useServices} from '../../../services/ServicesContext';
 

@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {LOOP_SECONDS} from '../../../cards/kit/motion';
 import type {Privacy} from '../../../cards/kit/stage';
-import type {CardContent} from '../../../domain/cards/content';
+import type {CardContent} from '../../../domain/sharing/content';
 import type {CardFile} from '../../../services/cards';
 import {useServices} from '../../../services/ServicesContext';
 import type {ExportStageProps, ReadyStage} from './ExportStage';

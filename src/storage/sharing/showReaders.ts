@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {typeBadges} from '../../domain/badges';
-import type {ShowFacts} from '../../domain/cards/facts';
+import type {ShowFacts} from '../../domain/sharing/facts';
 import {daysBetween, wholeYearsBetween} from '../../domain/dates';
 import {readEarnedBadges} from '../concerts/readBadges';
 import type {Diary} from '../Diary';

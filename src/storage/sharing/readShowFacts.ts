@@ -1,5 +1,5 @@
 import sql, {type Sql} from 'sql-template-tag';
-import type {ShowFacts} from '../../domain/cards/facts';
+import type {ShowFacts} from '../../domain/sharing/facts';
 import type {Fields} from '../../domain/records';
 import type {Diary} from '../Diary';
 import {attended} from '../sql';

@@ -1,6 +1,6 @@
 import {memoize, once} from 'es-toolkit/function';
-import type {CardId} from '../../domain/cards/catalogue';
-import type {CardContent} from '../../domain/cards/content';
+import type {CardId} from '../../domain/sharing/catalogue';
+import type {CardContent} from '../../domain/sharing/content';
 import type {Period, ShowCounts} from '../../domain/period';
 import type {Diary} from '../Diary';
 import {readCalendar} from '../stats/readCalendar';

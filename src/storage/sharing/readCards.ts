@@ -5,12 +5,12 @@ import {
   STUB_STYLES,
   type CardGroup,
   type CardId,
-} from '../../domain/cards/catalogue';
+} from '../../domain/sharing/catalogue';
 import type {
   CardContent,
   CardPhotos,
   CardRequest,
-} from '../../domain/cards/content';
+} from '../../domain/sharing/content';
 import type {Diary} from '../Diary';
 import {showsIn} from '../stats/scopeSql';
 import {readCardPhotos} from './cardPhotos';

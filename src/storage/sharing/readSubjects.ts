@@ -1,6 +1,9 @@
 import {range} from 'es-toolkit/math';
 import sql from 'sql-template-tag';
-import {SUBJECTS_LISTED, type SubjectList} from '../../domain/cards/catalogue';
+import {
+  SUBJECTS_LISTED,
+  type SubjectList,
+} from '../../domain/sharing/catalogue';
 import {isMilestone} from '../../domain/badges';
 import type {ConcertDate} from '../../domain/dates';
 import {matchKey} from '../../domain/names';

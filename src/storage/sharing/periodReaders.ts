@@ -1,11 +1,11 @@
 import {sumBy} from 'es-toolkit/math';
 import sql from 'sql-template-tag';
-import type {Chart, Counted} from '../../domain/cards/facts';
+import type {Chart, Counted} from '../../domain/sharing/facts';
 import {
   latestMonth,
   periodWithCharacter,
   yearToReview,
-} from '../../domain/cards/likelyPeriods';
+} from '../../domain/sharing/likelyPeriods';
 import {ALL_TIME, type Period, type ShowCounts} from '../../domain/period';
 import {isPlaced, VENUE_TIERS} from '../../domain/venue';
 import {joinKnown} from '../../domain/words';

@@ -1,4 +1,4 @@
-import {isStubStyle, type StubStyle} from '../../domain/cards/catalogue';
+import {isStubStyle, type StubStyle} from '../../domain/sharing/catalogue';
 import type {Diary} from '../Diary';
 import {readRecords} from '../records/readRecords';
 

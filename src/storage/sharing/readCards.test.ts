@@ -1,6 +1,6 @@
 import {manyShows, openDiary, songs, support, TODAY} from '../../../test/diary';
 import {loadSample} from '../../../dev/sample/loadSample';
-import {CARD_GROUPS} from '../../domain/cards/catalogue';
+import {CARD_GROUPS} from '../../domain/sharing/catalogue';
 import {shiftDay} from '../../domain/dates';
 import {recordMatch} from '../plans/matches';
 import {readCard, readCardGroup} from './readCards';
@@ -56,7 +56,11 @@ test('a year that has barely begun gives way to the one before', async () => {
 
 test('a long receipt itemises the most used currency and totals each apart', async () => {
   const facts = await factsOf('receipt', [
-    ...manyShows(5).map(show => ({...show, priceMinor: 100, currency: 'GBP'})),
+    ...manyShows(5, '2026-01-01').map(show => ({
+      ...show,
+      priceMinor: 100,
+      currency: 'GBP',
+    })),
     {artist: 'A', priceMinor: 9000, currency: 'EUR'},
     {artist: 'B', priceMinor: 1000, currency: 'GBP'},
     {artist: 'C', priceMinor: 2000, currency: 'GBP'},

@@ -4,8 +4,8 @@ import type {
   CardPhoto,
   CardPhotos,
   PhotoSlot,
-} from '../../domain/cards/content';
-import {cropFrom} from '../../domain/cards/crop';
+} from '../../domain/sharing/content';
+import {cropFrom} from '../../domain/sharing/crop';
 import type {Fields} from '../../domain/records';
 import type {Diary} from '../Diary';
 import {stageLoosePhotos, sweepPhotos} from '../photos';

@@ -1,5 +1,5 @@
 import {allShows, openDiary} from '../../../test/diary';
-import {CENTRED} from '../../domain/cards/crop';
+import {CENTRED} from '../../domain/sharing/crop';
 import {changeConcerts} from '../concerts/changeConcerts';
 import {storePhoto, sweepLoosePhotos} from '../photos';
 import {chooseCardPhoto, saveCrop} from './cardPhotos';

@@ -1,5 +1,8 @@
 import sql from 'sql-template-tag';
-import {personalityOf, type Personality} from '../../domain/cards/personality';
+import {
+  personalityOf,
+  type Personality,
+} from '../../domain/sharing/personality';
 import type {Period} from '../../domain/period';
 import {showsIn} from '../stats/scopeSql';
 import type {Figures} from './Figures';
