@@ -1,6 +1,8 @@
+import {Platform} from 'react-native';
 import {createThumbnail} from 'react-native-create-thumbnail';
 import type {CardServices} from '../services/cards';
 import {openShareSheet} from './openShareSheet';
+import {pathIn} from './paths';
 import {PhoneCaptureView} from './PhoneCaptureView';
 import {storiesFor} from './stories';
 
@@ -10,7 +12,8 @@ export const cardServices: CardServices = {
   openShareSheet: ({uri, mimeType}) => openShareSheet(uri, mimeType),
   async stillOf({uri}) {
     const {path} = await createThumbnail({
-      url: uri,
+      // iOS takes only a path for a local file, and Android only an address.
+      url: Platform.OS === 'ios' ? pathIn(uri) : uri,
       timeStamp: 0,
       maxWidth: 360,
       maxHeight: 640,
