@@ -26,28 +26,44 @@ export function createPhoneServices(): Services {
   installTextDecoder();
   const locale = readLocale();
   return {
-    about: readAbout(),
     billing,
-    calendar,
-    cards: cardServices,
     clock: createClock(),
     databaseFile: sqliteFile,
-    DateTimePicker: SystemDateTimePicker,
     filePicker,
     inbox,
     lifecycle,
     links,
     locale,
-    MapView: PhoneMapView,
     network: createNetwork(),
-    PdfView: PhonePdfView,
     photoFiles,
     photoPicker,
     randomId: randomUUID,
     reminders: createReminderServices(),
     shell,
     sync: syncServices,
-    textRecognizer: createTextRecognizer(locale),
     transferFiles,
+
+    // Getters, so that their libraries load when a screen first needs them, not at each launch and widget redraw.
+    get about() {
+      return readAbout();
+    },
+    get calendar() {
+      return calendar;
+    },
+    get cards() {
+      return cardServices;
+    },
+    get DateTimePicker() {
+      return SystemDateTimePicker;
+    },
+    get MapView() {
+      return PhoneMapView;
+    },
+    get PdfView() {
+      return PhonePdfView;
+    },
+    get textRecognizer() {
+      return createTextRecognizer(locale);
+    },
   };
 }
