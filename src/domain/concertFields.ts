@@ -1,8 +1,9 @@
 import {sortBy, uniqBy} from 'es-toolkit/array';
 import type {ActRole, ConcertDraft, Photo} from './concert';
 import {artistIdOf, companionIdOf, venueIdOf} from './ids';
-import {membersOf, type Fields} from './records';
+import {membersOf, type Fields, type StoredSong} from './records';
 import {performancesOf} from './setlist';
+import type {Attendance} from './status';
 import type {VenueDraft} from './venue';
 
 /** A draft in its stored form. */
@@ -69,7 +70,7 @@ export interface BillEntry {
 
 /** Everyone who played, once each, main artist first. */
 export function billOf(fields: Fields<'concert'>): BillEntry[] {
-  const others = membersOf(fields, 'act').map(([artistId, act]) => ({
+  const others = [...otherActsOf(fields)].map(([artistId, act]) => ({
     artistId,
     ...act,
   }));
@@ -80,6 +81,37 @@ export function billOf(fields: Fields<'concert'>): BillEntry[] {
     [...main, ...sortBy(others, ['position', 'artistId'])],
     act => act.artistId,
   );
+}
+
+/** By artist id. An act that one device removed stays if another has given it songs. */
+export function otherActsOf(
+  fields: Fields<'concert'>,
+): Map<string, {role: ActRole; position: number}> {
+  const acts = new Map(membersOf(fields, 'act'));
+  for (const {artistId} of songsOf(fields)) {
+    if (artistId !== fields.artistId && !acts.has(artistId)) {
+      acts.set(artistId, {role: 'support', position: acts.size});
+    }
+  }
+  return acts;
+}
+
+/** The setlist. Songs of a main artist whom another device has since corrected go to the new one. */
+export function songsOf(fields: Fields<'concert'>): StoredSong[] {
+  const {artistId, setlist} = fields;
+  return (setlist ?? []).map(song =>
+    !artistId || song.artistId === artistId || `act/${song.artistId}` in fields
+      ? song
+      : {...song, artistId},
+  );
+}
+
+export function attendanceOf(fields: Fields<'concert'>): Attendance {
+  return {
+    date: fields.date ?? '',
+    cancelled: Boolean(fields.cancelled),
+    markedSeen: Boolean(fields.markedSeen),
+  };
 }
 
 export function photosOf(fields: Fields<'concert'>): Photo[] {

@@ -39,6 +39,7 @@ interface ConcertFields {
   [act: `act/${string}`]: {role: ActRole; position: number};
   [companion: `companion/${string}`]: true;
   [photo: `photo/${string}`]: {orderIndex: number; cropJson: string | null};
+  [version: `version/setlist/${string}`]: StoredSong[];
 }
 
 interface ArtistFields {
@@ -154,7 +155,9 @@ export interface DiaryRecord {
 }
 
 /** A concert's members of one group, by their ids: `membersOf(fields, 'photo')`. */
-export function membersOf<Group extends 'act' | 'companion' | 'photo'>(
+export function membersOf<
+  Group extends 'act' | 'companion' | 'photo' | 'version/setlist',
+>(
   fields: Fields<'concert'>,
   group: Group,
 ): [id: string, value: ConcertFields[`${Group}/${string}`]][] {

@@ -1,5 +1,6 @@
 import {isEqual} from 'es-toolkit/predicate';
-import type {AnyFields, DiaryRecord} from './records';
+import {matchKey} from './names';
+import type {AnyFields, DiaryRecord, RecordKind} from './records';
 
 // A stamp is a time in fixed-width base 36, then a random tie-break, so stamps compare as text.
 const TIME_WIDTH = 9;
@@ -14,7 +15,31 @@ export type TextField = (typeof TEXT_FIELDS)[number];
 /** Text from longer ago is taken for a rival, and offered needlessly. */
 const EDITS_LISTED = 100;
 
+/** Starts the name of each field that holds another version of `field`. */
+export function versionPrefix(field: TextField): string {
+  return `version/${field}/`;
+}
+
 export const PHOTO_FIELD = 'photo/';
+
+const FIELDS_IN_IDS: Partial<Record<RecordKind, string[]>> = {
+  artist: ['name'],
+  companion: ['name'],
+  venue: ['name', 'city'],
+};
+
+/** Each group means something only as a whole, so a merge must take all of it from one device. */
+const FIELD_GROUPS = [
+  ['priceMinor', 'currency'],
+  ['startDate', 'endDate'],
+  ['start', 'end'],
+  ['kind', 'refId', 'label'],
+];
+
+/** The field itself, and any that are always stamped with it. */
+export function fieldGroupOf(name: string): string[] {
+  return FIELD_GROUPS.find(group => group.includes(name)) ?? [name];
+}
 
 // Clearing a deleted record and restoring it are not edits. Each only adds an ending to a field's stamp, so
 // restoring outranks clearing, and any real edit outranks both.
@@ -31,7 +56,7 @@ function timeOfStamp(stamp: string): number {
 }
 
 /** Always later than `previous`, so an edit wins over what it replaces even when the clock is behind. */
-export function nextStamp(
+function nextStamp(
   previous: string | undefined,
   {now, tieBreak}: StampSource,
 ): string {
@@ -85,7 +110,11 @@ function stampFor(
   const previous = record.stamps[name];
   const stamp = nextStamp(previous, source);
   if (!previous) {
-    return stamp;
+    // A bare key stands in for a name that has yet to arrive, and must not outrank its real spelling.
+    const isBareKey =
+      FIELDS_IN_IDS[record.kind]?.includes(name) &&
+      value === matchKey(String(value));
+    return isBareKey ? nextStamp(undefined, {...source, now: 0}) : stamp;
   }
   if (TEXT_FIELDS.some(field => field === name)) {
     return [stamp, ...previous.split(' ', EDITS_LISTED).map(editOf)].join(' ');
@@ -102,11 +131,18 @@ export function withStampedChanges(
   changes: AnyFields,
   source: StampSource,
 ): DiaryRecord {
+  const fields = {...record.fields, ...changes};
   const stamps = {...record.stamps};
-  for (const name of Object.keys(changes)) {
-    stamps[name] = stampFor(record, name, changes[name], source);
+  for (const name of Object.keys(changes).flatMap(fieldGroupOf)) {
+    fields[name] ??= null;
+    stamps[name] = stampFor(record, name, fields[name], source);
   }
-  return {...record, fields: {...record.fields, ...changes}, stamps};
+  return {...record, fields, stamps};
+}
+
+/** The fields of a new record all share one stamp. */
+export function wasEverEdited({stamps}: DiaryRecord): boolean {
+  return new Set(Object.values(stamps)).size > 1;
 }
 
 export function updatedAtOf(record: DiaryRecord): string {

@@ -1,6 +1,11 @@
 import type {Concert, ConcertDraft, ConcertStatus} from './concert';
 import {daysBetween, precisionOf, type Day} from './dates';
 
+export type Attendance = Pick<
+  ConcertDraft,
+  'date' | 'cancelled' | 'markedSeen'
+>;
+
 /** Sorts before every day. */
 const ALWAYS = '0';
 
@@ -8,9 +13,7 @@ const ALWAYS = '0';
  * A show is attended on every day that sorts after this, and never if it is null.
  * Storing this in place of a status means that nothing has to be rewritten at midnight.
  */
-export function attendedAfter(
-  concert: Pick<ConcertDraft, 'date' | 'cancelled' | 'markedSeen'>,
-): string | null {
+export function attendedAfter(concert: Attendance): string | null {
   if (concert.cancelled) {
     return null;
   }

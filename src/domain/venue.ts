@@ -1,4 +1,5 @@
 import type {Coordinates} from './coordinates';
+import {keysInVenueId} from './ids';
 
 export const VENUE_TIERS = [
   'club',
@@ -49,6 +50,13 @@ export function venueNamed(
     pickedTier: null,
     ...details,
   };
+}
+
+/** Stands in for a venue that sync has yet to bring. Its name and city lead back to the same id. */
+export function venueFromId(id: string): Venue {
+  const {nameKey, cityKey} = keysInVenueId(id);
+  const venue = venueNamed(nameKey, {city: cityKey || null});
+  return {...venue, id, tier: tierOf(venue)};
 }
 
 export function hasDetails({

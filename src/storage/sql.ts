@@ -9,6 +9,9 @@ const MAX_VARIABLES = 999;
 /** Leaves a statement room for variables besides its list of ids. */
 const IDS_PER_STATEMENT = 900;
 
+/** As SQLite writes it. */
+export const NO_LIMIT = -1;
+
 /** Undefined is stored as NULL, and a boolean as 1 or 0. */
 export type TableRow = Record<
   string,
@@ -31,7 +34,7 @@ export function allOf(conditions: (Sql | false | null | undefined)[]): Sql {
 }
 
 /** One statement for each batch of ids, which `build` receives as a bracketed list for IN. */
-export function forIds(ids: string[], build: (list: Sql) => Sql): Sql[] {
+function forIds(ids: string[], build: (list: Sql) => Sql): Sql[] {
   return chunk(ids, IDS_PER_STATEMENT).map(batch =>
     build(join(batch, ',', '(', ')')),
   );

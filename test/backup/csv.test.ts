@@ -6,9 +6,11 @@ import {venueNamed} from '../../src/domain/venue';
 import {readShowsCsv} from '../../src/importing/backup/readShowsCsv';
 import {decodeText} from '../../src/importing/decodeText';
 import {parseDelimited} from '../../src/importing/history/parseTable';
+import {markSetSeen} from '../../src/storage/festivals/seenSets';
 import {exported} from '../backups';
 import {allShows, openDiary, support} from '../diary';
 import {candidatesIn} from '../importing';
+import {addFestival, aSet} from '../plans';
 import {anyShow} from '../randomShows';
 
 const csvOf = async shows => exported(await openDiary({shows}), 'csv');
@@ -69,4 +71,16 @@ test('once a spreadsheet has rewritten its dates, the file is imported like any 
 
   expect(readShowsCsv(tableOf(Buffer.from(csv)))).toBeNull();
   expect(await candidatesIn('shows.csv', csv)).toMatchObject([{show}]);
+});
+
+test('a festival’s sets come back with its name', async () => {
+  const phone = await openDiary();
+  const {sets} = await addFestival(phone.diary, [aSet('Low', '19:00')]);
+  await markSetSeen(phone.diary, {setId: sets[0].id, familiarity: 'fan'});
+
+  const csv = await exported(phone, 'csv');
+
+  expect(await candidatesIn('shows.csv', csv)).toMatchObject([
+    {show: {artist: 'Low', festival: 'Green Man'}},
+  ]);
 });

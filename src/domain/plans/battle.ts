@@ -1,7 +1,7 @@
 import type {ConcertDate} from '../dates';
 import type {BattlePool} from '../records';
 
-export const STARTING_ELO = 1000;
+const STARTING_ELO = 1000;
 const K = 32;
 
 export interface Match {

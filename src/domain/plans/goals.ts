@@ -1,4 +1,5 @@
 import {groupBy} from 'es-toolkit/array';
+import {attendanceOf} from '../concertFields';
 import {dayOf, type ConcertDate, type Day} from '../dates';
 import type {Fields} from '../records';
 import {attendedAfter, statusOn} from '../status';
@@ -29,11 +30,7 @@ export function dateOf({fields}: Candidate): ConcertDate {
 }
 
 export function isAttended(show: Candidate, today: Day): boolean {
-  const after = attendedAfter({
-    date: dateOf(show),
-    cancelled: Boolean(show.fields.cancelled),
-    markedSeen: Boolean(show.fields.markedSeen),
-  });
+  const after = attendedAfter(attendanceOf(show.fields));
   return statusOn(today, after) === 'attended';
 }
 

@@ -1,4 +1,4 @@
-import {billOf} from '../concertFields';
+import {billOf, songsOf} from '../concertFields';
 import {artistIdOf, keysInVenueId, songIdOf, venueIdOf} from '../ids';
 import {matchKey} from '../names';
 import type {BucketKind, Fields} from '../records';
@@ -46,9 +46,7 @@ export function targetsOfShow(
       ? []
       : [
           ...billOf(show).map(act => act.artistId),
-          ...(show.setlist ?? []).map(song =>
-            songIdOf(song.artistId, song.title),
-          ),
+          ...songsOf(show).map(song => songIdOf(song.artistId, song.title)),
         ];
   return [
     ...liveIds.map(anywhere),

@@ -8,8 +8,9 @@ import {
   type ActRole,
   type SetlistSong,
 } from '../../domain/concert';
-import {concertSchema} from '../../domain/concertSchema';
+import {concertSchema, optionalNameSchema} from '../../domain/concertSchema';
 import {countryNamed} from '../../domain/countries';
+import {isDay} from '../../domain/dates';
 import {parsePrice} from '../../domain/money';
 import {TIER_LABELS, type VenueDraft} from '../../domain/venue';
 import {firstKnown, type Candidate, type FoundShow} from '../found';
@@ -88,6 +89,10 @@ function showOf(cells: Cells): FoundShow {
     ],
     venue: cells.Venue ? venueOf(cells) : null,
     type: findKey(TYPE_LABELS, label => label === cells.Type),
+    // A festival in the diary has its days.
+    festival: isDay(cells.Date)
+      ? optionalNameSchema.safeParse(cells.Festival).data
+      : undefined,
     cancelled: cells.Status === 'cancelled',
     doorsTime: cells.Doors,
     setTime: cells['Set time'],

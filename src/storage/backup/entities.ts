@@ -10,6 +10,7 @@ import type {Diary} from '../Diary';
 import {readSets} from '../festivals/readSets';
 import {readBucketList} from '../plans/bucketList';
 import {readMatches} from '../plans/matches';
+import {NO_LIMIT} from '../sql';
 import {readDiscoveries} from '../stats/readDiscoveries';
 
 // The part of a backup that is for people and other programs: the diary as plain lists of entities.
@@ -17,8 +18,6 @@ import {readDiscoveries} from '../stats/readDiscoveries';
 export type EntityLists = Record<string, object[]>;
 
 const POOLS: BattlePool[] = ['bucket', 'bestShows', 'songsToHear'];
-/** As SQLite writes it. */
-const NO_LIMIT = -1;
 
 export function entitiesOfConcerts(concerts: Concert[]): EntityLists {
   return {

@@ -5,7 +5,7 @@ import {photosOf} from '../../domain/concertFields';
 import {Refusal} from '../../domain/Refusal';
 import type {Diary} from '../Diary';
 import {stageLoosePhotos, sweepPhotos} from '../photos';
-import {stageTicks} from '../plans/ticks';
+import {stageTicks, type TickRule} from '../plans/ticks';
 import type {Change, Transition} from '../records/Change';
 import {readTier} from '../settings';
 import {queryCount} from '../sql';
@@ -14,12 +14,13 @@ import {queryCount} from '../sql';
 export async function changeConcerts<Result>(
   diary: Diary,
   work: (change: Change) => Result | Promise<Result>,
+  tickRule: TickRule = 'newMatches',
 ): Promise<Result> {
   const done = await diary.write(async change => {
     const result = await work(change);
     const concerts = await change.transitions('concert');
     await enforceFreeLimit(diary, concerts);
-    await stageTicks(change, concerts, diary.today());
+    await stageTicks(change, concerts, diary.today(), tickRule);
 
     const droppedPhotoIds = concerts.flatMap(droppedPhotos);
     stageLoosePhotos(change, droppedPhotoIds);

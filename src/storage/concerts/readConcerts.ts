@@ -1,13 +1,18 @@
 import {compact, uniq} from 'es-toolkit/array';
 import sql, {raw} from 'sql-template-tag';
 import type {Concert, SetlistSong} from '../../domain/concert';
-import {billOf, photosOf} from '../../domain/concertFields';
+import {
+  attendanceOf,
+  billOf,
+  photosOf,
+  songsOf,
+} from '../../domain/concertFields';
 import type {Day} from '../../domain/dates';
 import {matchKeyInId} from '../../domain/ids';
 import {membersOf, type DiaryRecord, type Fields} from '../../domain/records';
 import {updatedAtOf} from '../../domain/stamps';
 import {attendedAfter, statusOn} from '../../domain/status';
-import type {Venue} from '../../domain/venue';
+import {venueFromId, type Venue} from '../../domain/venue';
 import type {Database} from '../../services/database';
 import type {Diary} from '../Diary';
 import {readRecords} from '../records/readRecords';
@@ -95,17 +100,14 @@ function concertFrom(
 
   // A show can arrive before its artist. The key in the id stands in for the name, and leads back to the same id.
   const nameOf = (id: string): string => names.get(id) ?? matchKeyInId(id);
+  const songs = songsOf(fields);
   const songsBy = (id: string): SetlistSong[] =>
-    (fields.setlist ?? [])
+    songs
       .filter(song => song.artistId === id)
       .map(({title, isEncore, isCover}) => ({title, isEncore, isCover}));
   const bill = billOf(fields);
   const companionIds = companionIdsOf(fields);
-  const attendance = {
-    date,
-    cancelled: Boolean(fields.cancelled),
-    markedSeen: Boolean(fields.markedSeen),
-  };
+  const attendance = attendanceOf(fields);
   const updatedAt = updatedAtOf(record);
 
   return {
@@ -127,7 +129,8 @@ function concertFrom(
       .filter(act => act.role === 'support')
       .map(act => act.artistId),
     venueId,
-    venue: venueId === null ? null : (venues.get(venueId) ?? null),
+    venue:
+      venueId === null ? null : (venues.get(venueId) ?? venueFromId(venueId)),
     festivalId: fields.festivalId ?? null,
     doorsTime: fields.doorsTime ?? null,
     setTime: fields.setTime ?? null,

@@ -4,12 +4,11 @@ import type {ConcertSummary, ConcertType} from '../../domain/concert';
 import {matchKey} from '../../domain/names';
 import type {Festival} from '../../domain/plans/festival';
 import type {Diary} from '../Diary';
-import {allOf, queryByIds} from '../sql';
+import {allOf, NO_LIMIT, queryByIds} from '../sql';
 import {readSummaries, type SortedSummary} from './readSummaries';
 
 export const PAGE_SIZE = 30;
 const MAX_SEARCH_WORDS = 20;
-const NO_LIMIT = -1;
 
 export interface DiaryFilter {
   type: ConcertType | null;

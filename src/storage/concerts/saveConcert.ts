@@ -3,6 +3,7 @@ import {mergeDrafts} from '../../domain/mergeDrafts';
 import {Refusal} from '../../domain/Refusal';
 import type {VenueDraft} from '../../domain/venue';
 import type {Diary} from '../Diary';
+import type {Change} from '../records/Change';
 import {changeConcerts} from './changeConcerts';
 import {duplicateKey, findDuplicates} from './findDuplicates';
 import {readConcert} from './readConcerts';
@@ -34,7 +35,7 @@ export function saveConcert(
   request: SaveRequest,
 ): Promise<SaveResult> {
   const {id, draft, original, originalVenue} = request;
-  return changeConcerts(diary, async (change): Promise<SaveResult> => {
+  const save = async (change: Change): Promise<SaveResult> => {
     const existing = await readDuplicate(diary, request);
     if (existing) {
       return {status: 'duplicate', existing};
@@ -51,7 +52,8 @@ export function saveConcert(
       stageVenueEdit(change, originalVenue, draft.venue);
     }
     return {status: 'saved'};
-  });
+  };
+  return changeConcerts(diary, save, 'allMatches');
 }
 
 /** Fills the blanks of a saved show from a draft. */
@@ -60,13 +62,14 @@ export function mergeIntoConcert(
   id: string,
   draft: ConcertDraft,
 ): Promise<void> {
-  return changeConcerts(diary, async change => {
+  const merge = async (change: Change): Promise<void> => {
     const existing = await readConcert(diary, id);
     if (!existing) {
       throw new Refusal('missing', DELETED);
     }
     stageConcertEdit(change, id, existing, mergeDrafts(existing, draft));
-  });
+  };
+  return changeConcerts(diary, merge, 'allMatches');
 }
 
 export function deleteConcert(diary: Diary, id: string): Promise<void> {

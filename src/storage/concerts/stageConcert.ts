@@ -1,4 +1,5 @@
 import {pickBy} from 'es-toolkit/object';
+import {checked} from '../../domain/checked';
 import type {ConcertDraft} from '../../domain/concert';
 import {concertFieldsOf, venueFieldsOf} from '../../domain/concertFields';
 import {concertSchema} from '../../domain/concertSchema';
@@ -17,10 +18,10 @@ export function stageNewConcert(
   draft: ConcertDraft,
   now: Date,
 ): void {
-  const checked = checkedDraft(draft);
-  stageNames(change, checked);
+  const tidied = checkedDraft(draft);
+  stageNames(change, tidied);
   change.set('concert', id, {
-    ...concertFieldsOf(checked),
+    ...concertFieldsOf(tidied),
     createdAt: now.toISOString(),
   });
 }
@@ -32,18 +33,18 @@ export function stageConcertEdit(
   original: ConcertDraft,
   edited: ConcertDraft,
 ): void {
-  const checked = checkedDraft(edited);
-  stageNames(change, checked);
-  for (const name of respelled(artistNames(original), artistNames(checked))) {
+  const tidied = checkedDraft(edited);
+  stageNames(change, tidied);
+  for (const name of respelled(artistNames(original), artistNames(tidied))) {
     change.set('artist', artistIdOf(name), {name});
   }
-  for (const name of respelled(original.companions, checked.companions)) {
+  for (const name of respelled(original.companions, tidied.companions)) {
     change.set('companion', companionIdOf(name), {name});
   }
   change.set(
     'concert',
     id,
-    changedFields(concertFieldsOf(original), concertFieldsOf(checked)),
+    changedFields(concertFieldsOf(original), concertFieldsOf(tidied)),
   );
 }
 
@@ -78,14 +79,11 @@ export function stageVenueEdit(
 }
 
 function checkedDraft(draft: ConcertDraft): ConcertDraft {
-  const {data, error} = concertSchema.safeParse(draft);
-  if (error) {
-    throw new Refusal('invalid', error.issues[0]?.message ?? error.message);
-  }
-  if (data.priceMinor !== null && data.currency === null) {
+  const tidied = checked(concertSchema, draft);
+  if (tidied.priceMinor !== null && tidied.currency === null) {
     throw new Refusal('invalid', 'A price needs a currency.');
   }
-  return data;
+  return tidied;
 }
 
 function stageNames(change: Change, draft: ConcertDraft): void {

@@ -2,6 +2,7 @@ import {compact, uniq} from 'es-toolkit/array';
 import sql, {type Sql} from 'sql-template-tag';
 import type {Day} from '../../domain/dates';
 import type {Festival} from '../../domain/plans/festival';
+import {venueFromId} from '../../domain/venue';
 import type {Diary} from '../Diary';
 import {attended} from '../sql';
 import {readVenues} from '../venues';
@@ -47,6 +48,10 @@ async function readWhere(
   return rows.map(row => ({
     ...row,
     stages: JSON.parse(row.stages),
-    venue: venues.find(venue => venue.id === row.venueId) ?? null,
+    venue:
+      row.venueId === null
+        ? null
+        : (venues.find(({id}) => id === row.venueId) ??
+          venueFromId(row.venueId)),
   }));
 }

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {checked} from '../../domain/plans/checked';
+import {checked} from '../../domain/checked';
 import {
   festivalSchema,
   type Festival,

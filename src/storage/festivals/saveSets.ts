@@ -1,6 +1,6 @@
 import {compact, uniq, uniqBy} from 'es-toolkit/array';
 import {isSameName, matchKey} from '../../domain/names';
-import {checked} from '../../domain/plans/checked';
+import {checked} from '../../domain/checked';
 import {
   isDuring,
   MAX_FESTIVAL_SETS,

@@ -1,10 +1,11 @@
 import sql from 'sql-template-tag';
-import {concertDraft, type Familiarity} from '../../domain/concert';
+import {checked} from '../../domain/checked';
+import type {Familiarity} from '../../domain/concert';
+import {concertSchema} from '../../domain/concertSchema';
 import type {Day} from '../../domain/dates';
 import {concertIdOfSet} from '../../domain/ids';
 import type {FestivalSet} from '../../domain/plans/festival';
 import {changeConcerts} from '../concerts/changeConcerts';
-import {stageNewConcert} from '../concerts/stageConcert';
 import type {Diary} from '../Diary';
 import {changePlans, requireFestival, requireSet} from './guards';
 
@@ -26,7 +27,6 @@ export function markSetSeen(
     const set = await requireSet(diary, request.setId);
     const {
       id: festivalId,
-      venue,
       venueId,
       startDate,
       endDate,
@@ -37,14 +37,11 @@ export function markSetSeen(
       return 'needsDay';
     }
 
+    const seen = {festivalId, markedSeen: true, cancelled: null} as const;
     const loggedId = await findLoggedShow(diary, set, day);
     if (loggedId) {
       change.fill('concert', loggedId, {venueId, setTime: set.start});
-      change.set('concert', loggedId, {
-        festivalId,
-        markedSeen: true,
-        cancelled: null,
-      });
+      change.set('concert', loggedId, seen);
     } else {
       const familiarity =
         request.familiarity ??
@@ -52,22 +49,22 @@ export function markSetSeen(
       if (!familiarity) {
         return 'needsFamiliarity';
       }
-      const draft = concertDraft({
-        type: 'festivalSet',
-        artist: set.artist,
-        date: day,
-        setTime: set.start,
-        festivalId,
-        venue,
-        familiarity,
-        markedSeen: true,
+      // The set may have been marked and unmarked before, here or on another device.
+      const id = concertIdOfSet(set.id);
+      change.restore('concert', id);
+      change.fill('concert', id, {
+        venueId,
+        source: 'manual',
+        createdAt: diary.services.clock.now().toISOString(),
       });
-      stageNewConcert(
-        change,
-        concertIdOfSet(set.id),
-        draft,
-        diary.services.clock.now(),
-      );
+      change.set('concert', id, {
+        ...seen,
+        type: 'festivalSet',
+        artistId: set.artistId,
+        date: checked(concertSchema.shape.date, day),
+        setTime: set.start,
+        familiarity,
+      });
     }
     change.set('festivalSet', set.id, {
       day,

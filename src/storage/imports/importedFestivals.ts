@@ -7,8 +7,8 @@ import {
 } from '../../domain/plans/festival';
 import {festivalTarget} from '../../domain/plans/targets';
 import type {FoundShow} from '../../importing/found';
-import type {Database} from '../../services/database';
 import {stageVenue} from '../concerts/stageConcert';
+import type {Diary} from '../Diary';
 import type {Change} from '../records/Change';
 
 interface NamedFestival extends FestivalDates {
@@ -25,15 +25,12 @@ export interface ImportedFestival extends Edition {
   isNew: boolean;
 }
 
-/** The festivals that an import makes carry its id, which is how undoing finds them. */
-const idPrefixOf = (importId: string): string => `${importId}-festival-`;
 const keyOf = (name: string = ''): string => festivalTarget(name).targetKey;
 
 /** The festivals that the shows name. One that the diary has on any of the same days keeps its id. */
 export async function findFestivals(
-  db: Database,
+  {db, services: {randomId}}: Diary,
   shows: FoundShow[],
-  importId: string,
 ): Promise<ImportedFestival[]> {
   const sets = sortBy(
     shows.filter(show => show.festival),
@@ -50,14 +47,14 @@ export async function findFestivals(
   );
   return Object.values(groupBy(sets, set => keyOf(set.festival)))
     .flatMap(splitIntoEditions)
-    .map((edition, index) => {
+    .map(edition => {
       const twin = saved[keyOf(edition.name)]?.find(
         ({startDate, endDate}) =>
           startDate <= edition.endDate && edition.startDate <= endDate,
       );
       return {
         ...edition,
-        id: twin?.id ?? idPrefixOf(importId) + index,
+        id: twin?.id ?? randomId(),
         isNew: !twin,
       };
     });
@@ -94,17 +91,4 @@ export async function stageNewFestivals(
       });
     }
   }
-}
-
-/** Removes the festivals that an import made, except those that have since been given a line-up or other shows. */
-export async function stageFestivalsUndone(
-  change: Change,
-  importId: string,
-): Promise<void> {
-  const festivals = await change.db.query<{id: string}>(sql`
-    SELECT id FROM festivals WHERE instr(id, ${idPrefixOf(importId)}) = 1
-      AND NOT EXISTS (SELECT 1 FROM festivalSets WHERE festivalId = festivals.id)
-      AND NOT EXISTS (SELECT 1 FROM concerts WHERE festivalId = festivals.id
-        AND concerts.id NOT IN (SELECT concertId FROM importedConcerts WHERE importId = ${importId}))`);
-  festivals.forEach(({id}) => change.remove('festival', id));
 }

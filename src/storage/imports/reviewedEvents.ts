@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type {Database, Statement} from '../../services/database';
 import type {Diary} from '../Diary';
-import {forIds, putRows} from '../sql';
+import {deleteRows, putRows} from '../sql';
 
 /** The calendar events that the user has imported or skipped. Only their dates and ids are kept. */
 export async function readReviewedEvents(db: Database): Promise<Set<string>> {
@@ -31,10 +31,7 @@ export function setEventsSkipped(
     change.runLocally(
       isSkipped
         ? markReviewed(eventKeys, null)
-        : forIds(
-            eventKeys,
-            keys => sql`DELETE FROM reviewedEvents WHERE eventKey IN ${keys}`,
-          ),
+        : deleteRows('reviewedEvents', eventKeys, 'eventKey'),
     ),
   );
 }

@@ -18,7 +18,7 @@ import {readConcerts} from '../concerts/readConcerts';
 import {stageConcertEdit, stageNewConcert} from '../concerts/stageConcert';
 import type {Diary} from '../Diary';
 import type {Change} from '../records/Change';
-import {putRows} from '../sql';
+import {putRows, type TableRow} from '../sql';
 import {findFestivals, stageNewFestivals} from './importedFestivals';
 import {markReviewed} from './reviewedEvents';
 
@@ -49,6 +49,9 @@ export interface MergedFields {
   after: AnyFields;
 }
 
+/** What undoing looks at. Each kind comes before those that it can refer to. */
+export const IMPORTED_KINDS = ['concert', 'festival', 'venue'] as const;
+
 /** One transaction: every show is saved, along with what it takes to undo that, or nothing is. */
 export function saveImport(
   diary: Diary,
@@ -59,11 +62,10 @@ export function saveImport(
 
   return changeConcerts(diary, async change => {
     const importId = randomId();
-    const festivals = await findFestivals(
-      diary.db,
-      [...request.add, ...request.merge],
-      importId,
-    );
+    const festivals = await findFestivals(diary, [
+      ...request.add,
+      ...request.merge,
+    ]);
     const festivalIds = new Map(
       festivals.flatMap(({id, sets}) => sets.map(set => [set, id])),
     );
@@ -93,20 +95,28 @@ export function saveImport(
       addedCount: added.length,
       mergedCount: request.merge.length - unmatched.length,
     };
-    const concerts = (await change.transitions('concert')).map(
-      ({id, before, after}) => ({
-        importId,
-        concertId: id,
-        merged: before && after && JSON.stringify(mergedFields(before, after)),
-      }),
-    );
     change.runLocally([
       ...putRows('imports', [done]),
-      ...putRows('importedConcerts', concerts),
+      ...putRows('importedRecords', await rowsForUndoing(change, importId)),
       ...markReviewed(eventKeys, importId),
     ]);
     return done;
   });
+}
+
+async function rowsForUndoing(
+  change: Change,
+  importId: string,
+): Promise<TableRow[]> {
+  const rows: TableRow[] = [];
+  for (const kind of IMPORTED_KINDS) {
+    for (const {id, before, after} of await change.transitions(kind)) {
+      const merged =
+        before && after && JSON.stringify(mergedFields(before, after));
+      rows.push({importId, id, kind, merged});
+    }
+  }
+  return rows;
 }
 
 function mergedFields(before: AnyFields, after: AnyFields): MergedFields {

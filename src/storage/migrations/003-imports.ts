@@ -7,12 +7,13 @@ export const importTables: string[] = [
     addedCount INTEGER NOT NULL,
     mergedCount INTEGER NOT NULL
   )`,
-  // `merged` is null for a show that the import added, and otherwise its `MergedFields` as JSON.
-  `CREATE TABLE importedConcerts (
+  // `merged` is null for a record that the import added, and otherwise its `MergedFields` as JSON.
+  `CREATE TABLE importedRecords (
     importId TEXT NOT NULL REFERENCES imports ON DELETE CASCADE,
-    concertId TEXT NOT NULL,
+    id TEXT NOT NULL,
+    kind TEXT NOT NULL,
     merged TEXT,
-    PRIMARY KEY (importId, concertId)
+    PRIMARY KEY (importId, id)
   ) WITHOUT ROWID`,
   `CREATE TABLE reviewedEvents (
     eventKey TEXT PRIMARY KEY,

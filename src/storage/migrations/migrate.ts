@@ -9,7 +9,7 @@ import {cardTables} from './005-cards';
 import {reminderIndexes} from './006-reminders';
 
 /** A database's version is how many of these it has run. A released one is never edited. */
-export const MIGRATIONS: string[][] = [
+const MIGRATIONS: string[][] = [
   diaryTables,
   planTables,
   importTables,

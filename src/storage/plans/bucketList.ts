@@ -6,7 +6,7 @@ import {
   type BucketItemDraft,
   type Ticket,
 } from '../../domain/plans/bucket';
-import {checked} from '../../domain/plans/checked';
+import {checked} from '../../domain/checked';
 import {dateOf, earliestShows} from '../../domain/plans/goals';
 import {
   festivalTarget,

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type {Candidate, Goal} from '../../domain/plans/goals';
 import type {Diary} from '../Diary';
 import type {Change} from '../records/Change';
-import {forIds, putRows} from '../sql';
+import {deleteRows, putRows} from '../sql';
 import {joinDoneShow} from './readGoals';
 
 /** A tick that has yet to be celebrated. */
@@ -33,8 +33,6 @@ export function readFreshTicks(diary: Diary): Promise<FreshTick[]> {
 
 export function clearFreshTicks(diary: Diary, ids: string[]): Promise<void> {
   return diary.write(change =>
-    change.runLocally(
-      forIds(ids, list => sql`DELETE FROM freshTicks WHERE id IN ${list}`),
-    ),
+    change.runLocally(deleteRows('freshTicks', ids)),
   );
 }

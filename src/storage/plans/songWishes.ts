@@ -5,7 +5,7 @@ import {
   type SongWish,
   type SongWishDraft,
 } from '../../domain/plans/bucket';
-import {checked} from '../../domain/plans/checked';
+import {checked} from '../../domain/checked';
 import {Refusal} from '../../domain/Refusal';
 import {stageArtist} from '../concerts/stageConcert';
 import type {Diary} from '../Diary';

@@ -24,11 +24,18 @@ interface EditedShow {
   after: Candidate | null;
 }
 
+/**
+ * Saving a show ticks `allMatches`. A change that only passes over it, such as a rename, ticks `newMatches`,
+ * which leaves open a goal to see its act again.
+ */
+export type TickRule = 'allMatches' | 'newMatches';
+
 /** Ticks what the saved shows bring, and reopens what they no longer do. */
 export async function stageTicks(
   change: Change,
   concerts: Transition<'concert'>[],
   today: Day,
+  rule: TickRule,
 ): Promise<void> {
   const edits = await withFestivalNames(change, concerts);
   const goals = await readGoalsAtStake(change, edits, today);
@@ -36,6 +43,11 @@ export async function stageTicks(
     return;
   }
 
+  const editsById = new Map(edits.map(edit => [edit.id, edit]));
+  const metBefore = ({id}: Candidate, goal: Goal): boolean => {
+    const before = editsById.get(id)?.before;
+    return Boolean(before && isAttended(before, today) && meets(before, goal));
+  };
   const saved = compact(edits.map(edit => edit.after)).filter(show =>
     isAttended(show, today),
   );
@@ -44,10 +56,10 @@ export async function stageTicks(
     earliestShows(
       goals.filter(goal => !goal.doneConcertId),
       saved,
+      (show, goal) => rule === 'allMatches' || !metBefore(show, goal),
     ),
   );
 
-  const editsById = new Map(edits.map(edit => [edit.id, edit]));
   const editOf = (goal: Goal): EditedShow | undefined =>
     editsById.get(goal.doneConcertId ?? '');
   const undone = goals.filter(goal => undoes(editOf(goal), goal, today));

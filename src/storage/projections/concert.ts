@@ -1,4 +1,9 @@
-import {billOf, photosOf} from '../../domain/concertFields';
+import {
+  attendanceOf,
+  billOf,
+  photosOf,
+  songsOf,
+} from '../../domain/concertFields';
 import {minutesIntoNight, monthOf, precisionOf} from '../../domain/dates';
 import {matchKeyInId, songIdOf} from '../../domain/ids';
 import {matchKey} from '../../domain/names';
@@ -35,13 +40,13 @@ function row(fields: Fields<'concert'>, id: string): TableRow | null {
     month: monthOf(date),
     outing: outingOf(fields, id),
     sortKey: sortKeyOf(fields, id),
-    ...attendanceOf(fields),
+    ...attendanceColumns(fields),
   };
 }
 
 // These rows repeat the show's date and `attendedAfter`, so that counting them needs no join.
 function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
-  const attendance = attendanceOf(fields);
+  const attendance = attendanceColumns(fields);
   // At a screening nobody is seen, and nothing is heard, live.
   const liveAttendance =
     fields.type === 'screening'
@@ -51,7 +56,7 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
 
   const bill = billOf(fields);
   const companionIds = membersOf(fields, 'companion').map(([id]) => id);
-  const songs = (fields.setlist ?? []).map(song => ({
+  const songs = songsOf(fields).map(song => ({
     ...song,
     id: songIdOf(song.artistId, song.title),
     titleKey: matchKey(song.title),
@@ -106,19 +111,12 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
   };
 }
 
-function attendanceOf(fields: Fields<'concert'>): {
+function attendanceColumns(fields: Fields<'concert'>): {
   date: string;
   attendedAfter: string | null;
 } {
-  const date = fields.date ?? '';
-  return {
-    date,
-    attendedAfter: attendedAfter({
-      date,
-      cancelled: Boolean(fields.cancelled),
-      markedSeen: Boolean(fields.markedSeen),
-    }),
-  };
+  const attendance = attendanceOf(fields);
+  return {date: attendance.date, attendedAfter: attendedAfter(attendance)};
 }
 
 /**

@@ -71,7 +71,10 @@ export class Change {
     this.editOf(kind, id).isRemoval = true;
   }
 
-  /** Brings a removed record back from its tombstone, with the values that it had. */
+  /**
+   * Brings a removed record back from its tombstone, with the values that it had. On a record that is being
+   * made, it outranks an earlier removal that this device has yet to hear of.
+   */
   restore(kind: RecordKind, id: string): void {
     this.editOf(kind, id).isRestoration = true;
   }

@@ -1,3 +1,4 @@
+import {omit} from 'es-toolkit/object';
 import {isNil} from 'es-toolkit/predicate';
 import type {AnyFields, DiaryRecord, RecordKind} from '../../domain/records';
 import {
@@ -36,11 +37,16 @@ export function fieldsAfter(
   if (edit.isRemoval) {
     return null;
   }
-  const kept =
-    stored && (edit.isRestoration || !isTombstone(stored))
-      ? valuesOf(stored)
-      : {};
-  return {...edit.fillers, ...kept, ...edit.values};
+  if (!stored || (isTombstone(stored) && !edit.isRestoration)) {
+    return {...edit.fillers, ...edit.values};
+  }
+  // The first line keeps the cleared fields, which tell a removed act from one that was never on the bill.
+  return {
+    ...omit(stored.fields, ['deletedAt']),
+    ...edit.fillers,
+    ...valuesOf(stored),
+    ...edit.values,
+  };
 }
 
 /** The record with a new stamp on each field that really changed, or null if none did. */
@@ -69,6 +75,9 @@ export function applyEdit(
     stamps: {},
   };
   const changes = changedFields(record.fields, after);
+  if (!stored && edit.isRestoration) {
+    changes.deletedAt = null;
+  }
   return Object.keys(changes).length > 0
     ? withStampedChanges(record, changes, source)
     : null;

@@ -6,15 +6,11 @@ import {
   isClearedStamp,
   restoredStamp,
   TEXT_FIELDS,
+  versionPrefix,
   type TextField,
 } from '../../domain/stamps';
 
 export type MergeSource = 'pull' | 'backup';
-
-/** Starts the name of each field that holds another version of `field`. */
-export function versionPrefix(field: TextField): string {
-  return `version/${field}/`;
-}
 
 /**
  * The one merge: field by field, the higher stamp wins, and a note or setlist that loses is kept as another

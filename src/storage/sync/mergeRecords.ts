@@ -1,6 +1,6 @@
 import {difference} from 'es-toolkit/array';
-import {pickBy} from 'es-toolkit/object';
-import {isEqual} from 'es-toolkit/predicate';
+import {pick, pickBy} from 'es-toolkit/object';
+import {isEmptyObject, isEqual} from 'es-toolkit/predicate';
 import {membersOf, type DiaryRecord, type Fields} from '../../domain/records';
 import {isClearedStamp} from '../../domain/stamps';
 import type {Statement} from '../../services/database';
@@ -55,7 +55,27 @@ export function mergeBackup(
         change.fill(ours.kind, ours.id, clearedValues);
       }
     }
+    stageRelinking(change, merges);
   });
+}
+
+/** Deleting a show reopened its goals, and deleting a festival let go of its shows. Undeleting undoes both. */
+function stageRelinking(change: Change, merges: Merge[]): void {
+  const undeletedIds = new Set<unknown>(
+    merges
+      .filter(({ours}) => !ours || isTombstone(ours))
+      .map(({theirs}) => theirs.id),
+  );
+  for (const {ours, theirs} of merges) {
+    // A goal that was changed to another target has a new `createdAt`.
+    if (ours && ours.fields.createdAt === theirs.fields.createdAt) {
+      const links = pick(theirs.fields, ['doneConcertId', 'festivalId']);
+      const lostLinks = pickBy(links, id => undeletedIds.has(id));
+      if (!isEmptyObject(lostLinks)) {
+        change.fill(ours.kind, ours.id, lostLinks);
+      }
+    }
+  }
 }
 
 async function mergeRecords(

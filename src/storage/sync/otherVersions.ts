@@ -2,11 +2,10 @@ import {uniqWith} from 'es-toolkit/array';
 import {isEqual, isNil} from 'es-toolkit/predicate';
 import type {AnyFields, StoredSong} from '../../domain/records';
 import {Refusal} from '../../domain/Refusal';
-import {TEXT_FIELDS} from '../../domain/stamps';
+import {TEXT_FIELDS, versionPrefix} from '../../domain/stamps';
 import {changeConcerts} from '../concerts/changeConcerts';
 import type {Diary} from '../Diary';
 import {readRecords} from '../records/readRecords';
-import {versionPrefix} from './mergeRecord';
 
 /** A note or setlist that lost a merge, and waits on its show for the user's choice. */
 export type OtherVersion = {id: string} & (

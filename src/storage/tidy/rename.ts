@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import type {z} from 'zod';
+import {checked} from '../../domain/checked';
 import {venueFieldsOf} from '../../domain/concertFields';
 import {nameSchema, venueSchema} from '../../domain/concertSchema';
 import {artistIdOf, companionIdOf, songIdOf, venueIdOf} from '../../domain/ids';
@@ -108,17 +108,6 @@ async function readHolder(
 ): Promise<UsedName | undefined> {
   const uses = await db.query(sql`${recordsUsing(kind, id)} LIMIT 1`);
   return uses.length > 0 ? (await readUsedNames(db, kind, [id]))[0] : undefined;
-}
-
-function checked<Value>(schema: z.ZodType<Value>, input: unknown): Value {
-  const result = schema.safeParse(input);
-  if (!result.success) {
-    throw new Refusal(
-      'invalid',
-      result.error.issues.map(issue => issue.message).join(' '),
-    );
-  }
-  return result.data;
 }
 
 function found<Row>(row: Row | undefined): Row {

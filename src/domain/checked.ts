@@ -1,5 +1,5 @@
 import type {z} from 'zod';
-import {Refusal} from '../Refusal';
+import {Refusal} from './Refusal';
 
 /** The value as its schema tidies it, or a refusal with the first thing wrong. */
 export function checked<Value>(schema: z.ZodType<Value>, value: Value): Value {
