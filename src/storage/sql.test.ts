@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import {AndroidSqlite} from '../../test/fakes/AndroidSqlite';
-import {integer, putRows, queryByIds} from './sql';
+import {putRows, queryByIds} from './sql';
 
 test('the tests run on the SQLite of Android 11', async () => {
   expect(
@@ -14,10 +14,10 @@ test('a bare number in a query is text, as on Android', async () => {
   ).toEqual([{isEqual: 0}]);
 });
 
-test('integer() makes it a number again', async () => {
+test('a cast makes it a number again', async () => {
   expect(
     await new AndroidSqlite().query(
-      sql`SELECT 1 + 1 = ${integer(2)} AS isEqual`,
+      sql`SELECT 1 + 1 = CAST(${2} AS INTEGER) AS isEqual`,
     ),
   ).toEqual([{isEqual: 1}]);
 });

@@ -18,11 +18,6 @@ export type TableRow = Record<
   string | number | boolean | null | undefined
 >;
 
-/** Android binds a query's values as text, and text never equals a computed number such as count(*). */
-export function integer(value: number): Sql {
-  return sql`CAST(${value} AS INTEGER)`;
-}
-
 /** True for the rows of `table` whose show is attended by `today`. See `attendedAfter` in the domain. */
 export function attended(table: string, today: Day): Sql {
   return sql`${raw(table)}.attendedAfter < ${today}`;

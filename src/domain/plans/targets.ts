@@ -21,6 +21,10 @@ export function festivalTarget(name: string): Target {
   );
 }
 
+export function isFestivalTarget({targetKey}: Target): boolean {
+  return targetKey.startsWith('festival:');
+}
+
 export function targetOfItem(
   kind: BucketKind,
   label: string,

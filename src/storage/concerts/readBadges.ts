@@ -76,7 +76,7 @@ function readStandings(diary: Diary, ids: string[]): Promise<StandingRow[]> {
 }
 
 /** Each attended show's place in the diary, counting from 1, by its sort key. */
-export async function readShowNumbers(
+async function readShowNumbers(
   diary: Diary,
   sortKeys: string[],
 ): Promise<Map<string, number>> {

@@ -1,12 +1,15 @@
 import type {Concert, ConcertDraft} from '../../domain/concert';
+import {concertFieldsOf} from '../../domain/concertFields';
 import {mergeDrafts} from '../../domain/mergeDrafts';
 import {Refusal} from '../../domain/Refusal';
 import type {VenueDraft} from '../../domain/venue';
 import type {Diary} from '../Diary';
 import type {Change} from '../records/Change';
+import {readRecords} from '../records/readRecords';
 import {changeConcerts} from './changeConcerts';
 import {duplicateKey, findDuplicates} from './findDuplicates';
 import {readConcert} from './readConcerts';
+import {spareArrivals} from './spareArrivals';
 import {
   stageConcertEdit,
   stageNewConcert,
@@ -41,12 +44,10 @@ export function saveConcert(
       return {status: 'duplicate', existing};
     }
 
-    if (!original) {
-      stageNewConcert(change, id, draft, diary.services.clock.now());
-    } else if ((await change.read('concert', [id])).has(id)) {
-      stageConcertEdit(change, id, original, draft);
+    if (original) {
+      await stageFormEdit(change, id, original, draft);
     } else {
-      throw new Refusal('missing', DELETED);
+      stageNewConcert(change, id, draft, diary.services.clock.now());
     }
     if (originalVenue && draft.venue) {
       stageVenueEdit(change, originalVenue, draft.venue);
@@ -74,6 +75,24 @@ export function mergeIntoConcert(
 
 export function deleteConcert(diary: Diary, id: string): Promise<void> {
   return changeConcerts(diary, change => change.remove('concert', id));
+}
+
+async function stageFormEdit(
+  change: Change,
+  id: string,
+  original: ConcertDraft,
+  edited: ConcertDraft,
+): Promise<void> {
+  const [stored] = await readRecords(change.db, [id]);
+  if (!stored) {
+    throw new Refusal('missing', DELETED);
+  }
+  stageConcertEdit(change, id, original, edited);
+  change.set(
+    'concert',
+    id,
+    spareArrivals(stored, concertFieldsOf(original), concertFieldsOf(edited)),
+  );
 }
 
 async function readDuplicate(

@@ -1,4 +1,4 @@
-import {compact, uniq} from 'es-toolkit/array';
+import {compact, keyBy, partition, uniq} from 'es-toolkit/array';
 import sql from 'sql-template-tag';
 import type {Day} from '../../domain/dates';
 import {
@@ -10,7 +10,7 @@ import {
   type Candidate,
   type Goal,
 } from '../../domain/plans/goals';
-import {targetsOfShow} from '../../domain/plans/targets';
+import {isFestivalTarget, targetsOfShow} from '../../domain/plans/targets';
 import type {Fields} from '../../domain/records';
 import type {Diary} from '../Diary';
 import type {Change, Transition} from '../records/Change';
@@ -90,9 +90,16 @@ export async function stageTicks(
 export function catchUpTicks(diary: Diary): Promise<void> {
   return diary.write(async change => {
     const today = diary.today();
-    const open = (await readAllGoals(diary.db, today)).filter(
-      goal => !goal.doneConcertId,
+    const [done, waiting] = partition(
+      await readAllGoals(diary.db, today),
+      goal => goal.doneConcertId !== null,
     );
+    const mistaken = await findMistakenTicks(diary, done);
+    mistaken.forEach(goal =>
+      change.set(goal.kind, goal.id, {doneConcertId: null}),
+    );
+
+    const open = [...waiting, ...mistaken];
     if (open.length > 0) {
       const shows = await readCandidates(
         diary.db,
@@ -100,6 +107,32 @@ export function catchUpTicks(diary: Diary): Promise<void> {
       );
       stageFreshTicks(change, earliestShows(open, shows, isSinceAdded));
     }
+  });
+}
+
+/**
+ * Ticks made while another device edited their show away. Only those that catching up would make again count,
+ * since half of a rename can look the same. A deleted festival's shows keep their tick.
+ */
+async function findMistakenTicks({db}: Diary, done: Goal[]): Promise<Goal[]> {
+  if (done.length === 0) {
+    return [];
+  }
+  const shows = keyBy(
+    await readCandidates(
+      db,
+      sql`concerts.id IN (SELECT doneConcertId FROM goals)`,
+    ),
+    show => show.id,
+  );
+  return done.filter(goal => {
+    const show = shows[goal.doneConcertId ?? ''];
+    return (
+      show &&
+      isSinceAdded(show, goal) &&
+      !isFestivalTarget(goal) &&
+      !meets(show, goal)
+    );
   });
 }
 

@@ -89,6 +89,19 @@ describe('an artist', () => {
     });
   });
 
+  test('takes no graduation from an unused name', async () => {
+    const {diary} = await openDiary({shows: [{artist: 'Wolf Alise'}]});
+    await diary.write(change =>
+      change.set('artist', artistIdOf('Wolf Alice'), {markedGraduated: true}),
+    );
+
+    const {id} = await rename(diary, FIX_ARTIST);
+
+    expect(await readRecords(diary.db, [id])).toMatchObject([
+      {fields: {markedGraduated: null}},
+    ]);
+  });
+
   test('keeps a manual graduation through a merge', async () => {
     const {diary} = await openDiary({shows: [{artist: 'Wolf Alise'}, {}]});
     await diary.write(change =>

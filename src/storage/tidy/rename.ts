@@ -68,7 +68,13 @@ const TARGETS: Record<
 > = {
   async artist(change, {id, name}) {
     const toId = artistIdOf(name);
-    const fields = {...(await change.read('artist', [id])).get(id), name};
+    const fields = {
+      externalId: null,
+      imageUrl: null,
+      markedGraduated: null,
+      ...(await change.read('artist', [id])).get(id),
+      name,
+    };
     return {
       id: toId,
       stageMove: () => change.set('artist', toId, fields),
