@@ -9,16 +9,14 @@ const MAX_VARIABLES = 999;
 /** Leaves a statement room for variables besides its list of ids. */
 const IDS_PER_STATEMENT = 900;
 
+/** As SQLite writes it. */
+export const NO_LIMIT = -1;
+
 /** Undefined is stored as NULL, and a boolean as 1 or 0. */
 export type TableRow = Record<
   string,
   string | number | boolean | null | undefined
 >;
-
-/** Android binds a query's values as text, and text never equals a computed number such as count(*). */
-export function integer(value: number): Sql {
-  return sql`CAST(${value} AS INTEGER)`;
-}
 
 /** True for the rows of `table` whose show is attended by `today`. See `attendedAfter` in the domain. */
 export function attended(table: string, today: Day): Sql {
@@ -31,7 +29,7 @@ export function allOf(conditions: (Sql | false | null | undefined)[]): Sql {
 }
 
 /** One statement for each batch of ids, which `build` receives as a bracketed list for IN. */
-export function forIds(ids: string[], build: (list: Sql) => Sql): Sql[] {
+function forIds(ids: string[], build: (list: Sql) => Sql): Sql[] {
   return chunk(ids, IDS_PER_STATEMENT).map(batch =>
     build(join(batch, ',', '(', ')')),
   );

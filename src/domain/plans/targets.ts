@@ -1,4 +1,4 @@
-import {billOf} from '../concertFields';
+import {billOf, songsOf} from '../concertFields';
 import {artistIdOf, keysInVenueId, songIdOf, venueIdOf} from '../ids';
 import {matchKey} from '../names';
 import type {BucketKind, Fields} from '../records';
@@ -19,6 +19,10 @@ export function festivalTarget(name: string): Target {
   return anywhere(
     `festival:${matchKey(key.replace(EDITION_WORDS, ' ')) || key}`,
   );
+}
+
+export function isFestivalTarget({targetKey}: Target): boolean {
+  return targetKey.startsWith('festival:');
 }
 
 export function targetOfItem(
@@ -46,9 +50,7 @@ export function targetsOfShow(
       ? []
       : [
           ...billOf(show).map(act => act.artistId),
-          ...(show.setlist ?? []).map(song =>
-            songIdOf(song.artistId, song.title),
-          ),
+          ...songsOf(show).map(song => songIdOf(song.artistId, song.title)),
         ];
   return [
     ...liveIds.map(anywhere),

@@ -1,11 +1,15 @@
 import type {Concert, ConcertDraft} from '../../domain/concert';
+import {concertFieldsOf} from '../../domain/concertFields';
 import {mergeDrafts} from '../../domain/mergeDrafts';
 import {Refusal} from '../../domain/Refusal';
 import type {VenueDraft} from '../../domain/venue';
 import type {Diary} from '../Diary';
+import type {Change} from '../records/Change';
+import {readRecords} from '../records/readRecords';
 import {changeConcerts} from './changeConcerts';
 import {duplicateKey, findDuplicates} from './findDuplicates';
 import {readConcert} from './readConcerts';
+import {spareArrivals} from './spareArrivals';
 import {
   stageConcertEdit,
   stageNewConcert,
@@ -34,24 +38,23 @@ export function saveConcert(
   request: SaveRequest,
 ): Promise<SaveResult> {
   const {id, draft, original, originalVenue} = request;
-  return changeConcerts(diary, async (change): Promise<SaveResult> => {
+  const save = async (change: Change): Promise<SaveResult> => {
     const existing = await readDuplicate(diary, request);
     if (existing) {
       return {status: 'duplicate', existing};
     }
 
-    if (!original) {
-      stageNewConcert(change, id, draft, diary.services.clock.now());
-    } else if ((await change.read('concert', [id])).has(id)) {
-      stageConcertEdit(change, id, original, draft);
+    if (original) {
+      await stageFormEdit(change, id, original, draft);
     } else {
-      throw new Refusal('missing', DELETED);
+      stageNewConcert(change, id, draft, diary.services.clock.now());
     }
     if (originalVenue && draft.venue) {
       stageVenueEdit(change, originalVenue, draft.venue);
     }
     return {status: 'saved'};
-  });
+  };
+  return changeConcerts(diary, save, 'allMatches');
 }
 
 /** Fills the blanks of a saved show from a draft. */
@@ -60,17 +63,36 @@ export function mergeIntoConcert(
   id: string,
   draft: ConcertDraft,
 ): Promise<void> {
-  return changeConcerts(diary, async change => {
+  const merge = async (change: Change): Promise<void> => {
     const existing = await readConcert(diary, id);
     if (!existing) {
       throw new Refusal('missing', DELETED);
     }
     stageConcertEdit(change, id, existing, mergeDrafts(existing, draft));
-  });
+  };
+  return changeConcerts(diary, merge, 'allMatches');
 }
 
 export function deleteConcert(diary: Diary, id: string): Promise<void> {
   return changeConcerts(diary, change => change.remove('concert', id));
+}
+
+async function stageFormEdit(
+  change: Change,
+  id: string,
+  original: ConcertDraft,
+  edited: ConcertDraft,
+): Promise<void> {
+  const [stored] = await readRecords(change.db, [id]);
+  if (!stored) {
+    throw new Refusal('missing', DELETED);
+  }
+  stageConcertEdit(change, id, original, edited);
+  change.set(
+    'concert',
+    id,
+    spareArrivals(stored, concertFieldsOf(original), concertFieldsOf(edited)),
+  );
 }
 
 async function readDuplicate(

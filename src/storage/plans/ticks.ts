@@ -1,4 +1,4 @@
-import {compact, uniq} from 'es-toolkit/array';
+import {compact, keyBy, partition, uniq} from 'es-toolkit/array';
 import sql from 'sql-template-tag';
 import type {Day} from '../../domain/dates';
 import {
@@ -10,7 +10,7 @@ import {
   type Candidate,
   type Goal,
 } from '../../domain/plans/goals';
-import {targetsOfShow} from '../../domain/plans/targets';
+import {isFestivalTarget, targetsOfShow} from '../../domain/plans/targets';
 import type {Fields} from '../../domain/records';
 import type {Diary} from '../Diary';
 import type {Change, Transition} from '../records/Change';
@@ -24,11 +24,18 @@ interface EditedShow {
   after: Candidate | null;
 }
 
+/**
+ * Saving a show ticks `allMatches`. A change that only passes over it, such as a rename, ticks `newMatches`,
+ * which leaves open a goal to see its act again.
+ */
+export type TickRule = 'allMatches' | 'newMatches';
+
 /** Ticks what the saved shows bring, and reopens what they no longer do. */
 export async function stageTicks(
   change: Change,
   concerts: Transition<'concert'>[],
   today: Day,
+  rule: TickRule,
 ): Promise<void> {
   const edits = await withFestivalNames(change, concerts);
   const goals = await readGoalsAtStake(change, edits, today);
@@ -36,6 +43,11 @@ export async function stageTicks(
     return;
   }
 
+  const editsById = new Map(edits.map(edit => [edit.id, edit]));
+  const metBefore = ({id}: Candidate, goal: Goal): boolean => {
+    const before = editsById.get(id)?.before;
+    return Boolean(before && isAttended(before, today) && meets(before, goal));
+  };
   const saved = compact(edits.map(edit => edit.after)).filter(show =>
     isAttended(show, today),
   );
@@ -44,10 +56,10 @@ export async function stageTicks(
     earliestShows(
       goals.filter(goal => !goal.doneConcertId),
       saved,
+      (show, goal) => rule === 'allMatches' || !metBefore(show, goal),
     ),
   );
 
-  const editsById = new Map(edits.map(edit => [edit.id, edit]));
   const editOf = (goal: Goal): EditedShow | undefined =>
     editsById.get(goal.doneConcertId ?? '');
   const undone = goals.filter(goal => undoes(editOf(goal), goal, today));
@@ -78,9 +90,16 @@ export async function stageTicks(
 export function catchUpTicks(diary: Diary): Promise<void> {
   return diary.write(async change => {
     const today = diary.today();
-    const open = (await readAllGoals(diary.db, today)).filter(
-      goal => !goal.doneConcertId,
+    const [done, waiting] = partition(
+      await readAllGoals(diary.db, today),
+      goal => goal.doneConcertId !== null,
     );
+    const mistaken = await findMistakenTicks(diary, done);
+    mistaken.forEach(goal =>
+      change.set(goal.kind, goal.id, {doneConcertId: null}),
+    );
+
+    const open = [...waiting, ...mistaken];
     if (open.length > 0) {
       const shows = await readCandidates(
         diary.db,
@@ -88,6 +107,32 @@ export function catchUpTicks(diary: Diary): Promise<void> {
       );
       stageFreshTicks(change, earliestShows(open, shows, isSinceAdded));
     }
+  });
+}
+
+/**
+ * Ticks made while another device edited their show away. Only those that catching up would make again count,
+ * since half of a rename can look the same. A deleted festival's shows keep their tick.
+ */
+async function findMistakenTicks({db}: Diary, done: Goal[]): Promise<Goal[]> {
+  if (done.length === 0) {
+    return [];
+  }
+  const shows = keyBy(
+    await readCandidates(
+      db,
+      sql`concerts.id IN (SELECT doneConcertId FROM goals)`,
+    ),
+    show => show.id,
+  );
+  return done.filter(goal => {
+    const show = shows[goal.doneConcertId ?? ''];
+    return (
+      show &&
+      isSinceAdded(show, goal) &&
+      !isFestivalTarget(goal) &&
+      !meets(show, goal)
+    );
   });
 }
 
