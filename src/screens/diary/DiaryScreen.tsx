@@ -1,13 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {ConcertType} from '../../domain/concert';
 import {useGetDiaryInfiniteQuery} from '../../state/diaryApi';
-import {space} from '../../theme/metrics';
 import {Button} from '../../ui/Button';
 import {ChoiceChips, type Choice} from '../../ui/ChoiceChips';
+import {Controls} from '../../ui/Controls';
 import {EmptyState} from '../../ui/EmptyState';
-import {TextBox} from '../../ui/form/TextBox';
+import {SearchBox} from '../../ui/form/SearchBox';
 import {Loaded} from '../../ui/Loaded';
 import {RoundButton} from '../../ui/RoundButton';
 import {Screen} from '../../ui/Screen';
@@ -77,16 +76,14 @@ export function DiaryScreen(): ReactNode {
         )}
       </TabHeader>
       {hasShows && (
-        <View style={styles.filters}>
+        <Controls>
           {isSearching && (
-            <TextBox
+            <SearchBox
               autoFocus
               label="Search your diary"
               placeholder="Artist, venue, song, friend or note"
-              autoCapitalize="none"
-              returnKeyType="search"
               value={search}
-              onChangeText={setSearch}
+              onChange={setSearch}
             />
           )}
           <ChoiceChips
@@ -96,7 +93,7 @@ export function DiaryScreen(): ReactNode {
             value={type}
             onChange={setType}
           />
-        </View>
+        </Controls>
       )}
       <Loaded query={shown}>
         {({pages}) =>
@@ -136,11 +133,3 @@ export function DiaryScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {
-    gap: space.sm,
-    paddingHorizontal: space.gutter,
-    paddingBottom: space.xs,
-  },
-});

@@ -3,15 +3,15 @@ import {ratingsAfter, type Shortlist} from '../../domain/plans/battle';
 import type {ScreenProps} from '../../navigation/routes';
 import {useGetContendersQuery, useGetMatchesQuery} from '../../state/battleApi';
 import {BarHeader} from '../../ui/BarHeader';
+import {Controls} from '../../ui/Controls';
 import {Loaded} from '../../ui/Loaded';
 import {Screen} from '../../ui/Screen';
+import {Segments} from '../../ui/Segments';
 import {Duel} from './components/battle/Duel';
 import {POOLS} from './components/battle/pools';
 import {Ranking} from './components/battle/Ranking';
 import {ShortlistChips} from './components/battle/ShortlistChips';
 import {TooFewEntries} from './components/battle/TooFewEntries';
-import {Controls} from './components/Controls';
-import {Segments} from './components/Segments';
 
 const VIEWS = ['Battle', 'Ranking'] as const;
 

@@ -5,7 +5,9 @@ import type {ScreenProps} from '../../navigation/routes';
 import {useGetBucketListQuery} from '../../state/bucketApi';
 import {BarHeader} from '../../ui/BarHeader';
 import {Button} from '../../ui/Button';
+import {CardList} from '../../ui/CardList';
 import {ChoiceChips, type Choice} from '../../ui/ChoiceChips';
+import {Controls} from '../../ui/Controls';
 import {EmptyState} from '../../ui/EmptyState';
 import {Loaded} from '../../ui/Loaded';
 import {RoundButton} from '../../ui/RoundButton';
@@ -13,8 +15,6 @@ import {Screen} from '../../ui/Screen';
 import {BucketCard} from './components/bucket/BucketCard';
 import {BucketProgress} from './components/bucket/BucketProgress';
 import {KIND_ICONS} from './components/bucket/kinds';
-import {CardList} from '../../ui/CardList';
-import {Controls} from './components/Controls';
 
 const KIND_FILTERS: Choice<BucketKind | null>[] = [
   {value: null, label: 'All'},

@@ -1,10 +1,7 @@
 import type {ReactNode} from 'react';
 import type {ScreenProps} from '../../navigation/routes';
 import {useGetFestivalQuery} from '../../state/festivalApi';
-import {BarHeader} from '../../ui/BarHeader';
-import {EmptyState} from '../../ui/EmptyState';
-import {Loaded} from '../../ui/Loaded';
-import {Screen} from '../../ui/Screen';
+import {NotFoundPage} from '../../ui/NotFoundPage';
 import {Planner} from './components/festival/Planner';
 
 export function FestivalScreen({route}: ScreenProps<'Festival'>): ReactNode {
@@ -13,17 +10,11 @@ export function FestivalScreen({route}: ScreenProps<'Festival'>): ReactNode {
     return <Planner key={query.data.id} festival={query.data} />;
   }
   return (
-    <Screen>
-      <BarHeader />
-      <Loaded query={query}>
-        {() => (
-          <EmptyState
-            picture="tent"
-            title="Not in your plans"
-            message="This festival has been deleted."
-          />
-        )}
-      </Loaded>
-    </Screen>
+    <NotFoundPage
+      query={query}
+      picture="tent"
+      title="Not in your plans"
+      message="This festival has been deleted."
+    />
   );
 }

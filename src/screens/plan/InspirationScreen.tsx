@@ -7,22 +7,22 @@ import {
 } from '../../domain/inspiration/ideas';
 import {isSameTarget, targetOfItem} from '../../domain/plans/targets';
 import {TIER_LABELS} from '../../domain/venue';
+import type {ScreenProps} from '../../navigation/routes';
 import {useServices} from '../../services/ServicesContext';
 import {
   useGetBucketListQuery,
   useSaveBucketItemMutation,
 } from '../../state/bucketApi';
-import type {ScreenProps} from '../../navigation/routes';
 import {BarHeader} from '../../ui/BarHeader';
+import {CardList} from '../../ui/CardList';
 import {ChoiceChips, type Choice} from '../../ui/ChoiceChips';
+import {Controls} from '../../ui/Controls';
+import {ItemCard} from '../../ui/ItemCard';
 import {Loaded} from '../../ui/Loaded';
 import {Notice} from '../../ui/Notice';
 import {Screen} from '../../ui/Screen';
+import {Segments} from '../../ui/Segments';
 import {Thumbnail} from '../../ui/Thumbnail';
-import {CardList} from '../../ui/CardList';
-import {Controls} from './components/Controls';
-import {ItemCard} from './components/ItemCard';
-import {Segments} from './components/Segments';
 import {ToggleIcon} from './components/ToggleIcon';
 
 const VIEWS = ['Venues', 'Festivals'] as const;

@@ -7,9 +7,11 @@ import {
 } from '../../state/bucketApi';
 import {BarHeader} from '../../ui/BarHeader';
 import {Button} from '../../ui/Button';
+import {CardList} from '../../ui/CardList';
 import {ConfirmSheet} from '../../ui/ConfirmSheet';
 import {EmptyState} from '../../ui/EmptyState';
 import {IconButton} from '../../ui/IconButton';
+import {ItemCard} from '../../ui/ItemCard';
 import {Loaded} from '../../ui/Loaded';
 import {RoundButton} from '../../ui/RoundButton';
 import {Screen} from '../../ui/Screen';
@@ -17,8 +19,6 @@ import {Thumbnail} from '../../ui/Thumbnail';
 import {useFormat} from '../../ui/useFormat';
 import {useSheet} from '../../ui/useSheet';
 import {SongWishSheet} from './components/bucket/SongWishSheet';
-import {CardList} from '../../ui/CardList';
-import {ItemCard} from './components/ItemCard';
 
 export function SongWishesScreen({
   navigation,

@@ -6,12 +6,12 @@ import {useGetCardGroupQuery} from '../../state/cardsApi';
 import {space} from '../../theme/metrics';
 import {Button} from '../../ui/Button';
 import {ChoiceChips} from '../../ui/ChoiceChips';
+import {Controls} from '../../ui/Controls';
 import {Loaded} from '../../ui/Loaded';
 import {Notice} from '../../ui/Notice';
 import {Screen} from '../../ui/Screen';
 import {TabHeader} from '../../ui/TabHeader';
 import {useAddConcert} from '../diary/useAddConcert';
-import {Controls} from '../stats/components/Controls';
 import {CardTile} from './components/CardTile';
 
 const GROUPS = (Object.keys(CARD_GROUPS) as CardGroup[]).map(group => ({

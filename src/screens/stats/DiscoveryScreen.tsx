@@ -2,10 +2,10 @@ import {useState, type ReactNode} from 'react';
 import {useGetDiscoveriesInfiniteQuery} from '../../state/statsApi';
 import {BarHeader} from '../../ui/BarHeader';
 import {ChoiceChips, type Choice} from '../../ui/ChoiceChips';
+import {Controls} from '../../ui/Controls';
 import {EmptyState} from '../../ui/EmptyState';
 import {PagedList} from '../../ui/PagedList';
 import {Screen} from '../../ui/Screen';
-import {Controls} from './components/Controls';
 import {TimelineEntry} from './components/discovery/TimelineEntry';
 import {useFreeCut} from './useFreeCut';
 

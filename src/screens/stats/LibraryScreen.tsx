@@ -3,9 +3,9 @@ import type {SubjectKind} from '../../domain/scope';
 import type {ScreenProps} from '../../navigation/routes';
 import {BarHeader} from '../../ui/BarHeader';
 import {ChoiceChips} from '../../ui/ChoiceChips';
+import {Controls} from '../../ui/Controls';
 import {RoundButton} from '../../ui/RoundButton';
 import {Screen} from '../../ui/Screen';
-import {Controls} from './components/Controls';
 import {LibraryList} from './components/LibraryList';
 import {subjectChoices, SUBJECTS} from './subjects';
 

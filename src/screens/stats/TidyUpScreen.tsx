@@ -2,8 +2,8 @@ import {useState, type ReactNode} from 'react';
 import type {NameKind} from '../../domain/scope';
 import {BarHeader} from '../../ui/BarHeader';
 import {ChoiceChips} from '../../ui/ChoiceChips';
+import {Controls} from '../../ui/Controls';
 import {Screen} from '../../ui/Screen';
-import {Controls} from './components/Controls';
 import {TidyList} from './components/tidy/TidyList';
 import {subjectChoices} from './subjects';
 

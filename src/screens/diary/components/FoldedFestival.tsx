@@ -6,9 +6,9 @@ import {datesLabel} from '../../../domain/plans/festival';
 import type {DiaryFestival} from '../../../storage/concerts/readDiaryPage';
 import {Button} from '../../../ui/Button';
 import {Icon} from '../../../ui/Icon';
+import {ItemCard} from '../../../ui/ItemCard';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {useFormat} from '../../../ui/useFormat';
-import {ItemCard} from '../../plan/components/ItemCard';
 
 interface Props {
   festival: DiaryFestival;

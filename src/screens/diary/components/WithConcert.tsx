@@ -1,10 +1,7 @@
 import type {ReactNode} from 'react';
 import type {Concert} from '../../../domain/concert';
 import {useGetConcertQuery} from '../../../state/diaryApi';
-import {BarHeader} from '../../../ui/BarHeader';
-import {EmptyState} from '../../../ui/EmptyState';
-import {Loaded} from '../../../ui/Loaded';
-import {Screen} from '../../../ui/Screen';
+import {NotFoundPage} from '../../../ui/NotFoundPage';
 
 interface Props {
   concertId: string;
@@ -18,17 +15,11 @@ export function WithConcert({concertId, children}: Props): ReactNode {
     return children(query.currentData);
   }
   return (
-    <Screen>
-      <BarHeader />
-      <Loaded query={{...query, data: query.currentData}}>
-        {() => (
-          <EmptyState
-            picture="ticket-outline"
-            title="Not in your diary"
-            message="This show has been deleted."
-          />
-        )}
-      </Loaded>
-    </Screen>
+    <NotFoundPage
+      query={{...query, data: query.currentData}}
+      picture="ticket-outline"
+      title="Not in your diary"
+      message="This show has been deleted."
+    />
   );
 }

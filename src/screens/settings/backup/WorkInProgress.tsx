@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {AppText} from '../../../ui/AppText';
 import {Button} from '../../../ui/Button';
-import {ProgressBar} from '../components/ProgressBar';
+import {ProgressBar} from '../../../ui/ProgressBar';
 import type {WatchedWork} from './useWatcher';
 
 export function WorkInProgress({

@@ -6,8 +6,8 @@ import {AppText} from '../../../ui/AppText';
 import {Button} from '../../../ui/Button';
 import {ConfirmSheet} from '../../../ui/ConfirmSheet';
 import {Notice} from '../../../ui/Notice';
+import {ProgressBar} from '../../../ui/ProgressBar';
 import {useSheet} from '../../../ui/useSheet';
-import {ProgressBar} from '../components/ProgressBar';
 import {StatusCard} from '../components/StatusCard';
 import {useSyncWords} from './useSyncWords';
 

@@ -1,24 +1,24 @@
 import {useState, type ReactNode} from 'react';
+import {ALL_TIME} from '../../../domain/period';
 import {
   CARDS,
   SUBJECTS_LISTED,
   type SubjectList,
 } from '../../../domain/sharing/catalogue';
 import type {CardContent} from '../../../domain/sharing/content';
-import {ALL_TIME} from '../../../domain/period';
 import {joinKnown} from '../../../domain/words';
 import {useGetCardSubjectsQuery} from '../../../state/cardsApi';
 import {AppText} from '../../../ui/AppText';
 import {Chip} from '../../../ui/Chip';
 import {ChipRow} from '../../../ui/ChipRow';
-import {TextBox} from '../../../ui/form/TextBox';
+import {Controls} from '../../../ui/Controls';
+import {SearchBox} from '../../../ui/form/SearchBox';
 import {Icon} from '../../../ui/Icon';
 import {ListRow} from '../../../ui/ListRow';
 import {Loaded} from '../../../ui/Loaded';
 import {Sheet} from '../../../ui/Sheet';
 import {useFormat} from '../../../ui/useFormat';
 import {useSheet} from '../../../ui/useSheet';
-import {Controls} from '../../stats/components/Controls';
 import {PeriodPicker} from '../../stats/components/overview/PeriodPicker';
 
 interface Props {
@@ -84,14 +84,7 @@ function Subjects({
   const query = useGetCardSubjectsQuery({list, search});
   return (
     <>
-      <TextBox
-        label="Search"
-        placeholder="Search"
-        autoCapitalize="none"
-        returnKeyType="search"
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchBox label="Search" value={search} onChange={setSearch} />
       <Loaded query={query}>
         {subjects => (
           <>

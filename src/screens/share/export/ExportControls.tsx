@@ -6,8 +6,8 @@ import type {CardContent} from '../../../domain/sharing/content';
 import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';
 import {Button} from '../../../ui/Button';
-import {Meter} from '../../../ui/charts/Meter';
 import {Notice} from '../../../ui/Notice';
+import {ProgressBar} from '../../../ui/ProgressBar';
 import {RoundButton} from '../../../ui/RoundButton';
 import {useSheet} from '../../../ui/useSheet';
 import {useCardLock} from '../useCardLock';
@@ -67,16 +67,9 @@ export function ExportControls({content, privacy, onExport}: Props): ReactNode {
       </Notice>
       {job?.medium === 'video' ? (
         <View style={styles.row}>
-          <View
-            accessible
-            role="progressbar"
-            aria-label="Making your video"
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            style={styles.main}>
+          <View style={styles.main}>
             <AppText variant="label">Making your video… {percent}%</AppText>
-            <Meter share={progress} />
+            <ProgressBar label="Making your video" share={progress} />
           </View>
           <Button kind="secondary" label="Cancel" onPress={cancel} />
         </View>

@@ -12,7 +12,9 @@ import {
 } from '../../../storage/stats/readRanking';
 import {AppText} from '../../../ui/AppText';
 import {Chip} from '../../../ui/Chip';
+import {Controls} from '../../../ui/Controls';
 import {EmptyState} from '../../../ui/EmptyState';
+import {SearchBox} from '../../../ui/form/SearchBox';
 import type {IconName} from '../../../ui/Icon';
 import {MenuSheet} from '../../../ui/MenuSheet';
 import {PagedList} from '../../../ui/PagedList';
@@ -21,9 +23,7 @@ import {useSheet} from '../../../ui/useSheet';
 import {SUBJECTS} from '../subjects';
 import {useFreeCut} from '../useFreeCut';
 import {useOpenSubject} from '../useOpenSubject';
-import {Controls} from './Controls';
 import {NameRow} from './NameRow';
-import {SearchBox} from './SearchBox';
 
 const ORDERS: Record<RankingOrder, {title: string; icon: IconName}> = {
   most: {title: 'Most often', icon: 'trophy-outline'},
@@ -58,7 +58,13 @@ export function LibraryList({
   return (
     <>
       <Controls>
-        {!cut && <SearchBox kind={kind} value={search} onChange={setSearch} />}
+        {!cut && (
+          <SearchBox
+            label={`Search ${many}`}
+            value={search}
+            onChange={setSearch}
+          />
+        )}
         <View style={styles.line}>
           <AppText variant="overline" tone="secondary">
             {filter.search !== '' && 'Searching '}

@@ -10,10 +10,10 @@ import {
 import type {BattlePool} from '../../../../domain/records';
 import {joinKnown} from '../../../../domain/words';
 import {AppText} from '../../../../ui/AppText';
+import {CardList} from '../../../../ui/CardList';
+import {ItemCard} from '../../../../ui/ItemCard';
 import {Thumbnail} from '../../../../ui/Thumbnail';
 import {useFormat} from '../../../../ui/useFormat';
-import {CardList} from '../../../../ui/CardList';
-import {ItemCard} from '../ItemCard';
 
 interface Props {
   pool: BattlePool;

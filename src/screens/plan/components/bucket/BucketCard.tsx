@@ -7,10 +7,10 @@ import {
 } from '../../../../domain/plans/bucket';
 import {joinKnown} from '../../../../domain/words';
 import {IconButton} from '../../../../ui/IconButton';
+import {ItemCard, type TagProps} from '../../../../ui/ItemCard';
 import {Thumbnail} from '../../../../ui/Thumbnail';
 import {useFormat} from '../../../../ui/useFormat';
 import {useToday} from '../../../../ui/useToday';
-import {ItemCard, type TagProps} from '../ItemCard';
 
 /** It leads to the show that ticked it, or to its ticket. */
 export function BucketCard({item}: {item: BucketItem}): ReactNode {

@@ -3,11 +3,11 @@ import {matchKeyInId} from '../../../../domain/ids';
 import {matchKey} from '../../../../domain/names';
 import type {FestivalSet} from '../../../../domain/plans/festival';
 import {useGetSetsQuery} from '../../../../state/festivalApi';
-import {EmptyState} from '../../../../ui/EmptyState';
-import {TextBox} from '../../../../ui/form/TextBox';
-import {Loaded} from '../../../../ui/Loaded';
 import {CardList} from '../../../../ui/CardList';
-import {Controls} from '../Controls';
+import {Controls} from '../../../../ui/Controls';
+import {EmptyState} from '../../../../ui/EmptyState';
+import {SearchBox} from '../../../../ui/form/SearchBox';
+import {Loaded} from '../../../../ui/Loaded';
 import {usePlanner} from './PlannerContext';
 import {SetCard} from './SetCard';
 
@@ -25,13 +25,10 @@ export function LineUp(): ReactNode {
   return (
     <>
       <Controls>
-        <TextBox
+        <SearchBox
           label="Search the line-up"
-          placeholder="Search the line-up"
-          autoCapitalize="none"
-          returnKeyType="search"
           value={search}
-          onChangeText={setSearch}
+          onChange={setSearch}
         />
       </Controls>
       <Loaded query={query}>

@@ -10,12 +10,12 @@ import {
 import type {FestivalSummary} from '../../../../storage/festivals/readFestivals';
 import {Button} from '../../../../ui/Button';
 import {ChoiceChips} from '../../../../ui/ChoiceChips';
+import {Controls} from '../../../../ui/Controls';
 import {EmptyState} from '../../../../ui/EmptyState';
 import {Loaded} from '../../../../ui/Loaded';
 import {Notice} from '../../../../ui/Notice';
 import {Screen} from '../../../../ui/Screen';
-import {Controls} from '../Controls';
-import {Segments} from '../Segments';
+import {Segments} from '../../../../ui/Segments';
 import {DayTimetable} from '../timetable/DayTimetable';
 import {FestivalHeader} from './FestivalHeader';
 import {LineUp} from './LineUp';

@@ -5,8 +5,8 @@ import {
   type FestivalSet,
 } from '../../../../domain/plans/festival';
 import {joinKnown} from '../../../../domain/words';
+import {ItemCard} from '../../../../ui/ItemCard';
 import {useFormat} from '../../../../ui/useFormat';
-import {ItemCard} from '../ItemCard';
 import {ToggleIcon} from '../ToggleIcon';
 import {usePlanner} from './PlannerContext';
 import {warningOf} from './setMarks';

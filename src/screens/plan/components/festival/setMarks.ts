@@ -1,6 +1,6 @@
 import type {FestivalSet} from '../../../../domain/plans/festival';
 import type {Clashes} from '../../../../domain/plans/myPlan';
-import type {TagProps} from '../ItemCard';
+import type {TagProps} from '../../../../ui/ItemCard';
 
 type Mark = Required<TagProps>;
 

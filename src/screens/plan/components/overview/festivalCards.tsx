@@ -6,9 +6,9 @@ import {datesLabel} from '../../../../domain/plans/festival';
 import {joinKnown} from '../../../../domain/words';
 import {useTier} from '../../../../state/useTier';
 import type {FestivalSummary} from '../../../../storage/festivals/readFestivals';
+import {ItemCard} from '../../../../ui/ItemCard';
 import {Thumbnail} from '../../../../ui/Thumbnail';
 import {useFormat} from '../../../../ui/useFormat';
-import {ItemCard} from '../ItemCard';
 import {Poster} from '../Poster';
 
 export function ComingFestival({

@@ -10,7 +10,9 @@ import {
 import {AppText} from '../../../../ui/AppText';
 import {BarHeader} from '../../../../ui/BarHeader';
 import {Button} from '../../../../ui/Button';
+import {CardList} from '../../../../ui/CardList';
 import {Icon} from '../../../../ui/Icon';
+import {ItemCard} from '../../../../ui/ItemCard';
 import {Loaded} from '../../../../ui/Loaded';
 import {Notice} from '../../../../ui/Notice';
 import {PinnedBar} from '../../../../ui/PinnedBar';
@@ -18,8 +20,6 @@ import {RoundButton} from '../../../../ui/RoundButton';
 import {Screen} from '../../../../ui/Screen';
 import {SwitchRow} from '../../../../ui/SwitchRow';
 import {useFormat} from '../../../../ui/useFormat';
-import {CardList} from '../../../../ui/CardList';
-import {ItemCard} from '../ItemCard';
 import {previewRows, type PreviewRow} from './previewRows';
 
 interface Props {

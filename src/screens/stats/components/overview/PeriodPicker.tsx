@@ -10,10 +10,10 @@ import {
 import {useGetShowsByMonthQuery} from '../../../../state/statsApi';
 import {Chip} from '../../../../ui/Chip';
 import {ChipRow} from '../../../../ui/ChipRow';
+import {Controls} from '../../../../ui/Controls';
 import {useFormat} from '../../../../ui/useFormat';
 import {useSheet} from '../../../../ui/useSheet';
 import {useToday} from '../../../../ui/useToday';
-import {Controls} from '../Controls';
 import {PeriodSheet} from './PeriodSheet';
 
 interface Props {

@@ -7,15 +7,15 @@ import {useSearchNamesQuery} from '../../../../state/tidyApi';
 import {SEARCH_LIMIT} from '../../../../storage/tidy/readNames';
 import {space} from '../../../../theme/metrics';
 import {AppText} from '../../../../ui/AppText';
+import {Controls} from '../../../../ui/Controls';
+import {SearchBox} from '../../../../ui/form/SearchBox';
 import {LabelledDivider} from '../../../../ui/LabelledDivider';
 import {Loaded} from '../../../../ui/Loaded';
 import {useFormat} from '../../../../ui/useFormat';
 import {useSheet} from '../../../../ui/useSheet';
 import {SUBJECTS} from '../../subjects';
 import {useFreeCut} from '../../useFreeCut';
-import {Controls} from '../Controls';
 import {NameRow} from '../NameRow';
-import {SearchBox} from '../SearchBox';
 import {LikelyDuplicates} from './LikelyDuplicates';
 import {RenameSheet} from './RenameSheet';
 
@@ -42,7 +42,11 @@ export function TidyList({kind}: {kind: NameKind}): ReactNode {
   return (
     <>
       <Controls>
-        <SearchBox kind={kind} value={search} onChange={setSearch} />
+        <SearchBox
+          label={`Search ${SUBJECTS[kind].many}`}
+          value={search}
+          onChange={setSearch}
+        />
       </Controls>
       <ScrollView
         keyboardDismissMode="on-drag"

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {Meter} from '../../../ui/charts/Meter';
+import {Meter} from './charts/Meter';
 
 export function ProgressBar({
   label,

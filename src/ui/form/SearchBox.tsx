@@ -1,21 +1,27 @@
 import type {ReactNode} from 'react';
-import type {SubjectKind} from '../../../domain/scope';
-import {TextBox} from '../../../ui/form/TextBox';
-import {IconButton} from '../../../ui/IconButton';
-import {SUBJECTS} from '../subjects';
+import {IconButton} from '../IconButton';
+import {TextBox} from './TextBox';
 
 interface Props {
-  kind: SubjectKind;
+  label: string;
+  placeholder?: string;
+  autoFocus?: boolean;
   value: string;
   onChange(search: string): void;
 }
 
-export function SearchBox({kind, value, onChange}: Props): ReactNode {
-  const label = `Search ${SUBJECTS[kind].many}`;
+export function SearchBox({
+  label,
+  placeholder = label,
+  autoFocus,
+  value,
+  onChange,
+}: Props): ReactNode {
   return (
     <TextBox
       label={label}
-      placeholder={label}
+      placeholder={placeholder}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       returnKeyType="search"
       value={value}

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {radius, space} from '../../../theme/metrics';
-import {themedStyles} from '../../../theme/useTheme';
-import {AppText} from '../../../ui/AppText';
-import {Touchable} from '../../../ui/Touchable';
+import {radius} from '../theme/metrics';
+import {themedStyles} from '../theme/useTheme';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
 
 interface Props<Name> {
   names: readonly Name[];
@@ -44,7 +44,6 @@ export function Segments<Name extends string>({
 const useStyles = themedStyles(colors => ({
   track: {
     flexDirection: 'row',
-    marginBottom: space.xs,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },

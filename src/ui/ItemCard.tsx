@@ -1,11 +1,11 @@
 import {compact} from 'es-toolkit/array';
 import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../../../theme/metrics';
-import {AppText} from '../../../ui/AppText';
-import {Card} from '../../../ui/Card';
-import {Tag} from '../../../ui/Tag';
-import {Touchable} from '../../../ui/Touchable';
+import {space} from '../theme/metrics';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {Tag} from './Tag';
+import {Touchable} from './Touchable';
 
 export type TagProps = ComponentProps<typeof Tag>;
 
