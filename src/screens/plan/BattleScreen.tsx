@@ -7,6 +7,7 @@ import {Controls} from '../../ui/Controls';
 import {Loaded} from '../../ui/Loaded';
 import {Screen} from '../../ui/Screen';
 import {Segments} from '../../ui/Segments';
+import {ShareCardButton} from '../share/ShareCardButton';
 import {Duel} from './components/battle/Duel';
 import {POOLS} from './components/battle/pools';
 import {Ranking} from './components/battle/Ranking';
@@ -26,10 +27,15 @@ export function BattleScreen({route}: ScreenProps<'Battle'>): ReactNode {
     [results.data],
   );
   const canBattle = (entries.data?.length ?? 0) >= 2;
+  const hasBattled = (results.data?.length ?? 0) > 0;
 
   return (
     <Screen>
-      <BarHeader title={POOLS[pool].title} />
+      <BarHeader title={POOLS[pool].title}>
+        {pool === 'bestShows' && hasBattled && (
+          <ShareCardButton card={{id: 'bestShows'}} />
+        )}
+      </BarHeader>
       {canBattle && (
         <Controls>
           <Segments names={VIEWS} value={view} onChange={setView} />

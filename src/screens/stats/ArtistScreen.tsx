@@ -20,6 +20,7 @@ export function ArtistScreen({route}: ScreenProps<'Artist'>): ReactNode {
       kind="artist"
       id={id}
       overline="Artist"
+      card="artistHistory"
       charts={
         <>
           <FamiliarityCard history={history} />

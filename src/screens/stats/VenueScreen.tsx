@@ -29,6 +29,7 @@ export function VenueScreen({
       kind="venue"
       id={id}
       overline={TIER_LABELS[tier]}
+      card="venueHistory"
       subtitle={joinKnown([
         joinKnown([city, country && countryName(country)], ', '),
         capacity !== null && `Holds ${format.number(capacity)}`,

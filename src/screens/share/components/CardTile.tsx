@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {CardPicture} from '../../../cards/CardPicture';
@@ -11,6 +10,7 @@ import {AppText} from '../../../ui/AppText';
 import {Icon} from '../../../ui/Icon';
 import {Touchable} from '../../../ui/Touchable';
 import {useCardLock} from '../useCardLock';
+import {useOpenCard} from '../useOpenCard';
 import {UnfilledCard} from './UnfilledCard';
 
 export function CardTile({
@@ -21,8 +21,8 @@ export function CardTile({
   width: number;
 }): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const {isLocked, whenUnlocked} = useCardLock();
+  const openCard = useOpenCard();
+  const {isLocked} = useCardLock();
   const {id, subject, facts} = content;
   const {title, needs} = CARDS[id];
   return (
@@ -31,9 +31,7 @@ export function CardTile({
         [title, isLocked(id) && 'locked', !facts && needs],
         ', ',
       )}
-      onPress={() =>
-        whenUnlocked(id, () => navigation.navigate('CardEditor', {id, subject}))
-      }
+      onPress={() => openCard({id, subject})}
       style={[styles.tile, {width}]}>
       <View aria-hidden style={styles.picture}>
         {facts ? (

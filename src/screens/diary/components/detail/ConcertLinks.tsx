@@ -7,8 +7,9 @@ import {performancesOf} from '../../../../domain/setlist';
 import {Chip} from '../../../../ui/Chip';
 import {ChipRow} from '../../../../ui/ChipRow';
 import {PAGES, SUBJECTS} from '../../../stats/subjects';
+import {FestivalLink} from './FestivalLink';
 
-/** The ways from a show to the pages of its artists, its venue and its companions. */
+/** The ways from a show to the pages of its festival, artists, venue and companions. */
 export function ConcertLinks({concert}: {concert: Concert}): ReactNode {
   const navigation = useNavigation();
   const linkTo = (kind: NameKind, id: string, name: string): ReactNode => (
@@ -22,6 +23,9 @@ export function ConcertLinks({concert}: {concert: Concert}): ReactNode {
   );
   return (
     <ChipRow>
+      {concert.festivalId !== null && (
+        <FestivalLink festivalId={concert.festivalId} />
+      )}
       {performancesOf(concert).map(({artist}) =>
         linkTo('artist', artistIdOf(artist), artist),
       )}

@@ -12,6 +12,7 @@ import {Sheet} from '../../../../ui/Sheet';
 import {SwitchRow} from '../../../../ui/SwitchRow';
 import {useFormat} from '../../../../ui/useFormat';
 import {useSheet, type SheetControl} from '../../../../ui/useSheet';
+import {useOpenCard} from '../../../share/useOpenCard';
 import {useWhenUnlocked} from './useWhenUnlocked';
 
 interface Props {
@@ -27,6 +28,7 @@ export function FestivalHeader({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const whenUnlocked = useWhenUnlocked();
+  const openCard = useOpenCard();
   const menu = useSheet();
   const deletion = useSheet();
   return (
@@ -42,6 +44,11 @@ export function FestivalHeader({
         sheet={menu}
         title={festival.name}
         items={[
+          festival.seenCount > 0 && {
+            title: 'Share a recap',
+            icon: 'export-variant',
+            onPress: () => openCard({id: 'festival', subject: festival.id}),
+          },
           {
             title: 'Paste or import a timetable',
             icon: 'content-paste',

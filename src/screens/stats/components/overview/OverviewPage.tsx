@@ -8,6 +8,7 @@ import {space} from '../../../../theme/metrics';
 import {Card} from '../../../../ui/Card';
 import {LinkRow} from '../../../../ui/LinkRow';
 import {useFormat} from '../../../../ui/useFormat';
+import {useOpenCard} from '../../../share/useOpenCard';
 import {RankingCard} from '../RankingCard';
 import {HeatMapCard} from './HeatMapCard';
 import {MixCards} from './MixCards';
@@ -16,6 +17,7 @@ import {OverviewTiles} from './OverviewTiles';
 
 export function OverviewPage({overview}: {overview: Overview}): ReactNode {
   const navigation = useNavigation();
+  const openCard = useOpenCard();
   const {period, calendar} = overview;
   const topic = {title: periodLabel(period, useFormat()), scope: {period}};
   const {data: songs = []} = useGetTopQuery({kind: 'song', scope: topic.scope});
@@ -23,6 +25,14 @@ export function OverviewPage({overview}: {overview: Overview}): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <OverviewTiles overview={overview} topic={topic} />
+      <Card>
+        <LinkRow
+          icon="export-variant"
+          title="Share your recap"
+          subtitle={`${topic.title}, on one card`}
+          onPress={() => openCard({id: 'yearInReview', subject: period})}
+        />
+      </Card>
       <HeatMapCard period={period} counts={calendar} />
       <RankingCard
         title="Most seen"

@@ -1,8 +1,10 @@
 import type {ReactNode} from 'react';
 import {scopeOf, type NameKind} from '../../../../domain/scope';
+import type {CardId} from '../../../../domain/sharing/catalogue';
 import {useGetProfileQuery} from '../../../../state/statsApi';
 import {Banner} from '../../../../ui/Banner';
 import {BannerPage} from '../../../../ui/BannerPage';
+import {ShareCardButton} from '../../../share/ShareCardButton';
 import {RankingCard} from '../RankingCard';
 import {RenameButton} from '../tidy/RenameButton';
 import {NotInDiary} from './NotInDiary';
@@ -17,6 +19,8 @@ interface Props {
   subtitle?: string;
   /** In place of the Rename button. */
   actions?: ReactNode;
+  /** The share card about this kind of subject. */
+  card?: CardId;
   /** Sections of this kind's own, which go under the tiles. */
   children?: ReactNode;
   /** More of them, which go under the rankings. */
@@ -35,6 +39,7 @@ export function ProfilePage({
   id,
   overline,
   subtitle,
+  card,
   actions,
   children,
   charts,
@@ -49,7 +54,12 @@ export function ProfilePage({
   return (
     <BannerPage
       title={profile.name}
-      actions={actions ?? <RenameButton kind={kind} subject={profile} />}
+      actions={
+        <>
+          {card && <ShareCardButton card={{id: card, subject: profile.id}} />}
+          {actions ?? <RenameButton kind={kind} subject={profile} />}
+        </>
+      }
       banner={
         <Banner
           overline={overline}
