@@ -39,5 +39,6 @@ export const tour: Tour = async (app, snap) => {
   await snap('adjust');
   await app.tap('Make a video');
   await snap('recording');
-  await app.tap('Cancel');
+  await app.heading('Your video is ready').waitFor({timeout: 180_000});
+  await snap('video');
 };

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {G, Path, Rect} from 'react-native-svg';
 import {TYPE_LABELS} from '../domain/concert';
 import {listInWords} from '../domain/words';
+import {ticketPrice} from '../ui/ticketPrice';
 import {Badges} from './kit/Badges';
 import {PhotoWindow} from './kit/PhotoWindow';
 import {badgesOf, whereOf} from './kit/phrases';
@@ -106,7 +107,9 @@ export function BoxOfficeStub({
           <Barcode x={216} y={285} width={186} height={20} ink={INK} />
           <Rating rating={show.rating} x={250} y={322} ink={RED} />
           <Words
-            text={price && !hidesPrices ? format.money(price) : 'KEEP THIS'}
+            text={
+              price && !hidesPrices ? ticketPrice(price, format) : 'KEEP THIS'
+            }
             face="monoBold"
             right={402}
             y={322}

@@ -18,6 +18,8 @@ export type DiaryRoutes = {
     prefill?: Partial<ConcertDraft>;
     /** The form is the last step of an import, whose screens close once it is saved. */
     endsImport?: boolean;
+    /** The form finishes one row of an import, and hands these back to its review once it is saved. */
+    finishedKeys?: string[];
     /** Handed back by DraftVenue. */
     editedVenue?: VenueDraft;
     /** Handed back by DraftSetlist. */

@@ -2,11 +2,12 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ConcertDraft} from '../../domain/concert';
 import {useLazyCanAddConcertQuery} from '../../state/diaryApi';
 import {useOpenPaywall} from '../paywall/PaywallProvider';
+import type {DiaryRoutes} from './routes';
 
 /** Opens the form for a new show, or first the paywall if the free diary is full. */
 export function useAddConcert(): (
   prefill?: Partial<ConcertDraft>,
-  options?: {endsImport: boolean},
+  options?: Pick<DiaryRoutes['ConcertForm'], 'endsImport' | 'finishedKeys'>,
 ) => Promise<void> {
   const navigation = useNavigation();
   const openPaywall = useOpenPaywall();

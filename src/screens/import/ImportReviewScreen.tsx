@@ -16,11 +16,15 @@ export function ImportReviewScreen({
   navigation,
   route,
 }: ScreenProps<'ImportReview'>): ReactNode {
-  const {batch} = route.params;
+  const {batch, finishedKeys = []} = route.params;
   const format = useFormat();
   const sheet = useSheet();
   const decisions = useDecisions(batch);
   const acceptedCount = decisions.toAdd.length + decisions.toMerge.length;
+  const unfinished = batch.candidates.filter(
+    ({key, group, canSave}) =>
+      group === 'needsLook' && !canSave && !finishedKeys.includes(key),
+  );
 
   if (batch.candidates.length === 0) {
     return (
@@ -38,7 +42,11 @@ export function ImportReviewScreen({
   return (
     <Screen>
       <BarHeader title="Review" />
-      <ReviewList batch={batch} decisions={decisions} />
+      <ReviewList
+        batch={batch}
+        finishedKeys={finishedKeys}
+        decisions={decisions}
+      />
       <PinnedBar>
         <Notice message={decisions.error} />
         <Button
@@ -51,7 +59,12 @@ export function ImportReviewScreen({
           onPress={sheet.open}
         />
       </PinnedBar>
-      <SaveImportSheet sheet={sheet} batch={batch} decisions={decisions} />
+      <SaveImportSheet
+        sheet={sheet}
+        batch={batch}
+        decisions={decisions}
+        unfinishedCount={unfinished.length}
+      />
     </Screen>
   );
 }

@@ -17,7 +17,8 @@ export type ImportRoutes = {
   PasteTicket: undefined;
   PdfTicket: {file: PickedFile};
   ImportColumns: {sheet: Spreadsheet};
-  ImportReview: {batch: Batch};
+  /** `finishedKeys` names the candidates that were saved one by one, through the form. */
+  ImportReview: {batch: Batch; finishedKeys?: string[]};
   ImportDone: {done: PastImport};
 };
 

@@ -13,6 +13,7 @@ import {EmptyState} from '../../ui/EmptyState';
 import {PagedList} from '../../ui/PagedList';
 import {Screen} from '../../ui/Screen';
 import {StatTiles} from '../../ui/StatTile';
+import {ticketPrice} from '../../ui/ticketPrice';
 import {useFormat} from '../../ui/useFormat';
 import {NameRow} from './components/NameRow';
 
@@ -54,7 +55,7 @@ export function SpendingScreen({
               format.date(ticket.date),
               ticket.kind === 'festival' && 'Festival ticket',
             ])}
-            figure={ticket.minor === 0 ? 'Free' : format.money(ticket)}
+            figure={ticketPrice(ticket, format)}
             onPress={() => open(ticket)}
           />
         )}

@@ -7,10 +7,13 @@ import {AppText} from '../../../ui/AppText';
 import {Card} from '../../../ui/Card';
 import {Chip} from '../../../ui/Chip';
 import {ChoiceChips, type Choice} from '../../../ui/ChoiceChips';
+import {ListRow} from '../../../ui/ListRow';
 import {FoundShowSummary} from './FoundShowSummary';
 
 interface Props {
   candidate: CheckedCandidate;
+  /** It has been saved through the form. */
+  isFinished: boolean;
   decision: Decision | undefined;
   onDecide(decision: Decision): void;
   /** Opens it in the form. */
@@ -29,6 +32,7 @@ const DUPLICATE_CHOICES: Choice<Decision>[] = [
 
 export function CandidateCard({
   candidate,
+  isFinished,
   decision,
   onDecide,
   onFinish,
@@ -39,6 +43,17 @@ export function CandidateCard({
   const canFinish =
     group === 'needsLook' || (group === 'skipped' && show.date !== undefined);
 
+  if (isFinished) {
+    return (
+      <Card style={styles.card}>
+        <ListRow
+          icon="check"
+          tone="success"
+          title={joinKnown([show.artist ?? origin, 'Added to your diary'])}
+        />
+      </Card>
+    );
+  }
   return (
     <Card style={styles.card}>
       {(group !== 'skipped' || show.artist !== undefined) && (

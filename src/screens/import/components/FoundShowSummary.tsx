@@ -8,6 +8,7 @@ import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';
 import {Icon, type IconName} from '../../../ui/Icon';
 import {Thumbnail} from '../../../ui/Thumbnail';
+import {ticketPrice} from '../../../ui/ticketPrice';
 import {useFormat} from '../../../ui/useFormat';
 
 export function FoundShowSummary({
@@ -65,7 +66,9 @@ function extrasOf(
     cancelled && 'Cancelled',
     festival ? `Set at ${festival}` : type && TYPE_LABELS[type],
     acts.length > 0 && `+ ${acts.map(act => act.name).join(', ')}`,
-    currency && format.money({minor: priceMinor ?? 0, currency}),
+    typeof priceMinor === 'number' &&
+      currency &&
+      ticketPrice({minor: priceMinor, currency}, format),
     typeof rating === 'number' && format.count(rating, 'star'),
     companions.length > 0 && `with ${listInWords(companions)}`,
     setlist.length > 0 && format.count(setlist.length, 'song'),

@@ -19,9 +19,11 @@ type Row = CandidateGroup | CheckedCandidate;
 
 export function ReviewList({
   batch,
+  finishedKeys,
   decisions,
 }: {
   batch: Batch;
+  finishedKeys: string[];
   decisions: Decisions;
 }): ReactNode {
   const format = useFormat();
@@ -59,9 +61,15 @@ export function ReviewList({
       <View style={styles.card}>
         <CandidateCard
           candidate={item}
+          isFinished={finishedKeys.includes(item.key)}
           decision={decisions.on(item)}
           onDecide={decision => decisions.decide([item], decision)}
-          onFinish={() => addConcert({...item.show, source: batch.source})}
+          onFinish={() =>
+            addConcert(
+              {...item.show, source: batch.source},
+              {finishedKeys: [...finishedKeys, item.key]},
+            )
+          }
         />
       </View>
     );

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {difference} from 'es-toolkit/array';
 import {useState, type ReactNode} from 'react';
 import type {Familiarity} from '../../../domain/concert';
-import {endImportOn} from '../endImportOn';
 import {
   useGetRoomForConcertsQuery,
   useSaveImportMutation,
@@ -18,12 +17,15 @@ import {useFormat} from '../../../ui/useFormat';
 import type {SheetControl} from '../../../ui/useSheet';
 import {FAMILIARITY_CHOICES} from '../../diary/components/form/choiceFields';
 import {useOpenPaywall} from '../../paywall/PaywallProvider';
+import {endImportOn} from '../endImportOn';
 import type {Decisions} from '../useDecisions';
+import {GROUP_LABELS} from './GroupHeading';
 
 interface Props {
   sheet: SheetControl;
   batch: Batch;
   decisions: Decisions;
+  unfinishedCount: number;
 }
 
 const QUESTION = 'How well did you know most of them?';
@@ -33,6 +35,7 @@ export function SaveImportSheet({
   sheet,
   batch,
   decisions: {toAdd, toMerge},
+  unfinishedCount,
 }: Props): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
@@ -102,6 +105,12 @@ export function SaveImportSheet({
         <AppText variant="secondary" tone="secondary">
           Merging fills the blanks of {format.count(toMerge.length, 'show')}{' '}
           already in your diary, and overwrites nothing.
+        </AppText>
+      )}
+      {unfinishedCount > 0 && (
+        <AppText variant="secondary" tone="secondary">
+          {format.count(unfinishedCount, 'unfinished show')} will be left out.
+          Finish any that you want first, under “{GROUP_LABELS.needsLook}”.
         </AppText>
       )}
       <Notice message={saving.error?.message} />

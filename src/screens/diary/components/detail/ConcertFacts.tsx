@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import type {Concert} from '../../../../domain/concert';
 import {listInWords} from '../../../../domain/words';
 import {StatTiles} from '../../../../ui/StatTile';
+import {ticketPrice} from '../../../../ui/ticketPrice';
 import {useFormat} from '../../../../ui/useFormat';
 
 export function ConcertFacts({concert}: {concert: Concert}): ReactNode {
@@ -19,10 +20,7 @@ export function ConcertFacts({concert}: {concert: Concert}): ReactNode {
     priceMinor !== null &&
       currency !== null && {
         label: 'Spent',
-        value:
-          priceMinor === 0
-            ? 'Free'
-            : format.money({minor: priceMinor, currency}),
+        value: ticketPrice({minor: priceMinor, currency}, format),
       },
   ]);
 

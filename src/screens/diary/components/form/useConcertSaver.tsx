@@ -28,7 +28,8 @@ export function useConcertSaver(
   allowLeaving: () => void,
 ): ConcertSaver {
   const navigation = useNavigation();
-  const {endsImport} = useRoute<ScreenProps<'ConcertForm'>['route']>().params;
+  const {endsImport, finishedKeys} =
+    useRoute<ScreenProps<'ConcertForm'>['route']>().params;
   const {randomId} = useServices();
   const openPaywall = useOpenPaywall();
   const sheet = useSheet();
@@ -45,13 +46,20 @@ export function useConcertSaver(
   const hasLeft = useRef(false);
 
   const leaveFor = (concertId: string): void => {
-    if (!hasLeft.current) {
-      hasLeft.current = true;
-      allowLeaving();
-      const openShow = endsImport ? endImportOn : StackActions.replace;
+    if (hasLeft.current) {
+      return;
+    }
+    hasLeft.current = true;
+    allowLeaving();
+    if (target.original) {
+      navigation.dispatch(StackActions.pop());
+    } else if (finishedKeys) {
       navigation.dispatch(
-        target.original ? StackActions.pop() : openShow('Concert', {concertId}),
+        StackActions.popTo('ImportReview', {finishedKeys}, {merge: true}),
       );
+    } else {
+      const openShow = endsImport ? endImportOn : StackActions.replace;
+      navigation.dispatch(openShow('Concert', {concertId}));
     }
   };
 

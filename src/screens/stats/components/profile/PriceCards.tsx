@@ -5,6 +5,7 @@ import {yearOf} from '../../../../domain/dates';
 import type {Sighting} from '../../../../storage/stats/readArtistHistory';
 import {ColumnChart} from '../../../../ui/charts/ColumnChart';
 import {SectionCard} from '../../../../ui/SectionCard';
+import {ticketPrice} from '../../../../ui/ticketPrice';
 import {useFormat} from '../../../../ui/useFormat';
 
 /** A chart for each currency with prices to compare. A ticket to a show that they only opened was someone else's. */
@@ -15,7 +16,7 @@ export function PriceCards({history}: {history: Sighting[]}): ReactNode {
     if (role === 'support' || priceMinor === null || currency === null) {
       return [];
     }
-    const figure = format.money({minor: priceMinor, currency});
+    const figure = ticketPrice({minor: priceMinor, currency}, format);
     return {
       key: id,
       currency,

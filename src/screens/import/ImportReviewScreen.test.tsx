@@ -1,0 +1,43 @@
+import {screen} from '@testing-library/react-native';
+import {choose, launchApp, tap, type} from '../../../test/app';
+
+const ROWS = [
+  'Artist\tDate\tVenue\tPrice',
+  'Low\t2018-11-03\tBarbican\t£0',
+  '\t2019-05-04\tRoundhouse\t£20',
+].join('\n');
+
+async function reviewRows() {
+  await launchApp();
+  await tap('Import');
+  await tap(/^Ticket e-mail/);
+  await type('E-mail text', ROWS);
+  await tap('Read it');
+  await tap(/^Preview/);
+}
+
+test('a row that is finished in the form returns to the review as added', async () => {
+  await reviewRows();
+
+  await tap('Open Row 3 in the form');
+  await type('Artist', 'Pulp');
+  await choose('Fan');
+  await tap('Save show');
+
+  expect(screen.getByText('Row 3 · Added to your diary')).toBeVisible();
+  expect(screen.queryByText('Finish')).toBeNull();
+});
+
+test('saving warns of the shows that are still unfinished', async () => {
+  await reviewRows();
+
+  await tap('Import 1 show');
+
+  expect(screen.getByText(/^1 unfinished show will be left out/)).toBeVisible();
+});
+
+test('a price of 0 reads as free', async () => {
+  await reviewRows();
+
+  expect(screen.getByText('Free')).toBeVisible();
+});
