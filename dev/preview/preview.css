@@ -105,3 +105,8 @@ body,
   max-height: 260px;
   overflow-y: auto;
 }
+
+/* react-native-web paints the thumb of a switch teal while it is on, whatever `thumbColor` says. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -17,7 +17,9 @@ export function ScrollPage({title, footer, children}: Props): ReactNode {
   return (
     <Screen>
       <BarHeader title={title} />
+      {/* A page of plain text has nothing else by which a keyboard could scroll it. */}
       <ScrollView
+        tabIndex={0}
         contentContainerStyle={[
           styles.content,
           !footer && {paddingBottom: bottom + space.gutter},

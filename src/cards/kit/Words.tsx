@@ -75,7 +75,7 @@ export function Words({
       fill={ink ?? usualInk}
       stroke={isThickened ? (ink ?? usualInk) : 'none'}
       strokeWidth={size * (face === 'poster' ? 0.045 : 0.03)}>
-      <TSpan inlineSize={isBoxed ? width : undefined}>{line}</TSpan>
+      {isBoxed ? <TSpan inlineSize={width}>{line}</TSpan> : line}
     </Text>
   ));
 }

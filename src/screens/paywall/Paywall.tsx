@@ -16,7 +16,6 @@ import {Card} from '../../ui/Card';
 import {Icon} from '../../ui/Icon';
 import {Notice} from '../../ui/Notice';
 import {PAID_FEATURES} from './paidFeatures';
-import {TrialStanding} from './TrialStanding';
 
 const PURCHASE_PROBLEMS: Partial<Record<PurchaseOutcome, string>> = {
   refused: 'The store didn’t accept the purchase. You haven’t been charged.',
@@ -58,7 +57,6 @@ export function Paywall({onUnlocked}: {onUnlocked(): void}): ReactNode {
 
   return (
     <>
-      <TrialStanding />
       <AppText tone="secondary">
         The free diary holds {FREE_CONCERT_LIMIT} shows. Whatever you choose,
         all that you’ve logged stays yours to read and edit.

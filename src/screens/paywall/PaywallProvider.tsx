@@ -2,8 +2,9 @@ import {createContext, use, useState, type ReactNode} from 'react';
 import type {PaidFeature} from '../../domain/access';
 import {Sheet} from '../../ui/Sheet';
 import {useSheet} from '../../ui/useSheet';
-import {Paywall} from './Paywall';
 import {PAID_FEATURES} from './paidFeatures';
+import {Paywall} from './Paywall';
+import {TrialStanding} from './TrialStanding';
 
 /** `onUnlocked` carries on with what the user was doing, if they start the trial or subscribe. */
 type OpenPaywall = (feature: PaidFeature, onUnlocked?: () => void) => void;
@@ -34,6 +35,7 @@ export function PaywallProvider({children}: {children: ReactNode}): ReactNode {
     <PaywallContext value={openPaywall}>
       {children}
       <Sheet {...sheet.props} title={PAID_FEATURES[request.feature].headline}>
+        <TrialStanding />
         <Paywall
           onUnlocked={() => sheet.closeThen(() => request.onUnlocked?.())}
         />

@@ -5,7 +5,7 @@ import {matchKey} from '../../domain/names';
 import {AppText} from '../AppText';
 import {Icon} from '../Icon';
 import {ListRow} from '../ListRow';
-import {TextBox} from './TextBox';
+import {SearchBox} from './SearchBox';
 
 export interface Option {
   value: string | null;
@@ -28,11 +28,11 @@ export function OptionList({listOptions, value, onPick}: Props): ReactNode {
 
   return (
     <>
-      <TextBox
+      <SearchBox
         label="Search the list"
         placeholder="Search"
         value={search}
-        onChangeText={setSearch}
+        onChange={setSearch}
       />
       <View style={styles.list}>
         {matches.map(option => (

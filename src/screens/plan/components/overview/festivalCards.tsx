@@ -20,12 +20,14 @@ export function ComingFestival({
 }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
-  const {id, name, startDate, setCount, plannedCount} = festival;
+  const {id, name, startDate, setCount, plannedCount, seenCount} = festival;
   const days = Math.max(0, daysBetween(today, startDate));
+  const [count, state] =
+    seenCount > 0 ? [seenCount, 'seen'] : [plannedCount, 'planned'];
   const progress =
     setCount === 0
       ? 'No line-up yet'
-      : `${format.number(plannedCount)} of ${format.count(setCount, 'set')} planned`;
+      : `${format.number(count)} of ${format.count(setCount, 'set')} ${state}`;
   return (
     <Poster
       overline={['On now', 'Tomorrow'][days] ?? `In ${days} days`}

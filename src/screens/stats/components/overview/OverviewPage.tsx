@@ -8,6 +8,7 @@ import {space} from '../../../../theme/metrics';
 import {Card} from '../../../../ui/Card';
 import {LinkRow} from '../../../../ui/LinkRow';
 import {useFormat} from '../../../../ui/useFormat';
+import {useCardLock} from '../../../share/useCardLock';
 import {useOpenCard} from '../../../share/useOpenCard';
 import {RankingCard} from '../RankingCard';
 import {HeatMapCard} from './HeatMapCard';
@@ -17,6 +18,7 @@ import {OverviewTiles} from './OverviewTiles';
 
 export function OverviewPage({overview}: {overview: Overview}): ReactNode {
   const navigation = useNavigation();
+  const {isLocked} = useCardLock();
   const openCard = useOpenCard();
   const {period, calendar} = overview;
   const topic = {title: periodLabel(period, useFormat()), scope: {period}};
@@ -27,7 +29,7 @@ export function OverviewPage({overview}: {overview: Overview}): ReactNode {
       <OverviewTiles overview={overview} topic={topic} />
       <Card>
         <LinkRow
-          icon="export-variant"
+          icon={isLocked('yearInReview') ? 'lock' : 'export-variant'}
           title="Share your recap"
           subtitle={`${topic.title}, on one card`}
           onPress={() => openCard({id: 'yearInReview', subject: period})}
