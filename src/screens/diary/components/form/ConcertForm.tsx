@@ -1,20 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useMemo, useRef, useState, type ReactNode} from 'react';
-import {
-  FormProvider,
-  useForm,
-  useWatch,
-  type FieldErrors,
-} from 'react-hook-form';
+import {FormProvider, useForm, type FieldErrors} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import type {Concert, ConcertDraft} from '../../../../domain/concert';
 import {useSettings} from '../../../../state/settingsApi';
-import {Button} from '../../../../ui/Button';
 import {FormPage} from '../../../../ui/form/FormPage';
-import {Notice} from '../../../../ui/Notice';
 import {useFormat} from '../../../../ui/useFormat';
-import {useLeaveGuard} from '../../../../ui/useLeaveGuard';
 import {ArtistField} from './ArtistField';
 import {FamiliarityField, TypeField} from './choiceFields';
 import {
@@ -27,7 +19,7 @@ import {DateField} from './DateField';
 import {ImportedNotice} from './ImportedNotice';
 import {MoreFields} from './MoreFields';
 import {RatingField} from './RatingField';
-import {useConcertSaver} from './useConcertSaver';
+import {SaveBar} from './SaveBar';
 import {VenueField} from './VenueField';
 
 interface Props {
@@ -49,12 +41,6 @@ export function ConcertForm({concert, prefill}: Props): ReactNode {
     ),
     defaultValues: startingValues(known ?? {}, currency, decimalMark),
   });
-  const guard = useLeaveGuard(form.formState.isDirty);
-  const saver = useConcertSaver(concert, guard.allowLeaving);
-  const isAddingPhotos = useWatch({
-    control: form.control,
-    name: 'isAddingPhotos',
-  });
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   const [isExpanded, setIsExpanded] = useState(known !== undefined);
 
@@ -69,29 +55,12 @@ export function ConcertForm({concert, prefill}: Props): ReactNode {
     }
   };
 
-  const invalidCount = Object.keys(form.formState.errors).length;
   return (
     <FormProvider {...form}>
       <FormPage
         title={concert ? 'Edit show' : 'Log a show'}
         scrollRef={page}
-        footer={
-          <>
-            <Notice
-              message={
-                invalidCount > 0
-                  ? 'Not saved yet. Check the messages above.'
-                  : saver.error
-              }
-            />
-            <Button
-              label="Save show"
-              isBusy={saver.isSaving}
-              disabled={isAddingPhotos}
-              onPress={form.handleSubmit(saver.save, handleInvalid)}
-            />
-          </>
-        }>
+        footer={<SaveBar concert={concert} onInvalid={handleInvalid} />}>
         {prefill && <ImportedNotice prefill={prefill} />}
         <TypeField />
         <ArtistField autoFocus={known === undefined} />
@@ -104,8 +73,6 @@ export function ConcertForm({concert, prefill}: Props): ReactNode {
           onToggle={() => setIsExpanded(!isExpanded)}
         />
       </FormPage>
-      {saver.duplicatePrompt}
-      {guard.prompt}
     </FormProvider>
   );
 }
