@@ -10,7 +10,8 @@ export async function withPreview(
   const server = await createServer({
     configFile: resolve(__dirname, '../vite.config.mts'),
     logLevel: 'error',
-    server: {port: 5200, strictPort: false, watch: null},
+    // A file saved meanwhile must not restart the app in the middle of a tour.
+    server: {port: 5200, strictPort: false, hmr: false},
   });
   const browser = await chromium.launch({executablePath: chromiumPath()});
   try {

@@ -115,7 +115,7 @@ export const tour: Tour = async (app, snap) => {
   await app.open();
   await app.openTab('Stats');
   await snap('empty');
-  await app.tap('Log a show');
+  await app.tap('Add a show');
   await app.type(
     'Artist',
     'The World Is a Beautiful Place & I Am No Longer Afraid to Die',

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {markSetSeen} from '../../src/storage/festivals/seenSets';
-import {choose, launchApp, mountApp, openTab, tap} from '../app';
+import {saveSettings} from '../../src/storage/settings';
+import {choose, launchApp, mountApp, openTab, tap, type} from '../app';
 import {manyShows, openDiary} from '../diary';
 import {addFestival, aSet} from '../plans';
 
@@ -72,4 +73,50 @@ test('a ranking of shows leads to its card', async () => {
   await tap('Share as a card');
 
   expect(screen.getByRole('button', {name: 'Send to Stories'})).toBeEnabled();
+});
+
+test('an unfilled card leads to where it is filled', async () => {
+  await launchApp({shows: manyShows(2)});
+  await openTab('Share');
+  await choose('Favourites');
+  await tap(/^Best shows/);
+
+  await tap('Battle your shows');
+  await tap(/^Choose Band 1/);
+  await tap('Back');
+
+  expect(screen.getByRole('button', {name: 'Send to Stories'})).toBeEnabled();
+});
+
+test('a set edited on the free tier is saved by way of the paywall', async () => {
+  const {diary, services} = await openDiary({tier: 'trial'});
+  await addFestival(diary, [aSet('Big Thief', '19:00-20:00')]);
+  await saveSettings(diary, {trialEndsAt: '2026-01-01T00:00:00.000Z'});
+  await mountApp(services);
+  await openTab('Plan');
+  await tap(/^Green Man/);
+  await tap(/^Big Thief/);
+  await tap('Edit set');
+  await type('Artist name', 'Pulp');
+
+  await tap('Save set');
+  await tap(/^Subscribe for/);
+
+  expect(screen.getByRole('button', {name: /^Pulp, 19:00/})).toBeVisible();
+});
+
+test('a festival that is on counts the sets seen', async () => {
+  const {diary, services} = await openDiary();
+  const day = diary.today();
+  const {sets} = await addFestival(
+    diary,
+    [aSet('Big Thief', '07:00-08:00', {day}), aSet('Pulp')],
+    {startDate: day, endDate: day},
+  );
+  await markSetSeen(diary, {setId: sets[0].id, familiarity: 'fan'});
+  await mountApp(services);
+
+  await openTab('Plan');
+
+  expect(screen.getByText('1 of 2 sets seen')).toBeVisible();
 });

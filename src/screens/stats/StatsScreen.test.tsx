@@ -19,7 +19,7 @@ const button = name => screen.queryByRole('button', {name});
 test('a diary with nothing attended invites a first show', async () => {
   await openStats([{date: '2027-09-01'}]);
 
-  expect(button('Log a show')).toBeVisible();
+  expect(button('Add a show')).toBeVisible();
 });
 
 test('an empty period says so', async () => {

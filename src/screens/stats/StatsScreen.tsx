@@ -30,7 +30,7 @@ export function StatsScreen(): ReactNode {
           picture="chart-box-outline"
           title="Your numbers start here"
           message="Log a show that you’ve been to, and see who you’ve seen most, where you go and what you spend.">
-          <Button icon="plus" label="Log a show" onPress={addConcert} />
+          <Button icon="plus" label="Add a show" onPress={addConcert} />
         </EmptyState>
       </Screen>
     );

@@ -1,3 +1,4 @@
+import {joinKnown} from '../../../domain/words';
 import {useGetDiarySizeQuery} from '../../../state/backupApi';
 import {useFormat} from '../../../ui/useFormat';
 
@@ -6,6 +7,12 @@ export function useDiarySizeWords(): string {
   const format = useFormat();
   const {data} = useGetDiarySizeQuery();
   return data
-    ? `${format.count(data.showCount, 'show')}, ${format.count(data.photoCount, 'photo')}`
+    ? joinKnown(
+        [
+          format.count(data.showCount, 'show'),
+          data.photoCount > 0 && format.count(data.photoCount, 'photo'),
+        ],
+        ', ',
+      )
     : 'Your diary';
 }

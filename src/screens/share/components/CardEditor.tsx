@@ -19,6 +19,7 @@ import {ExportControls} from '../export/ExportControls';
 import {useCardChoice} from '../useCardChoice';
 import {CardPreview} from './CardPreview';
 import {CropButtons} from './CropButtons';
+import {FillCardButton} from './FillCardButton';
 import {PhotoChooser} from './PhotoChooser';
 import {PrivacyChips} from './PrivacyChips';
 import {StubStyles} from './StubStyles';
@@ -97,6 +98,7 @@ export function CardEditor({opensOn}: {opensOn: CardRequest}): ReactNode {
                     />
                   </ChipRow>
                 )}
+                {content.facts === null && <FillCardButton id={id} />}
                 <ExportControls
                   content={content}
                   privacy={privacy}

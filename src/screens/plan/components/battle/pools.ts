@@ -18,7 +18,7 @@ export const POOLS: Record<BattlePool, PoolWords> = {
     icon: 'trophy',
     question: 'Which was the better night?',
     need: 'A battle needs two shows that you have been to.',
-    addLabel: 'Log a show',
+    addLabel: 'Add a show',
   },
   bucket: {
     title: 'Bucket list',

@@ -5,14 +5,16 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import type {EndpointError} from '../../../../state/failure';
 import {Button} from '../../../../ui/Button';
 import {ConfirmSheet} from '../../../../ui/ConfirmSheet';
 import {FormPage} from '../../../../ui/form/FormPage';
 import {Notice} from '../../../../ui/Notice';
 import {useLeaveGuard} from '../../../../ui/useLeaveGuard';
 import {useSheet} from '../../../../ui/useSheet';
+import {useOpenPaywall} from '../../../paywall/PaywallProvider';
 
-type Attempt = Promise<{error?: {message?: string}}>;
+type Attempt = Promise<{error?: EndpointError}>;
 
 interface Props<Values extends FieldValues, Result> {
   title: string;
@@ -39,14 +41,17 @@ export function PlanForm<Values extends FieldValues, Result>({
   const navigation = useNavigation();
   const {isDirty, isSubmitting, errors} = form.formState;
   const guard = useLeaveGuard(isDirty);
+  const openPaywall = useOpenPaywall();
   const confirmation = useSheet();
 
   const leaveAfter = async (
-    attempt: Attempt,
+    attempt: () => Attempt,
     leave: () => void = navigation.goBack,
   ): Promise<void> => {
-    const {error} = await attempt;
-    if (error) {
+    const {error} = await attempt();
+    if (error?.code === 'freeLimit') {
+      openPaywall('festivals', () => leaveAfter(attempt, leave));
+    } else if (error) {
       form.setError('root', {message: error.message});
     } else if (navigation.isFocused()) {
       guard.allowLeaving();
@@ -65,7 +70,7 @@ export function PlanForm<Values extends FieldValues, Result>({
               label={saveLabel}
               isBusy={isSubmitting}
               onPress={form.handleSubmit(result =>
-                leaveAfter(save(result), onSaved),
+                leaveAfter(() => save(result), onSaved),
               )}
             />
           </>
@@ -88,7 +93,7 @@ export function PlanForm<Values extends FieldValues, Result>({
           confirmLabel="Remove it"
           cancelLabel="Keep it"
           onConfirm={() =>
-            confirmation.closeThen(() => leaveAfter(removal.remove()))
+            confirmation.closeThen(() => leaveAfter(removal.remove))
           }
         />
       )}
