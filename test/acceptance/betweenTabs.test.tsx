@@ -88,10 +88,11 @@ test('an unfilled card leads to where it is filled', async () => {
   expect(screen.getByRole('button', {name: 'Send to Stories'})).toBeEnabled();
 });
 
-test('a set edited on the free tier is saved by way of the paywall', async () => {
-  const {diary, services} = await openDiary({tier: 'trial'});
+test('a set edited after the trial is saved by way of the paywall', async () => {
+  const {diary, services} = await openDiary({tier: 'free'});
+  await saveSettings(diary, {trialEndsAt: '2027-01-21T00:00:00.000Z'});
   await addFestival(diary, [aSet('Big Thief', '19:00-20:00')]);
-  await saveSettings(diary, {trialEndsAt: '2026-01-01T00:00:00.000Z'});
+  await saveSettings(diary, {trialEndsAt: '2027-01-01T00:00:00.000Z'});
   await mountApp(services);
   await openTab('Plan');
   await tap(/^Green Man/);
