@@ -7,6 +7,12 @@ const expoConfig = getExpoConfig(__dirname);
 const SHORT_LIVED_FOLDERS = /[\\/](\.vite(-temp)?|test-results)([\\/]|$)/;
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), expoConfig, {
+  // These values are written into the cached code, and with CI set, Expo ignores a native build's --reset-cache.
+  cacheVersion: JSON.stringify(
+    Object.entries(process.env).filter(([name]) =>
+      name.startsWith('EXPO_PUBLIC_'),
+    ),
+  ),
   resolver: {
     blockList: [...expoConfig.resolver.blockList, SHORT_LIVED_FOLDERS],
   },

@@ -7,7 +7,7 @@ const otherAppSchema = z.object({
 });
 export type OtherApp = z.infer<typeof otherAppSchema>;
 
-/** Reads the build's JSON list. A mistake in it throws, so that it shows at the build's first launch. */
+/** Reads the build's JSON list. A mistake in it throws, so that it shows when the build is first tried. */
 export function parseOtherApps(configured: string | undefined): OtherApp[] {
   try {
     return z

@@ -1,4 +1,3 @@
-import {z} from 'zod';
 import {REFUSALS} from '../../protocol/refusals';
 import {Refusal} from '../domain/Refusal';
 import type {SyncServices} from '../services/sync';
@@ -7,15 +6,10 @@ import {stageLoosePhotos, sweepPhotos} from '../storage/photos';
 import {stageSettings} from '../storage/settings';
 import {readLink, stageFreshLink, stageUnlink} from '../storage/sync/link';
 import {readRestorablePhotoIds} from '../storage/sync/photoStates';
+import {credentialsSchema, type Credentials} from './credentials';
 import {keysFrom} from './recoveryCode';
 import {SyncClient} from './SyncClient';
 import {isRefusedAs, SyncProblem} from './SyncProblem';
-
-const credentialsSchema = z.object({
-  recoveryCode: z.string(),
-  token: z.string(),
-});
-type Credentials = z.infer<typeof credentialsSchema>;
 
 /** This device's place in a synced diary: how it gains its credentials, and gives them up. */
 export class Membership {

@@ -1,6 +1,6 @@
 import {noop} from 'es-toolkit/function';
 import type {ReactNode} from 'react';
-import {ScrollView, View} from 'react-native';
+import {Platform, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -36,7 +36,10 @@ export function Sheet({
       isVisible={isOpen}
       onBackdropPress={onDismiss}
       onBackButtonPress={onDismiss}
-      onModalHide={onHidden}
+      // The library says that it has hidden while iOS is still presenting it. Only the system's event is late enough.
+      {...(Platform.OS === 'ios'
+        ? {onDismiss: onHidden}
+        : {onModalHide: onHidden})}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
