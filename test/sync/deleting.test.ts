@@ -143,14 +143,14 @@ test('a tick made while its show was deleted elsewhere finds no show', async () 
   ).toEqual([{label: 'Wolf Alice', id: null}]);
 });
 
-test('restoring needs room in a free diary', async () => {
+test('a full free diary can still restore a show', async () => {
   const {phone, id} = await twoDevices(manyShows(11));
   await saveSettings(phone.diary, {isSubscriber: false});
   await deleteConcert(phone.diary, id);
 
-  await expect(restoreConcert(phone.diary, id)).rejects.toMatchObject({
-    code: 'freeLimit',
-  });
+  await restoreConcert(phone.diary, id);
+
+  expect(await phone.artists()).toHaveLength(11);
 });
 
 test('a device with no recovery code erases at once', async () => {

@@ -3,10 +3,10 @@ import {clamp} from 'es-toolkit/math';
 import sql from 'sql-template-tag';
 import type {Concert} from '../../domain/concert';
 import {Refusal} from '../../domain/Refusal';
-import {changeConcerts} from '../concerts/changeConcerts';
 import {concertsFrom} from '../concerts/readConcerts';
 import type {Diary} from '../Diary';
 import {stageLoosePhotos, sweepPhotos} from '../photos';
+import {stageTicks} from '../plans/ticks';
 import {
   readRecordsAndTombstones,
   recordFromRow,
@@ -47,9 +47,9 @@ export async function readRecentlyDeleted(
   }));
 }
 
-/** Puts a deleted show back. Like adding one, it needs room in a free diary. */
+/** Puts a deleted show back. Restoring is not adding, so the free limit does not apply. */
 export function restoreConcert(diary: Diary, id: string): Promise<void> {
-  return changeConcerts(diary, async change => {
+  return diary.write(async change => {
     const [concert] = await concertsFrom(
       diary,
       await readRecordsAndTombstones(diary.db, [id]),
@@ -58,6 +58,12 @@ export function restoreConcert(diary: Diary, id: string): Promise<void> {
       throw new Refusal('missing', 'That show can no longer be restored.');
     }
     change.restore('concert', id);
+    await stageTicks(
+      change,
+      await change.transitions('concert'),
+      diary.today(),
+      'allMatches',
+    );
   });
 }
 

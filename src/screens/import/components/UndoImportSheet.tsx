@@ -30,7 +30,7 @@ export function UndoImportSheet({sheet, past, onUndone}: Props): ReactNode {
       message={joinKnown(
         [
           past.addedCount > 0 &&
-            `This deletes the ${format.count(past.addedCount, 'show')} that it added, with any photos or notes that you have put there since.`,
+            `This deletes the ${format.count(past.addedCount, 'show')} that it added. Any that you have edited since will stay.`,
           past.mergedCount > 0 &&
             `What it merged into ${format.count(past.mergedCount, 'show')} of your own is taken out again.`,
         ],

@@ -10,21 +10,15 @@ import {Notice} from '../../../ui/Notice';
 import {RoundButton} from '../../../ui/RoundButton';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {useFormat} from '../../../ui/useFormat';
-import {useOpenPaywall} from '../../paywall/PaywallProvider';
 
 export function DeletedShowCard({show}: {show: DeletedConcert}): ReactNode {
   const format = useFormat();
-  const openPaywall = useOpenPaywall();
   const [restoreConcert] = useRestoreConcertMutation();
   const [problem, setProblem] = useState<string>();
 
   const handleRestore = async (): Promise<void> => {
     const {error} = await restoreConcert(show.id);
-    if (error?.code === 'freeLimit') {
-      openPaywall('concerts', handleRestore);
-    } else {
-      setProblem(error?.message);
-    }
+    setProblem(error?.message);
   };
 
   return (

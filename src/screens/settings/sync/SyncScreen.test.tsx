@@ -172,19 +172,6 @@ describe('Recently deleted', () => {
     expect(screen.getByText('Nothing deleted')).toBeVisible();
     expect(await phone.artists()).toEqual(['Wolf Alice']);
   });
-
-  test('a full free diary is offered the trial first', async () => {
-    const {phone, id} = await twoDevices(manyShows(11));
-    await deleteConcert(phone.diary, id);
-    phone.services.billing.isSubscriber = false;
-    await openSyncDetails(phone);
-
-    await tap(/^Recently deleted/);
-    await tap('Restore Band 1');
-    await tap('Start 14-day free trial');
-
-    expect(await phone.artists()).toHaveLength(11);
-  });
 });
 
 test.each([
