@@ -1,10 +1,14 @@
 import {deburr} from 'es-toolkit/string';
 
-const PLAIN_ASCII = /^[ -~]*$/;
+/** Most names are tidy ASCII already, and need none of the slower steps below. */
+const NOT_TIDY_ASCII = /[^ -~]|^ | $| {2}/;
 const LATIN_RUN = /\p{Script=Latin}[\p{Script=Latin}\p{Mn}]*/gu;
 
 /** A name as it is stored and shown: on one line, with single spaces. */
 export function tidyName(name: string): string {
+  if (!NOT_TIDY_ASCII.test(name)) {
+    return name;
+  }
   return name
     .replace(/[\u200B\u200E\u200F\u00AD]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
@@ -13,8 +17,8 @@ export function tidyName(name: string): string {
 
 /** Two names are the same thing when their keys are equal. */
 export function matchKey(name: string): string {
-  if (PLAIN_ASCII.test(name)) {
-    return tidyName(name).toLowerCase();
+  if (!NOT_TIDY_ASCII.test(name)) {
+    return name.toLowerCase();
   }
   // Only Latin letters lose their marks: in other scripts a mark makes another letter (й and и, バ and ハ).
   return tidyName(name.replace(/[‘’‚ʼ´]/g, "'").normalize('NFKC'))

@@ -92,7 +92,7 @@ export function datesLabel(
 ): string {
   return startDate === endDate
     ? format.date(startDate)
-    : `${format.dayInYear(startDate)} – ${format.date(endDate)}`;
+    : `${format.date(startDate)} – ${format.date(endDate)}`;
 }
 
 /** "Sat 21 · 19:00–20:00 · Mountain" */
