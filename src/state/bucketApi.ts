@@ -31,10 +31,10 @@ export const bucketApi = api
       }),
       saveBucketItem: build.mutation<
         void,
-        {id: string; draft: BucketItemDraft}
+        {id: string; draft: BucketItemDraft; opened?: BucketItem}
       >({
-        queryFn: run(({diary}, {id, draft}) =>
-          saveBucketItem(diary, id, draft),
+        queryFn: run(({diary}, {id, draft, opened}) =>
+          saveBucketItem(diary, id, draft, opened),
         ),
       }),
       removeBucketItem: build.mutation<void, string>({

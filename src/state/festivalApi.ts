@@ -2,6 +2,7 @@ import type {Day} from '../domain/dates';
 import type {ActHistory} from '../domain/plans/actHistory';
 import type {
   FestivalDates,
+  Festival,
   FestivalDraft,
   FestivalSet,
 } from '../domain/plans/festival';
@@ -68,8 +69,13 @@ export const festivalApi = api.injectEndpoints({
       providesTags: ['bucketItem', ...FESTIVAL_TAGS],
     }),
 
-    saveFestival: build.mutation<void, {id: string; draft: FestivalDraft}>({
-      queryFn: run(({diary}, {id, draft}) => saveFestival(diary, id, draft)),
+    saveFestival: build.mutation<
+      void,
+      {id: string; draft: FestivalDraft; opened?: Festival}
+    >({
+      queryFn: run(({diary}, {id, draft, opened}) =>
+        saveFestival(diary, id, draft, opened),
+      ),
     }),
     deleteFestival: build.mutation<
       void,

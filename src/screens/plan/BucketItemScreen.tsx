@@ -54,7 +54,7 @@ export function BucketItemScreen({
       title={item ? 'Edit goal' : 'New goal'}
       form={form}
       saveLabel="Save goal"
-      save={draft => saveItem({id, draft})}
+      save={draft => saveItem({id, draft, opened: item})}
       removal={
         item && {
           title: `Remove ${item.label}?`,

@@ -42,7 +42,7 @@ export function FestivalFormScreen({
       title={festival ? 'Edit festival' : 'New festival'}
       form={form}
       saveLabel="Save festival"
-      save={draft => saveFestival({id, draft})}
+      save={draft => saveFestival({id, draft, opened: festival})}
       onSaved={
         festival
           ? undefined

@@ -68,7 +68,7 @@ export function SetFormScreen({route}: ScreenProps<'SetForm'>): ReactNode {
       title={set ? 'Edit set' : 'New set'}
       form={form}
       saveLabel="Save set"
-      save={draft => saveSet({festivalId: festival.id, id, draft})}
+      save={draft => saveSet({festivalId: festival.id, id, draft, opened: set})}
       removal={
         set && {
           title: `Remove ${set.artist}?`,

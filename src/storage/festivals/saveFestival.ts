@@ -8,6 +8,7 @@ import {
 } from '../../domain/plans/festival';
 import {earliestShows} from '../../domain/plans/goals';
 import {festivalTarget, isSameTarget} from '../../domain/plans/targets';
+import {withUntouchedFrom} from '../../domain/plans/withUntouchedFrom';
 import {Refusal} from '../../domain/Refusal';
 import {changeConcerts} from '../concerts/changeConcerts';
 import {stageVenue} from '../concerts/stageConcert';
@@ -20,24 +21,36 @@ import {changePlans} from './guards';
 import {readFestival} from './readFestivals';
 import {readSets} from './readSets';
 
+/** `opened` is the festival as its form first showed it. */
 export function saveFestival(
   diary: Diary,
   id: string,
   draft: FestivalDraft,
+  opened?: Festival,
 ): Promise<void> {
   return changePlans(diary, async change => {
     const {venue, currency, ...details} = checked(festivalSchema, draft);
-    const venueId = venue && stageVenue(change, venue);
-    change.set('festival', id, {
+    const edited = {
       ...details,
-      venueId,
+      venueId: venue && stageVenue(change, venue),
       currency: details.priceMinor === null ? null : currency,
-    });
-
+    };
     const original = await readFestival(diary, id);
+    const fields =
+      original && opened
+        ? withUntouchedFrom(original, {opened, edited}, [
+            ['name'],
+            ['venueId'],
+            ['startDate', 'endDate'],
+            ['priceMinor', 'currency'],
+          ])
+        : edited;
+    change.set('festival', id, fields);
+
     if (original) {
-      await refuseStrandedSets(diary, id, details);
-      await stageRenameTicks(diary, change, original, details.name);
+      const {name, venueId} = fields;
+      await refuseStrandedSets(diary, id, fields);
+      await stageRenameTicks(diary, change, original, name);
       for (const show of await readShows(diary, id)) {
         if (show.venueId === original.venueId && show.venueId !== venueId) {
           change.set('concert', show.id, {venueId});

@@ -9,6 +9,7 @@ import {
   type SetDraft,
 } from '../../domain/plans/festival';
 import {reviseTimetable, type NewTimetable} from '../../domain/plans/revision';
+import {withUntouchedFrom} from '../../domain/plans/withUntouchedFrom';
 import {artistIdOf} from '../../domain/ids';
 import type {Fields} from '../../domain/records';
 import {Refusal} from '../../domain/Refusal';
@@ -23,6 +24,8 @@ export interface SetRequest {
   festivalId: string;
   id: string;
   draft: SetDraft;
+  /** The set as its form first showed it. */
+  opened?: SetDraft;
 }
 
 export interface TimetableRequest extends NewTimetable {
@@ -32,13 +35,21 @@ export interface TimetableRequest extends NewTimetable {
 /** Correcting the day or time of a set that was seen corrects its show too. */
 export function saveSet(
   diary: Diary,
-  {festivalId, id, draft}: SetRequest,
+  {festivalId, id, draft: edited, opened}: SetRequest,
 ): Promise<void> {
   return changePlans(diary, async change => {
     const [festival, original] = await Promise.all([
       requireFestival(diary, festivalId),
       readSet(diary, id),
     ]);
+    const draft =
+      original && opened
+        ? withUntouchedFrom(original, {opened, edited}, [
+            ['artist'],
+            ['stage'],
+            ['day', 'start', 'end'],
+          ])
+        : edited;
     refuseTooMany(festival.setCount + (original ? 0 : 1));
     stageSets(change, festival, [{id, draft}]);
 

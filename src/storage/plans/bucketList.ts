@@ -1,3 +1,4 @@
+import {pick} from 'es-toolkit/object';
 import sql from 'sql-template-tag';
 import {ratingOf, ratingsAfter} from '../../domain/plans/battle';
 import {
@@ -14,6 +15,7 @@ import {
   targetOfItem,
   type Target,
 } from '../../domain/plans/targets';
+import {withUntouchedFrom} from '../../domain/plans/withUntouchedFrom';
 import {Refusal} from '../../domain/Refusal';
 import {venueNamed} from '../../domain/venue';
 import {stageArtist, stageVenue} from '../concerts/stageConcert';
@@ -62,15 +64,29 @@ export async function readBucketList(diary: Diary): Promise<BucketItem[]> {
   ];
 }
 
+/** `opened` is the item as its form first showed it. */
 export function saveBucketItem(
   diary: Diary,
   id: string,
   draft: BucketItemDraft,
+  opened?: BucketItem,
 ): Promise<void> {
   return diary.write(async change => {
     const item = checked(bucketItemSchema, draft);
-    const {kind, label, targetYear} = item;
-    const refId = stageReference(change, item);
+    const edited = {
+      ...pick(item, ['kind', 'label', 'targetYear']),
+      refId: stageReference(change, item),
+    };
+    const [stored] = await diary.db.query<typeof edited>(
+      sql`SELECT kind, label, targetYear, refId FROM bucketItems WHERE id = ${id}`,
+    );
+    const {kind, label, refId, targetYear} =
+      stored && opened
+        ? withUntouchedFrom(stored, {opened, edited}, [
+            ['kind', 'label', 'refId'],
+            ['targetYear'],
+          ])
+        : edited;
     const target = targetOfItem(kind, label, refId);
 
     const namesakes = await diary.db.query<
