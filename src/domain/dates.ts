@@ -43,7 +43,15 @@ export function clockTimeOf(moment: Date): ClockTime {
 
 /** The moment in the device's zone. A month or a year gives its first day. */
 export function momentOf(date: ConcertDate, time: ClockTime = '00:00'): Date {
-  return parseISO(`${date}T${time}`);
+  const [year, month = 1, day = 1] = date.split('-');
+  const [hour, minute] = time.split(':');
+  return new Date(
+    Number(year),
+    Number(month) - 1,
+    Number(day),
+    Number(hour),
+    Number(minute),
+  );
 }
 
 export function yearOf(date: ConcertDate): string {

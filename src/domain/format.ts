@@ -1,4 +1,3 @@
-import {parseISO} from 'date-fns/parseISO';
 import {memoize, once} from 'es-toolkit/function';
 import {precisionOf, type ClockTime, type ConcertDate, type Day} from './dates';
 import {decimalsOf, majorUnitsOf, type Money} from './money';
@@ -34,7 +33,7 @@ export interface Formatter {
 
 /** An Intl formatter keeps the time zone that it was made in. Working in UTC throughout makes it right after a flight. */
 function inUtc(date: ConcertDate, time: ClockTime = '00:00'): Date {
-  return parseISO(`${date}T${time}Z`);
+  return new Date(`${date}T${time}Z`);
 }
 
 export const formatterFor: (locale: string) => Formatter =

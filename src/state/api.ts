@@ -1,3 +1,4 @@
+import {freeze} from '@reduxjs/toolkit';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import {RECORD_KINDS} from '../domain/records';
 import type {CoreServices} from '../services/Services';
@@ -46,7 +47,8 @@ export function run<Result, Arg>(
     try {
       const result = await work(extra as EndpointContext, arg);
       // RTK Query takes undefined for a missing result, so work that returns nothing gives null.
-      return {data: (result ?? null) as Result};
+      // Freezing the top level spares the store a walk through all the rest.
+      return {data: freeze(result ?? null) as Result};
     } catch (error) {
       return {error: failureFrom(error)};
     }

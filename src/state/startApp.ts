@@ -3,18 +3,18 @@ import {Diary} from '../storage/Diary';
 import {sweepLoosePhotos} from '../storage/photos';
 import {Sync} from '../sync/Sync';
 import type {AppContext, BackgroundTask} from './background/BackgroundTask';
+import {catchUpWithToday} from './background/catchUpWithToday';
 import {keepInSync} from './background/keepInSync';
 import {keepRemindersCurrent} from './background/keepRemindersCurrent';
 import {refreshEntitlement} from './background/refreshEntitlement';
 import {refreshQueries} from './background/refreshQueries';
-import {tickPassedShows} from './background/tickPassedShows';
 import {settingsApi} from './settingsApi';
 import {createStore} from './store';
 
 const BACKGROUND_TASKS: BackgroundTask[] = [
   refreshQueries,
   refreshEntitlement,
-  tickPassedShows,
+  catchUpWithToday,
   keepRemindersCurrent,
   keepInSync,
 ];

@@ -28,6 +28,11 @@ export function allOf(conditions: (Sql | false | null | undefined)[]): Sql {
   return join([sql`1`, ...conditions.filter(Boolean)], ' AND ');
 }
 
+/** A LIMIT clause. Given a bare variable, a recent SQLite would prepare the whole statement a second time. */
+export function limitTo(limit: number, offset: number = 0): Sql {
+  return sql`LIMIT CAST(${limit} AS INTEGER) OFFSET ${offset}`;
+}
+
 /** One statement for each batch of ids, which `build` receives as a bracketed list for IN. */
 function forIds(ids: string[], build: (list: Sql) => Sql): Sql[] {
   return chunk(ids, IDS_PER_STATEMENT).map(batch =>
@@ -68,19 +73,33 @@ export async function queryCount(
 
 /** Writes rows that share their columns in as few statements as possible, replacing any with the same key. */
 export function putRows(table: string, rows: TableRow[]): Statement[] {
+  return insertRows(`INSERT OR REPLACE INTO ${table}`, rows);
+}
+
+/** Like `putRows`, but it never replaces a row. */
+export function addRows(table: string, rows: TableRow[]): Statement[] {
+  return insertRows(`INSERT OR IGNORE INTO ${table}`, rows);
+}
+
+function insertRows(insertInto: string, rows: TableRow[]): Statement[] {
   const columns = Object.keys(rows[0] ?? {});
   if (columns.length === 0) {
     return [];
   }
   const placeholders = `(${columns.map(() => '?').join(',')})`;
   return chunk(rows, Math.floor(MAX_VARIABLES / columns.length)).map(batch => ({
-    sql: `INSERT OR REPLACE INTO ${table} ("${columns.join('","')}") VALUES ${batch.map(() => placeholders).join(',')}`,
-    values: batch.flatMap(row =>
-      columns.map(column => storedValue(row[column])),
-    ),
+    sql: `${insertInto} ("${columns.join('","')}") VALUES ${batch.map(() => placeholders).join(',')}`,
+    values: storedValues(batch, columns),
   }));
 }
 
-function storedValue(value: TableRow[string]): string | number | null {
-  return typeof value === 'boolean' ? Number(value) : (value ?? null);
+function storedValues(rows: TableRow[], columns: string[]): unknown[] {
+  const values: unknown[] = [];
+  for (const row of rows) {
+    for (const column of columns) {
+      const value = row[column] ?? null;
+      values.push(typeof value === 'boolean' ? Number(value) : value);
+    }
+  }
+  return values;
 }

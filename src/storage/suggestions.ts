@@ -3,6 +3,7 @@ import {artistIdOf} from '../domain/ids';
 import {matchKey} from '../domain/names';
 import type {Venue} from '../domain/venue';
 import type {Database} from '../services/database';
+import {limitTo} from './sql';
 import {VENUE_COLUMNS} from './venues';
 
 const SUGGESTION_LIMIT = 8;
@@ -54,5 +55,5 @@ function suggestionQuery(
     WHERE (${key} = '' OR instr(nameKey, ${key}) > 0) AND EXISTS (SELECT 1 FROM ${USES[table]})
     ORDER BY nameKey = ${key} DESC, instr(' ' || nameKey, ${` ${key}`}) > 0 DESC,
       (SELECT count(*) FROM ${USES[table]}) DESC, nameKey
-    LIMIT ${SUGGESTION_LIMIT}`;
+    ${limitTo(SUGGESTION_LIMIT)}`;
 }

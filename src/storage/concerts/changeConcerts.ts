@@ -8,7 +8,7 @@ import {stageLoosePhotos, sweepPhotos} from '../photos';
 import {stageTicks, type TickRule} from '../plans/ticks';
 import type {Change, Transition} from '../records/Change';
 import {readTier} from '../settings';
-import {queryCount} from '../sql';
+import {limitTo, queryCount} from '../sql';
 
 /** `Diary.write` with the rules that hold however a show is added, edited or deleted. */
 export async function changeConcerts<Result>(
@@ -34,7 +34,7 @@ export async function changeConcerts<Result>(
 export async function readRoomForConcerts(diary: Diary): Promise<number> {
   const countUpToLimit = await queryCount(
     diary.db,
-    sql`SELECT count(*) AS count FROM (SELECT 1 FROM concerts LIMIT ${FREE_CONCERT_LIMIT})`,
+    sql`SELECT count(*) AS count FROM (SELECT 1 FROM concerts ${limitTo(FREE_CONCERT_LIMIT)})`,
   );
   return roomForConcerts(await readTier(diary), countUpToLimit);
 }

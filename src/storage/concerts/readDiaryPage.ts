@@ -121,6 +121,6 @@ function filterCondition({type, search}: DiaryFilter): Sql {
   return allOf([
     type && sql`type = ${type}`,
     words.length > 0 &&
-      sql`EXISTS (SELECT 1 FROM concertWords WHERE concertId = concerts.id AND ${hasEveryWord})`,
+      sql`EXISTS (SELECT 1 FROM concertWords WHERE sortKey = concerts.sortKey AND ${hasEveryWord})`,
   ]);
 }

@@ -9,6 +9,7 @@ import {changeConcerts} from '../concerts/changeConcerts';
 import type {Diary} from '../Diary';
 import type {Change} from '../records/Change';
 import {recordFromRow, type RecordRow} from '../records/readRecords';
+import {limitTo} from '../sql';
 import {IMPORTED_KINDS, type MergedFields, type PastImport} from './saveImport';
 
 type ImportedKind = (typeof IMPORTED_KINDS)[number];
@@ -37,7 +38,7 @@ const NO_VENUE_DETAILS = {
 
 export function readRecentImports(db: Database): Promise<PastImport[]> {
   return db.query<PastImport>(
-    sql`SELECT * FROM imports ORDER BY rowid DESC LIMIT ${RECENT_IMPORTS}`,
+    sql`SELECT * FROM imports ORDER BY rowid DESC ${limitTo(RECENT_IMPORTS)}`,
   );
 }
 

@@ -55,18 +55,17 @@ export const diaryTables: string[] = [
     priceMinor INTEGER,
     currency TEXT,
     markedSeen INTEGER NOT NULL,
+    liveStatusOff INTEGER NOT NULL,
     coverPhotoId TEXT,
     liveSongCount INTEGER NOT NULL,
     month TEXT NOT NULL,
+    traits TEXT NOT NULL,
     outing TEXT NOT NULL,
     attendedAfter TEXT,
     sortKey TEXT NOT NULL
   )`,
   `CREATE INDEX concertsInOrder ON concerts (sortKey, attendedAfter)`,
   `CREATE INDEX concertsByVenue ON concerts (venueId, sortKey, attendedAfter, outing)`,
-  `CREATE INDEX concertsByRating ON concerts (rating, familiarity, type, attendedAfter, liveSongCount)`,
-  `CREATE INDEX concertsByCurrency ON concerts (currency, attendedAfter, priceMinor)`,
-  `CREATE INDEX concertsByMonth ON concerts (month, attendedAfter)`,
   `CREATE INDEX concertsByAnniversary ON concerts (substr(date, 6))`,
   `CREATE INDEX concertsByFestival ON concerts (festivalId) WHERE festivalId IS NOT NULL`,
 
@@ -109,8 +108,11 @@ export const diaryTables: string[] = [
     PRIMARY KEY (concertId, id)
   ) WITHOUT ROWID`,
   `CREATE INDEX photosById ON photos (id)`,
+  // Stored in the Diary's order, so that a search reads straight through it.
   `CREATE TABLE concertWords (
-    concertId TEXT NOT NULL PRIMARY KEY REFERENCES concerts ON DELETE CASCADE,
+    sortKey TEXT PRIMARY KEY,
+    concertId TEXT NOT NULL UNIQUE REFERENCES concerts ON DELETE CASCADE,
+    festivalId TEXT,
     words TEXT NOT NULL
-  )`,
+  ) WITHOUT ROWID`,
 ];

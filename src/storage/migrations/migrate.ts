@@ -7,6 +7,7 @@ import {importTables} from './003-imports';
 import {syncTables} from './004-sync';
 import {cardTables} from './005-cards';
 import {reminderIndexes} from './006-reminders';
+import {tallyTables} from './007-tallies';
 
 /** A database's version is how many of these it has run. A released one is never edited. */
 const MIGRATIONS: string[][] = [
@@ -16,6 +17,7 @@ const MIGRATIONS: string[][] = [
   syncTables,
   cardTables,
   reminderIndexes,
+  tallyTables,
 ];
 
 export async function migrate(

@@ -35,9 +35,12 @@ function row(fields: Fields<'concert'>, id: string): TableRow | null {
     priceMinor: fields.priceMinor,
     currency: fields.currency,
     markedSeen: Boolean(fields.markedSeen),
+    liveStatusOff: Boolean(fields.liveStatusOff),
     coverPhotoId: photosOf(fields)[0]?.id,
     liveSongCount: type === 'screening' ? 0 : (fields.setlist?.length ?? 0),
     month: monthOf(date),
+    // In one column, so that one tally gives the shows of each type, familiarity and rating.
+    traits: `[${type}][${familiarity}][${fields.rating ?? ''}]`,
     outing: outingOf(fields, id),
     sortKey: sortKeyOf(fields, id),
     ...attendanceColumns(fields),
@@ -107,7 +110,14 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
       orderIndex,
       cropJson,
     })),
-    concertWords: [{concertId, words: words.join('\n')}],
+    concertWords: [
+      {
+        sortKey,
+        concertId,
+        festivalId: fields.festivalId,
+        words: words.join('\n'),
+      },
+    ],
   };
 }
 

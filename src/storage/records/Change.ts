@@ -31,6 +31,8 @@ export interface RecordsOutcome {
 }
 
 export interface Outcome extends RecordsOutcome {
+  /** Saved records that were in no table before. */
+  newIds: Set<string>;
   localStatements: Statement[];
 }
 
@@ -141,6 +143,7 @@ export class Change {
     return {
       saved: isErasing ? live : records,
       removed: isErasing ? tombstones : [],
+      newIds: new Set([...changed.keys()].filter(id => !this.stored.get(id))),
       localStatements: this.localStatements,
       now: source.now,
     };

@@ -16,7 +16,7 @@ import {
   songWishProjection,
 } from '../projections/plans';
 import type {Projection, RowsByTable} from '../projections/Projection';
-import {deleteRows, putRows, type TableRow} from '../sql';
+import {addRows, deleteRows, putRows, type TableRow} from '../sql';
 import type {Outcome, RecordsOutcome} from './Change';
 import {recordStatements} from './recordStatements';
 import {isTombstone} from './tombstones';
@@ -45,6 +45,7 @@ export function isOfKnownKind({kind}: DiaryRecord): boolean {
 export async function statementsFor({
   saved,
   removed,
+  newIds,
   localStatements,
   now,
 }: Outcome): Promise<Statement[]> {
@@ -60,14 +61,19 @@ export async function statementsFor({
       now,
     })),
   ];
-  const statements = await mapInSlices(parts, statementsForPart);
+  const statements = await mapInSlices(parts, part =>
+    statementsForPart(part, newIds),
+  );
   return [...statements.flat(), ...localStatements];
 }
 
-function statementsForPart(outcome: RecordsOutcome): Statement[] {
+function statementsForPart(
+  outcome: RecordsOutcome,
+  newIds: Set<string>,
+): Statement[] {
   const saved = outcome.saved.filter(isOfKnownKind);
   const staleRecords = groupBy(
-    [...saved, ...outcome.removed],
+    [...saved.filter(({id}) => !newIds.has(id)), ...outcome.removed],
     record => PROJECTIONS[record.kind].table,
   );
   const live = saved.filter(record => !isTombstone(record));
@@ -87,7 +93,8 @@ function statementsForPart(outcome: RecordsOutcome): Statement[] {
       ),
     ),
     ...Object.entries(freshRows).flatMap(([table, rows]) =>
-      putRows(table, rows),
+      // Shows share their rows in `songs`, where the latest spelling wins.
+      table === 'songs' ? putRows(table, rows) : addRows(table, rows),
     ),
   ];
 }

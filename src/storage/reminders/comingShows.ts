@@ -4,8 +4,7 @@ import type {ComingShow} from '../../reminders/Outlook';
 import {MAX_PENDING} from '../../reminders/planNotifications';
 import {readSummaries} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
-import {readRecords} from '../records/readRecords';
-import {allOf} from '../sql';
+import {allOf, queryByIds} from '../sql';
 
 /** From yesterday on, leaving out those that are cancelled, marked as seen, or known only by month or year. */
 export async function readComingShows(
@@ -35,8 +34,13 @@ export async function idsWithLiveStatus(
   {db}: Diary,
   concertIds: string[],
 ): Promise<string[]> {
-  const records = await readRecords(db, concertIds);
-  return records.filter(({fields}) => !fields.liveStatusOff).map(({id}) => id);
+  const shows = await queryByIds<{id: string}>(
+    db,
+    concertIds,
+    list =>
+      sql`SELECT id FROM concerts WHERE id IN ${list} AND NOT liveStatusOff`,
+  );
+  return shows.map(({id}) => id);
 }
 
 export function switchLiveStatus(

@@ -3,7 +3,7 @@ import {yearOf, type Day} from '../../domain/dates';
 import type {Anniversary} from '../../reminders/Outlook';
 import {readSummaries} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
-import {attended} from '../sql';
+import {attended, limitTo} from '../sql';
 
 /** The nearest anniversaries of shows rated 4 or more, or with photos, from today to the end of next year. */
 export async function readAnniversaries(
@@ -34,7 +34,7 @@ async function readRestOfYear(
       AND length(date) = length('yyyy-mm-dd') AND date < ${year} AND ${attended('concerts', diary.today())}
     GROUP BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
     ORDER BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
-    LIMIT ${limit}`;
+    ${limitTo(limit)}`;
   const shows = await readSummaries(diary, {
     where: sql`id IN (SELECT id FROM (${nearest}))`,
     order: 'newestFirst',

@@ -5,7 +5,7 @@ import {MAX_PENDING} from '../../reminders/planNotifications';
 import {readSummaries} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
 import {readSettings} from '../settings';
-import {attended} from '../sql';
+import {attended, limitTo} from '../sql';
 import {readComingShows} from './comingShows';
 import {readAnniversaries} from './readAnniversaries';
 
@@ -41,5 +41,5 @@ function readPlannedSets({db, services}: Diary): Promise<PlannedSet[]> {
     JOIN artists ON artists.id = sets.artistId
     WHERE planned = 1 AND NOT dropped AND start IS NOT NULL AND day >= ${festivalDayAt(services.clock.now())}
       AND NOT EXISTS (SELECT 1 FROM concerts WHERE id = sets.concertId AND (markedSeen OR attendedAfter IS NULL))
-    ORDER BY day, startMinute, sets.id LIMIT ${LIST_LENGTH}`);
+    ORDER BY day, startMinute, sets.id ${limitTo(LIST_LENGTH)}`);
 }

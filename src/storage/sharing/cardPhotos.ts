@@ -9,7 +9,7 @@ import {cropFrom} from '../../domain/sharing/crop';
 import type {Fields} from '../../domain/records';
 import type {Diary} from '../Diary';
 import {stageLoosePhotos, sweepPhotos} from '../photos';
-import {putRows} from '../sql';
+import {limitTo, putRows} from '../sql';
 
 const PHOTOGRAPHED_SHOWS = 12;
 
@@ -30,7 +30,7 @@ export async function readCardPhotos(
   const rows = await diary.db
     .query<PhotoRow>(sql`SELECT photos.id, concertId, cropJson, orderIndex, 'show' AS origin, sortKey
       FROM (SELECT id, sortKey FROM concerts WHERE coverPhotoId IS NOT NULL AND ${whichShows}
-        ORDER BY sortKey DESC LIMIT ${PHOTOGRAPHED_SHOWS}) AS shows JOIN photos ON concertId = shows.id
+        ORDER BY sortKey DESC ${limitTo(PHOTOGRAPHED_SHOWS)}) AS shows JOIN photos ON concertId = shows.id
     UNION ALL SELECT photoId, NULL, cropJson, -1, CASE WHEN isFromPhone THEN 'phone' ELSE 'choice' END, ''
       FROM cardPhotos WHERE slot = ${slot.key}
     ORDER BY sortKey DESC`);

@@ -10,7 +10,7 @@ import {matchKey} from '../../domain/names';
 import type {Named} from '../../domain/scope';
 import {ordinal} from '../../domain/words';
 import type {Diary} from '../Diary';
-import {attended, queryCount} from '../sql';
+import {attended, limitTo, queryCount} from '../sql';
 import {keyIn, matchesSearch} from '../stats/namesSql';
 import {readDiscoveries} from '../stats/readDiscoveries';
 import {readRanking} from '../stats/readRanking';
@@ -50,7 +50,7 @@ export async function readSubjects(
         .query(sql`SELECT id, name, NULL AS detail, startDate AS date FROM festivals
         WHERE ${matchesSearch(sql`nameKey`, search)}
           AND EXISTS (SELECT 1 FROM concerts WHERE festivalId = festivals.id AND ${isAttended})
-        ORDER BY startDate DESC LIMIT ${SUBJECTS_LISTED}`);
+        ORDER BY startDate DESC ${limitTo(SUBJECTS_LISTED)}`);
     case 'milestone': {
       const shows = await queryCount(
         diary.db,
@@ -97,7 +97,7 @@ function readShowSubjects(
     .query(sql`SELECT id, date, (SELECT name FROM venues WHERE id = venueId) AS detail,
       coalesce((SELECT name FROM artists WHERE id = artistId), ${keyIn('artistId')}) AS name
     FROM concerts WHERE id IN (SELECT id FROM concerts WHERE ${where}
-      AND ${matchesSearch(sql`(SELECT words FROM concertWords WHERE concertId = concerts.id)`, search)}
-      ORDER BY ${order} LIMIT ${SUBJECTS_LISTED})
+      AND ${matchesSearch(sql`(SELECT words FROM concertWords WHERE sortKey = concerts.sortKey)`, search)}
+      ORDER BY ${order} ${limitTo(SUBJECTS_LISTED)})
     ORDER BY ${order}`);
 }

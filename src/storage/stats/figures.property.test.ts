@@ -1,6 +1,7 @@
 import {countBy} from 'es-toolkit/array';
 import fc from 'fast-check';
-import {aDraft, openDiary, songs, TODAY} from '../../../test/diary';
+import {addShows, openDiary, TODAY} from '../../../test/diary';
+import {overlappingShow} from '../../../test/overlappingShows';
 import {
   artistsSeenAt,
   attendedShows,
@@ -8,21 +9,15 @@ import {
   plainTallies,
   plainTotals,
 } from '../../../test/plainCount';
-import {ACT_ROLES, CONCERT_TYPES, FAMILIARITIES} from '../../domain/concert';
 import {artistIdOf, companionIdOf} from '../../domain/ids';
-import {tierOf, venueNamed} from '../../domain/venue';
+import {tierOf} from '../../domain/venue';
 import {joinKnown} from '../../domain/words';
+import {catchUpTallies} from './catchUpTallies';
 import {readCalendar} from './readCalendar';
 import {readRanking} from './readRanking';
 import {readShows} from './readShows';
 import {readSpend} from './readSpend';
 import {readTotals} from './readTotals';
-
-const oneOf = values => fc.constantFrom(...values);
-const setlist = fc
-  .array(oneOf(['One', 'Two', 'Three']), {maxLength: 4})
-  .map(titles => songs(...titles));
-const artist = oneOf(['Björk', '!!!', 'The The', 'Кино', 'Squid']);
 
 const FESTIVAL = {
   name: 'Hogmanay',
@@ -32,67 +27,23 @@ const FESTIVAL = {
   currency: 'GBP',
 };
 
-const show = fc
-  .record({
-    artist,
-    setlist,
-    type: oneOf(CONCERT_TYPES),
-    date: oneOf([
-      '2025',
-      '2025-12-31',
-      '2026',
-      '2026-01',
-      '2026-01-01',
-      '2026-01-31',
-      '2026-02-01',
-      '2027-01-06',
-      TODAY,
-      '2027-03-01',
-    ]),
-    acts: fc.uniqueArray(
-      fc.record({name: artist, role: oneOf(ACT_ROLES), setlist}),
-      {maxLength: 2, selector: act => act.name},
-    ),
-    venue: oneOf([
-      null,
-      venueNamed('A field'),
-      venueNamed('Academy', {
-        city: 'Birmingham',
-        country: 'GB',
-        capacity: 3000,
-      }),
-      venueNamed('Academy', {city: 'Leeds', country: 'GB', capacity: 2300}),
-      venueNamed('Legacy', {
-        city: 'Birmingham',
-        country: 'US',
-        capacity: 18000,
-      }),
-    ]),
-    companions: fc.subarray(['Ana', 'Ben', 'Cy']),
-    familiarity: oneOf(FAMILIARITIES),
-    rating: oneOf([null, 1, 2, 3, 4, 5]),
-    priceMinor: oneOf([null, 0, 4550, 10_000_000]),
-    currency: oneOf(['GBP', 'JPY', 'KWD']),
-    festivalId: oneOf([null, null, 'hogmanay']),
-    cancelled: oneOf([false, false, false, true]),
-    markedSeen: oneOf([false, false, true]),
-  })
-  .map(details =>
-    aDraft({
-      ...details,
-      acts: details.acts.filter(act => act.name !== details.artist),
-    }),
-  );
-
 /** Runs a check on many random diaries and periods. `counted` is the shows that the period should count. */
 function forRandomDiaries(check) {
-  const periods = oneOf(['', '2025', '2026', '2026-01', '2027']);
+  const periods = fc.oneof(
+    fc.constant(''),
+    fc.constantFrom('2025', '2026', '2026-01', '2027'),
+  );
   return fc.assert(
     fc.asyncProperty(
-      fc.array(show, {maxLength: 30, size: 'max'}),
+      fc.array(overlappingShow, {maxLength: 30, size: 'max'}),
       periods,
-      async (drafts, period) => {
-        const {diary, ids} = await openDiary({shows: drafts});
+      fc.boolean(),
+      async (drafts, period, isTallied) => {
+        const {diary} = await openDiary();
+        if (isTallied) {
+          await catchUpTallies(diary);
+        }
+        const ids = await addShows(diary, drafts);
         await diary.write(change =>
           change.set('festival', 'hogmanay', FESTIVAL),
         );
@@ -108,7 +59,7 @@ function forRandomDiaries(check) {
         });
       },
     ),
-    {seed: 4, numRuns: 30},
+    {seed: 4, numRuns: 40},
   );
 }
 

@@ -2,7 +2,7 @@ import sql, {type Sql} from 'sql-template-tag';
 import type {ConcertDate, Day} from '../../domain/dates';
 import type {Period} from '../../domain/period';
 import type {Diary} from '../Diary';
-import {allOf, attended, queryByIds} from '../sql';
+import {allOf, attended, limitTo, queryByIds} from '../sql';
 import {keyIn} from './namesSql';
 import {inPeriod} from './scopeSql';
 import type {Slice} from './Slice';
@@ -52,7 +52,7 @@ export async function readDiscoveries(
       ${isGraduated} AS isGraduated
     FROM (SELECT * FROM ${supportDebuts(whichActs, today)}
       WHERE ${allOf([inPeriod('date', period), graduatedOnly && isGraduated])}
-      ORDER BY sortKey DESC, artistId LIMIT ${limit} OFFSET ${offset}) AS debut
+      ORDER BY sortKey DESC, artistId ${limitTo(limit, offset)}) AS debut
     LEFT JOIN artists ON artists.id = debut.artistId
     LEFT JOIN concerts AS firstShow ON firstShow.id = debut.concertId
     LEFT JOIN artists AS headliner ON headliner.id = firstShow.artistId

@@ -1,10 +1,12 @@
 import {openDiary, songs, support} from '../../../test/diary';
 import {artistIdOf} from '../../domain/ids';
 import {venueNamed} from '../../domain/venue';
+import {catchUpTallies} from './catchUpTallies';
 import {readRanking} from './readRanking';
 
 async function ranked(shows, query, slice = {limit: 10}) {
   const {diary} = await openDiary({shows});
+  await catchUpTallies(diary);
   const rows = await readRanking(
     diary,
     {kind: 'artist', scope: {}, ...query},

@@ -1,11 +1,12 @@
-import sql, {type Sql} from 'sql-template-tag';
+import sql, {raw, type Sql} from 'sql-template-tag';
 import {countryName} from '../../domain/countries';
-import type {ConcertDate, Day} from '../../domain/dates';
+import type {ConcertDate} from '../../domain/dates';
 import type {Named, Scope, SubjectKind} from '../../domain/scope';
 import type {Diary} from '../Diary';
-import {queryCount} from '../sql';
+import {limitTo, queryCount} from '../sql';
+import {countedAfresh, countsIn, type CountKind} from './countsSql';
 import {keyIn, matchesSearch, NAMES} from './namesSql';
-import {CITY_ID, playsIn, rowsIn, showsIn} from './scopeSql';
+import {CITY_ID} from './scopeSql';
 import type {Slice} from './Slice';
 
 export const RANKING_ORDERS = ['most', 'name', 'latest', 'earliest'] as const;
@@ -26,64 +27,37 @@ export interface Ranked extends Named {
 }
 
 interface Source {
-  id: Sql;
+  counts: CountKind;
+  /** For a city or a country, the id of the one that a venue is in. */
+  place?: Sql;
   /** What a search looks in. */
   key: Sql;
   /** What A to Z goes by, if not `key`. */
   sortKey?: Sql;
-  count: Sql;
-  rows(scope: Scope, today: Day): Sql;
 }
 
-const EVERY_ROW = sql`count(*)`;
-const ONCE_A_DAY = sql`count(DISTINCT outing)`;
-
-const showsAtVenuesWith =
-  (column: Sql): Source['rows'] =>
-  (scope, today) =>
-    sql`venues JOIN concerts ON venueId = venues.id WHERE ${column} IS NOT NULL AND ${showsIn(scope, today)}`;
+const NAME_KEY = keyIn('subjectId');
 
 const SOURCES: Record<SubjectKind, Source> = {
-  artist: {
-    id: sql`artistId`,
-    key: keyIn('artistId'),
-    count: EVERY_ROW,
-    rows: (scope, today) => sql`acts WHERE ${rowsIn('acts', scope, today)}`,
-  },
+  artist: {counts: 'sightings', key: NAME_KEY},
   song: {
-    id: sql`songId`,
-    key: keyIn('songId'),
-    sortKey: sql`(SELECT titleKey FROM songs WHERE songs.id = songId)`,
-    count: EVERY_ROW,
-    rows: (scope, today) => sql`setlistSongs WHERE ${playsIn(scope, today)}`,
+    counts: 'playings',
+    key: NAME_KEY,
+    sortKey: sql`(SELECT titleKey FROM songs WHERE songs.id = subjectId)`,
   },
-  venue: {
-    id: sql`venueId`,
-    key: keyIn('venueId'),
-    count: ONCE_A_DAY,
-    // The plus keeps SQLite from choosing the venue index for this test over a better one for the scope.
-    rows: (scope, today) =>
-      sql`concerts WHERE +venueId IS NOT NULL AND ${showsIn(scope, today)}`,
-  },
-  companion: {
-    id: sql`companionId`,
-    key: keyIn('companionId'),
-    count: ONCE_A_DAY,
-    rows: (scope, today) =>
-      sql`concertCompanions WHERE ${rowsIn('concertCompanions', scope, today)}`,
-  },
-  city: {
-    id: CITY_ID,
-    key: sql`cityKey`,
-    count: EVERY_ROW,
-    rows: showsAtVenuesWith(sql`cityKey`),
-  },
+  venue: {counts: 'daysAtVenue', key: NAME_KEY},
+  companion: {counts: 'daysTogether', key: NAME_KEY},
+  city: {counts: 'showsAtVenue', place: CITY_ID, key: sql`subjectId`},
   country: {
-    id: sql`country`,
-    key: sql`lower(country)`,
-    count: EVERY_ROW,
-    rows: showsAtVenuesWith(sql`country`),
+    counts: 'showsAtVenue',
+    place: sql`country`,
+    key: sql`lower(subjectId)`,
   },
+};
+
+const DATES: Partial<Record<RankingOrder, string>> = {
+  latest: 'max(date)',
+  earliest: 'min(date)',
 };
 
 /** Ties go by id, which is alphabetical. */
@@ -93,24 +67,19 @@ export async function readRanking(
   {limit, offset = 0}: Slice,
 ): Promise<Ranked[]> {
   const {kind, order = 'most'} = query;
-  const {id, key, sortKey = key, count} = SOURCES[kind];
-  const measure = {
-    most: count,
+  const {key, sortKey = key} = SOURCES[kind];
+  const sorting = {
+    most: sql`count DESC`,
     name: sortKey,
-    latest: sql`max(date)`,
-    earliest: sql`min(date)`,
+    latest: sql`date DESC`,
+    earliest: sql`date`,
   }[order];
-  const direction =
-    order === 'most' || order === 'latest' ? sql`DESC` : sql`ASC`;
-  const date =
-    order === 'latest' || order === 'earliest' ? sql`measure` : sql`NULL`;
 
   // The page is cut first, so names are looked up only for the rows on it.
   const rows = await diary.db
-    .query<Ranked>(sql`SELECT subjectId AS id, ${nameColumns(kind)}, count, ${date} AS date
-    FROM (SELECT ${id} AS subjectId, ${count} AS count, ${measure} AS measure FROM ${matchingRows(diary, query)}
-      GROUP BY subjectId ORDER BY measure ${direction}, subjectId LIMIT ${limit} OFFSET ${offset})
-    ORDER BY measure ${direction}, subjectId`);
+    .query<Ranked>(sql`SELECT subjectId AS id, ${nameColumns(kind)}, count, date
+    FROM (SELECT * FROM ${matchingSubjects(diary, query)} ORDER BY ${sorting}, subjectId ${limitTo(limit, offset)})
+    ORDER BY ${sorting}, subjectId`);
   return rows.map(row => withCountryNamed(kind, row));
 }
 
@@ -121,16 +90,25 @@ export function readRankingSize(
 ): Promise<number> {
   return queryCount(
     diary.db,
-    sql`SELECT count(*) AS count FROM (SELECT DISTINCT ${SOURCES[query.kind].id} FROM ${matchingRows(diary, query)})`,
+    sql`SELECT count(*) AS count FROM ${matchingSubjects(diary, query)}`,
   );
 }
 
-function matchingRows(
+function matchingSubjects(
   diary: Diary,
-  {kind, scope, search = ''}: RankingQuery,
+  {kind, scope, search = '', order = 'most'}: RankingQuery,
 ): Sql {
-  const {rows, key} = SOURCES[kind];
-  return sql`${rows(scope, diary.today())} AND ${matchesSearch(key, search)}`;
+  const {counts, place, key} = SOURCES[kind];
+  const date = DATES[order];
+  const counted = date
+    ? countedAfresh(counts, scope, diary.today(), date)
+    : countsIn(counts, scope, diary.today());
+  const subjects = place
+    ? sql`SELECT ${place} AS subjectId, sum(count) AS count, ${raw(date ?? 'NULL')} AS date
+      FROM (${counted}) AS byVenue CROSS JOIN venues ON venues.id = byVenue.subjectId
+      WHERE ${place} IS NOT NULL GROUP BY ${place}`
+    : counted;
+  return sql`(${subjects}) WHERE ${matchesSearch(key, search)}`;
 }
 
 function nameColumns(kind: SubjectKind): Sql {

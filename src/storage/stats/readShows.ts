@@ -3,7 +3,7 @@ import type {BillEntry} from '../../domain/concertFields';
 import type {Scope} from '../../domain/scope';
 import {readSummaries, type SortedSummary} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
-import {allOf, queryByIds} from '../sql';
+import {allOf, limitTo, queryByIds} from '../sql';
 import {showsIn, subjectConditions} from './scopeSql';
 import type {Slice} from './Slice';
 
@@ -21,7 +21,7 @@ export async function readShows(
   const shows = await readNewest(
     diary,
     sql`id IN (SELECT id FROM concerts WHERE ${showsIn(scope, diary.today())}
-      ORDER BY sortKey DESC LIMIT ${limit} OFFSET ${offset})`,
+      ORDER BY sortKey DESC ${limitTo(limit, offset)})`,
     limit,
   );
   if (!scope.artistId) {

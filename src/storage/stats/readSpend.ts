@@ -4,7 +4,8 @@ import {ALL_TIME} from '../../domain/period';
 import type {Money} from '../../domain/money';
 import type {Scope} from '../../domain/scope';
 import type {Diary} from '../Diary';
-import {allOf} from '../sql';
+import {allOf, limitTo} from '../sql';
+import {countsIn} from './countsSql';
 import {keyIn} from './namesSql';
 import {inPeriod, isAboutLiveMusic, showsIn} from './scopeSql';
 import type {Slice} from './Slice';
@@ -26,7 +27,7 @@ export function readSpend(diary: Diary, scope: Scope): Promise<Spend[]> {
   const today = diary.today();
   return diary.db
     .query(sql`SELECT currency, total(minor) AS minor, sum(tickets) AS tickets FROM (
-      SELECT currency, sum(priceMinor) AS minor, count(*) AS tickets FROM ${pricedShows(scope, today)} GROUP BY currency
+      SELECT subjectId AS currency, amount AS minor, count AS tickets FROM (${countsIn('tickets', scope, today)})
       UNION ALL SELECT currency, priceMinor, 1 FROM ${pricedFestivals(scope, today)}
     ) GROUP BY currency ORDER BY sum(tickets) DESC, currency`);
 }
@@ -47,7 +48,7 @@ export function readTickets(
     FROM (SELECT * FROM (
       SELECT 'concert' AS kind, id, artistId, NULL AS name, date, priceMinor AS minor, currency FROM ${pricedShows(scope, today)}
       UNION ALL SELECT 'festival', id, NULL, name, startDate, priceMinor, currency FROM ${pricedFestivals(scope, today)}
-    ) AS page ORDER BY ${sorting} LIMIT ${limit} OFFSET ${offset}) AS page
+    ) AS page ORDER BY ${sorting} ${limitTo(limit, offset)}) AS page
     LEFT JOIN artists ON artists.id = artistId ORDER BY ${sorting}`);
 }
 

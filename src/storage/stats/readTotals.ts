@@ -1,5 +1,6 @@
+import {sumBy} from 'es-toolkit/math';
 import {pick} from 'es-toolkit/object';
-import sql, {join, raw, type Sql} from 'sql-template-tag';
+import sql, {raw, type Sql} from 'sql-template-tag';
 import {
   CONCERT_TYPES,
   FAMILIARITIES,
@@ -9,7 +10,8 @@ import {
 import type {Scope} from '../../domain/scope';
 import {VENUE_TIERS, type VenueTier} from '../../domain/venue';
 import type {Diary} from '../Diary';
-import {CITY_ID, isAboutLiveMusic, playsIn, rowsIn, showsIn} from './scopeSql';
+import {countsIn} from './countsSql';
+import {CITY_ID, isAboutLiveMusic, playsIn, showsIn} from './scopeSql';
 
 export const RATINGS = [5, 4, 3, 2, 1] as const;
 type Rating = (typeof RATINGS)[number];
@@ -35,51 +37,49 @@ export interface Totals extends Counts {
 }
 
 type TotalsRow = Counts &
-  Record<
-    ConcertType | Rating | Familiarity | VenueTier | 'ratedShows' | 'stars',
-    number
-  >;
+  Record<ConcertType | Rating | Familiarity | VenueTier, number>;
 
-const SHOW_MIXES = join([
-  showsBy('type', CONCERT_TYPES),
-  showsBy('rating', RATINGS),
-  showsBy('familiarity', FAMILIARITIES),
-]);
-const TIER_MIX = showsBy('tier', VENUE_TIERS);
+const SHOWS_BY_TRAIT = showsBy(
+  [...CONCERT_TYPES, ...RATINGS, ...FAMILIARITIES],
+  trait => `instr(subjectId, '[${trait}]')`,
+);
+const SHOWS_BY_TIER = showsBy(VENUE_TIERS, tier => `tier = '${tier}'`);
 
 export async function readTotals(diary: Diary, scope: Scope): Promise<Totals> {
   const today = diary.today();
-  const isCounted = showsIn(scope, today);
   const songs = isAboutLiveMusic(scope)
     ? sql`(SELECT count(*) FROM setlistSongs WHERE ${playsIn(scope, today)})`
-    : sql`total(songs)`;
+    : sql`total(amount)`;
 
-  // Shows are grouped first, straight off an index, so that the many sums run over a few rows.
   const rows = await diary.db.query<TotalsRow>(sql`SELECT * FROM
-    (SELECT total(shows) AS shows, ${songs} AS songs, total(shows * (rating > 0)) AS ratedShows,
-        total(shows * rating) AS stars, ${SHOW_MIXES}
-      FROM (SELECT rating, familiarity, type, count(*) AS shows, sum(liveSongCount) AS songs
-        FROM concerts WHERE ${isCounted} GROUP BY rating, familiarity, type)),
+    (SELECT total(count) AS shows, ${songs} AS songs, ${SHOWS_BY_TRAIT}
+      FROM (${countsIn('showsWithTraits', scope, today)})),
     (SELECT count(*) AS venues, count(DISTINCT ${CITY_ID}) AS cities, count(DISTINCT country) AS countries,
-        ${TIER_MIX}
-      FROM (SELECT venueId, count(*) AS shows FROM concerts WHERE ${isCounted} GROUP BY venueId)
-      LEFT JOIN venues ON venues.id = venueId WHERE venueId IS NOT NULL),
-    (SELECT count(*) AS artists FROM (SELECT DISTINCT artistId FROM acts WHERE ${rowsIn('acts', scope, today)}))`);
+        ${SHOWS_BY_TIER}
+      FROM (${countsIn('showsAtVenue', scope, today)}) LEFT JOIN venues ON venues.id = subjectId),
+    (SELECT count(*) AS artists FROM (${countsIn('sightings', scope, today)}))`);
   // An aggregate with no GROUP BY always gives one row.
   return totalsFrom(rows[0] as TotalsRow);
 }
 
 /** A column for each value, named after it, that adds up the shows with that value. */
-function showsBy(column: string, values: readonly (string | number)[]): Sql {
-  return join(
-    values.map(
-      value =>
-        sql`total(shows * (${raw(column)} = ${value})) AS "${raw(String(value))}"`,
-    ),
+function showsBy<Value>(
+  values: readonly Value[],
+  hasValue: (value: Value) => string,
+): Sql {
+  return raw(
+    values
+      .map(
+        value =>
+          `total(CASE WHEN ${hasValue(value)} THEN count END) AS "${value}"`,
+      )
+      .join(),
   );
 }
 
 function totalsFrom(row: TotalsRow): Totals {
+  const ratedShows = sumBy(RATINGS, rating => row[rating]);
+  const stars = sumBy(RATINGS, rating => rating * row[rating]);
   return {
     ...pick(row, [
       'shows',
@@ -88,9 +88,9 @@ function totalsFrom(row: TotalsRow): Totals {
       'cities',
       'countries',
       'songs',
-      'ratedShows',
     ]),
-    averageRating: row.ratedShows > 0 ? row.stars / row.ratedShows : null,
+    ratedShows,
+    averageRating: ratedShows > 0 ? stars / ratedShows : null,
     byType: pick(row, CONCERT_TYPES),
     byRating: pick(row, RATINGS),
     byFamiliarity: pick(row, FAMILIARITIES),

@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import type {Scope} from '../../domain/scope';
 import type {Venue} from '../../domain/venue';
 import type {Diary} from '../Diary';
-import {showsIn} from './scopeSql';
+import {countsIn} from './countsSql';
 
 export interface VisitedVenue extends Omit<Venue, 'capacity' | 'pickedTier'> {
   visits: number;
@@ -14,8 +14,7 @@ export function readVisitedVenues(
   scope: Scope,
 ): Promise<VisitedVenue[]> {
   return diary.db
-    .query(sql`SELECT id, name, city, country, lat, lng, tier, visits
-    FROM (SELECT venueId, count(DISTINCT outing) AS visits FROM concerts
-      WHERE ${showsIn(scope, diary.today())} GROUP BY venueId)
-    JOIN venues ON venues.id = venueId ORDER BY visits DESC, id`);
+    .query(sql`SELECT id, name, city, country, lat, lng, tier, count AS visits
+    FROM (${countsIn('daysAtVenue', scope, diary.today())})
+    CROSS JOIN venues ON venues.id = subjectId ORDER BY visits DESC, id`);
 }

@@ -3,7 +3,7 @@ import type {DiaryRecord} from '../../domain/records';
 import type {Database} from '../../services/database';
 import type {Diary} from '../Diary';
 import {readRecordsAndTombstones} from '../records/readRecords';
-import {queryCount} from '../sql';
+import {limitTo, queryCount} from '../sql';
 import {stageCursor} from './link';
 
 export interface OutboxEntry {
@@ -21,7 +21,7 @@ export async function readOutbox(
   limit: number,
 ): Promise<OutboxEntry[]> {
   const rows = await db.query<{revision: number; id: string}>(
-    sql`SELECT revision, id FROM outbox ORDER BY revision LIMIT ${limit}`,
+    sql`SELECT revision, id FROM outbox ORDER BY revision ${limitTo(limit)}`,
   );
   const stored = await readRecordsAndTombstones(
     db,

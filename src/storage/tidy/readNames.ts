@@ -2,7 +2,7 @@ import sql, {type Sql} from 'sql-template-tag';
 import {matchKey} from '../../domain/names';
 import type {Named, NameKind} from '../../domain/scope';
 import type {Database} from '../../services/database';
-import {queryByIds} from '../sql';
+import {limitTo, queryByIds} from '../sql';
 import {keyIn, matchesSearch, NAMES} from '../stats/namesSql';
 import {isOnAShow, showCount} from './usesSql';
 
@@ -20,7 +20,7 @@ export function searchNames(
   search: string,
 ): Promise<UsedName[]> {
   return db.query(sql`${selectNames(kind)} WHERE ${matchesSearch(keyIn('id'), search)} AND ${isOnAShow(kind)}
-    ORDER BY nameKey = ${matchKey(search)} DESC, nameKey, id LIMIT ${SEARCH_LIMIT}`);
+    ORDER BY nameKey = ${matchKey(search)} DESC, nameKey, id ${limitTo(SEARCH_LIMIT)}`);
 }
 
 export function readUsedNames(
