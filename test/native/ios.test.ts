@@ -78,6 +78,12 @@ test.each(TARGETS)(
   },
 );
 
+test('the app starts in the controller that can present the paywall over a sheet', () => {
+  expect(readText('ios/LoudYears/AppDelegate.swift')).toMatch(
+    /func createRootViewController\(\).*\{\s+RootViewController\(\)/,
+  );
+});
+
 test('the app embeds the widget extension', () => {
   expect(filesOf('LoudYears', 'CopyFiles')).toEqual(['LoudYearsWidgets.appex']);
 });
