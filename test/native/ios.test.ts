@@ -105,7 +105,10 @@ test('the extension has the widgets that the app draws', () => {
   expect(
     [...bundle.matchAll(/widgetId = "(\w+)"/g)].map(([, id]) => id),
   ).toEqual(WIDGET_NAMES);
-  expect(info.Voltra_WidgetIds).toEqual(WIDGET_NAMES);
+});
+
+test('Voltra is not given the list by which it erases the timelines of widgets that are yet to be added', () => {
+  expect(info).not.toHaveProperty('Voltra_WidgetIds');
 });
 
 test('the app ships its fonts and its privacy manifest', () => {
