@@ -1,11 +1,12 @@
-import {moveFile} from '@dr.pogodin/react-native-fs';
+import {moveFile, unlink} from '@dr.pogodin/react-native-fs';
 import {photoFiles} from './photoFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   DocumentDirectoryPath: '/My Documents',
-  exists: async () => false,
+  exists: async path => path === '/picked.heic',
   mkdir: jest.fn(),
   moveFile: jest.fn(),
+  unlink: jest.fn(),
 }));
 jest.mock('expo-file-system', () => ({
   Paths: {cache: 'file:///My%20Cache'},
@@ -32,7 +33,7 @@ jest.mock('expo-image-manipulator', () => {
   };
 });
 
-beforeEach(() => moveFile.mockClear());
+beforeEach(() => jest.clearAllMocks());
 
 test('a photo is re-encoded at two sizes into the app’s folder', async () => {
   await photoFiles.store('p1', 'file:///picked.heic');
@@ -41,6 +42,20 @@ test('a photo is re-encoded at two sizes into the app’s folder', async () => {
     ['/My Cache/1920x2560.jpg', '/My Documents/photos/p1-full.jpg'],
     ['/My Cache/300x400.jpg', '/My Documents/photos/p1-small.jpg'],
   ]);
+});
+
+test('the picker’s copy is removed once the photo is stored', async () => {
+  await photoFiles.store('p1', 'file:///picked.heic');
+
+  expect(unlink.mock.calls).toEqual([['/picked.heic']]);
+});
+
+test('the picker’s copy is removed if the photo cannot be stored', async () => {
+  moveFile.mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await expect(photoFiles.store('p1', 'file:///picked.heic')).rejects.toThrow();
+
+  expect(unlink).toHaveBeenCalledWith('/picked.heic');
 });
 
 test('a photo from another device is not re-encoded, and lands after its small size', async () => {

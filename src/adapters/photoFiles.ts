@@ -4,6 +4,7 @@ import {
   mkdir,
   moveFile,
 } from '@dr.pogodin/react-native-fs';
+import {noop} from 'es-toolkit/function';
 import {File, Paths} from 'expo-file-system';
 import {
   ImageManipulator,
@@ -73,7 +74,15 @@ async function remove(photoId: string): Promise<void> {
 }
 
 export const photoFiles: PhotoFiles = {
-  store: (photoId, sourceUri) => storeSizes(photoId, sourceUri, PHOTO_SIZES),
+  async store(photoId, sourceUri) {
+    try {
+      await storeSizes(photoId, sourceUri, PHOTO_SIZES);
+    } finally {
+      // The picker's copy still says where it was taken. One that will not go is no reason to lose the photo.
+      await removeIfThere(pathIn(sourceUri)).catch(noop);
+    }
+  },
+
   uri: uriOf,
   has: photoId => exists(pathOf(photoId, 'full')),
   read: photoId => new File(uriOf(photoId, 'full')).bytes(),

@@ -10,7 +10,7 @@ export interface PhotoPicker {
 }
 
 export interface PhotoFiles {
-  /** Re-encodes the image into the app's own folder at each size, which drops its location data. */
+  /** Re-encodes a picked image into the app's own folder at each size, which drops its location data, and removes the picker's copy. */
   store(photoId: string, sourceUri: string): Promise<void>;
   uri(photoId: string, size: PhotoSize): string;
   has(photoId: string): Promise<boolean>;
