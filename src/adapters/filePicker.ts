@@ -40,5 +40,11 @@ export const filePicker: FilePicker = {
     }
   },
   readBytes: ({uri}) => new File(uri).bytes(),
-  discard: async ({uri}) => new File(uri).delete(),
+  async discard({uri}) {
+    const file = new File(uri);
+    // For an iCloud photo that it could not download, the photo picker names a file that it never wrote.
+    if (file.exists) {
+      file.delete();
+    }
+  },
 };
