@@ -1,21 +1,15 @@
-import {
-  CachesDirectoryPath,
-  copyFile,
-  exists,
-  unlink,
-} from '@dr.pogodin/react-native-fs';
+import {CachesDirectoryPath, copyFile} from '@dr.pogodin/react-native-fs';
 import {useImperativeHandle, useRef, type ReactNode} from 'react';
 import {PixelRatio, Platform, View} from 'react-native';
 import {RecordingView, useViewRecorder} from 'react-native-view-recorder';
 import {captureRef, releaseCapture} from 'react-native-view-shot';
 import {EXPORT_SIZE, type CaptureViewProps} from '../services/cards';
+import {removeIfThere} from './paths';
 
 /** In the internal cache, the only folder that Android will share from. Each export replaces the last. */
 async function vacantPath(extension: string): Promise<string> {
   const path = `${CachesDirectoryPath}/loud-years.${extension}`;
-  if (await exists(path)) {
-    await unlink(path);
-  }
+  await removeIfThere(path);
   return path;
 }
 

@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit/function';
 import {randomUUID} from 'expo-crypto';
 import type {Services} from '../services/Services';
 import {readAbout} from './about';
@@ -20,10 +21,12 @@ import {syncServices} from './syncServices';
 import {createClock, lifecycle, links} from './system';
 import {SystemDateTimePicker} from './SystemDateTimePicker';
 import {createTextRecognizer} from './textRecognizer';
-import {transferFiles} from './transferFiles';
+import {removeOldTransfers, transferFiles} from './transferFiles';
 
 export function createPhoneServices(): Services {
   installTextDecoder();
+  // The next launch tries again.
+  removeOldTransfers().catch(noop);
   const locale = readLocale();
   return {
     billing,

@@ -6,8 +6,9 @@ import {
   TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import {millisecondsInDay} from 'date-fns/constants';
 import {delay} from 'es-toolkit/promise';
-import {Directory, File, Paths} from 'expo-file-system';
+import {Directory, File, FileMode, Paths} from 'expo-file-system';
 import {
   BEST_SPEED,
   getUncompressedSize,
@@ -19,6 +20,19 @@ import type {PickedFile, TransferFiles, Watcher} from '../services/files';
 import {openShareSheet} from './openShareSheet';
 import {pathIn, removeIfThere} from './paths';
 import {pathOf} from './photoFiles';
+
+const EXPORTS_FOLDER = 'exports';
+const UNZIPPED_FOLDER = 'unzipped';
+
+/** An export holds the diary or the recovery code unencrypted. It gets a day, since an app that was given it may read it late. */
+export async function removeOldTransfers(): Promise<void> {
+  for (const {name, path, mtime} of await readDir(CachesDirectoryPath)) {
+    const isOld = Date.now() - Number(mtime) > millisecondsInDay;
+    if (isOld && [EXPORTS_FOLDER, UNZIPPED_FOLDER].includes(name)) {
+      await unlink(path);
+    }
+  }
+}
 
 async function emptyFolder(name: string): Promise<Directory> {
   const folder = new Directory(Paths.cache, name);
@@ -56,14 +70,33 @@ async function fill(
   }
 }
 
+/** While zipping, the library reports once for each file, but on Android every report says 100%. */
+function countingFiles(fileCount: number, {onProgress}: Watcher): Watcher {
+  let zippedCount = 0;
+  return {
+    onProgress(reported) {
+      if (reported > 0 && zippedCount < fileCount) {
+        zippedCount += 1;
+        onProgress?.(zippedCount / fileCount);
+      }
+    },
+  };
+}
+
 export const transferFiles: TransferFiles = {
   async write(name, parts) {
-    const file = new File(await emptyFolder('exports'), name);
+    const file = new File(await emptyFolder(EXPORTS_FOLDER), name);
     file.create();
-    for (const part of parts) {
-      file.write(part, {append: true});
-      // Writing holds the thread that answers touches.
-      await delay(0);
+    // On a full iPhone a handle throws an error, where appending with `file.write` raises a native exception.
+    const handle = file.open(FileMode.WriteOnly);
+    try {
+      for (const part of parts) {
+        handle.writeBytes(new TextEncoder().encode(part));
+        // Writing holds the thread that answers touches.
+        await delay(0);
+      }
+    } finally {
+      handle.close();
     }
     return described(file);
   },
@@ -72,7 +105,7 @@ export const transferFiles: TransferFiles = {
     const folder = new File(file.uri).parentDirectory;
     const archive = new File(folder, name);
     const paths = [pathIn(file.uri), ...photoIds.map(id => pathOf(id, 'full'))];
-    await fill(folder, watcher, () =>
+    await fill(folder, countingFiles(paths.length, watcher), () =>
       zip(paths, pathIn(archive.uri), {
         compressionLevel: BEST_SPEED,
         signal: watcher.signal,
@@ -84,7 +117,7 @@ export const transferFiles: TransferFiles = {
   share: ({uri}, mimeType) => openShareSheet(uri, mimeType),
 
   async readStart({uri}, byteCount) {
-    const handle = new File(uri).open();
+    const handle = new File(uri).open(FileMode.ReadOnly);
     try {
       return handle.readBytes(byteCount);
     } finally {
@@ -93,7 +126,7 @@ export const transferFiles: TransferFiles = {
   },
 
   async unzip({uri}, watcher) {
-    const folder = await emptyFolder('unzipped');
+    const folder = await emptyFolder(UNZIPPED_FOLDER);
     if ((await getUncompressedSize(pathIn(uri))) > Paths.availableDiskSpace) {
       throw new Error('No space left to unzip the file.');
     }
