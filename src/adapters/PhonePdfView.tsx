@@ -1,6 +1,12 @@
-import {useImperativeHandle, useRef, type ReactNode} from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Pdf from 'react-native-pdf';
+import Pdf, {type PdfRef} from 'react-native-pdf';
 import {captureRef} from 'react-native-view-shot';
 import type {PdfViewProps} from '../services/tickets';
 
@@ -14,6 +20,22 @@ export function PhonePdfView({
   ref,
 }: PdfViewProps): ReactNode {
   const frame = useRef<View>(null);
+  const pdf = useRef<PdfRef>(null);
+  const [firstPage] = useState(page);
+  const shownPage = useRef(page);
+
+  // Pages are turned by command: Android reloads the document, even in mid-swipe, whenever a prop changes.
+  useEffect(() => {
+    if (page !== shownPage.current) {
+      shownPage.current = page;
+      pdf.current?.setPage(page);
+    }
+  }, [page]);
+
+  const handlePageChange = (shown: number): void => {
+    shownPage.current = shown;
+    onPageChange(shown);
+  };
 
   useImperativeHandle(ref, () => ({
     async capture() {
@@ -26,12 +48,13 @@ export function PhonePdfView({
   return (
     <View ref={frame} collapsable={false} style={styles.fill}>
       <Pdf
+        ref={pdf}
         source={{uri}}
-        page={page}
+        page={firstPage}
         trustAllCerts={false}
         enablePaging
         onLoadComplete={count => onLoad(count)}
-        onPageChanged={shown => onPageChange(shown)}
+        onPageChanged={handlePageChange}
         onError={onError}
         style={styles.fill}
       />
