@@ -8,6 +8,7 @@ import {
 } from '../../services/reminders';
 import {stageLightsFor} from '../../theme/colors';
 import {WIDGET_LIGHT, widgetStyles} from '../../theme/widgets';
+import {escapeMarkdown} from './escapeMarkdown';
 
 export const iosWidgets: Widgets = {
   async show(timelines) {
@@ -43,10 +44,10 @@ function Widget({overline, headline, title, detail}: WidgetFace): ReactNode {
           {headline}
         </Voltra.Text>
         <Voltra.Text numberOfLines={2} style={widgetStyles.title}>
-          {title}
+          {escapeMarkdown(title)}
         </Voltra.Text>
         <Voltra.Text numberOfLines={1} style={widgetStyles.detail}>
-          {detail}
+          {escapeMarkdown(detail)}
         </Voltra.Text>
       </Voltra.VStack>
     </Voltra.LinearGradient>

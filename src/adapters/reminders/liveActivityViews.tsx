@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import type {Countdown, LiveStatus} from '../../services/reminders';
 import {PALETTES} from '../../theme/colors';
 import {space} from '../../theme/metrics';
+import {escapeMarkdown} from './escapeMarkdown';
 
 const {page, text, secondary, gold} = PALETTES.dark;
 
@@ -55,11 +56,11 @@ function Show({artist, times, place}: LiveStatus): ReactNode {
   return (
     <Voltra.VStack alignment="leading" spacing={2}>
       <Voltra.Text numberOfLines={1} style={styles.artist}>
-        {artist}
+        {escapeMarkdown(artist)}
       </Voltra.Text>
       {compact([times, place]).map(line => (
         <Voltra.Text key={line} numberOfLines={1} style={styles.detail}>
-          {line}
+          {escapeMarkdown(line)}
         </Voltra.Text>
       ))}
     </Voltra.VStack>

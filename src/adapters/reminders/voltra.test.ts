@@ -101,3 +101,26 @@ test('each widget is given its timeline', async () => {
     },
   ]);
 });
+
+describe('a name that SwiftUI would read as Markdown', () => {
+  const NAME = 'M*A*S*H';
+  const ESCAPED = JSON.stringify('M\\*A\\*S\\*H');
+
+  test.each(['artist', 'place'])(
+    'is escaped as the activity’s %s',
+    async field => {
+      await liveActivity.show({...STATUS, [field]: NAME});
+
+      expect(native.startLiveActivity.mock.lastCall[0]).toContain(ESCAPED);
+    },
+  );
+
+  test.each(['title', 'detail'])('is escaped as a widget’s %s', async field => {
+    const face = {...EMPTY_FACES.LastShow, [field]: NAME};
+
+    await iosWidgets.show({NextShow: [], LastShow: [{from: 1000, face}]});
+
+    const [entry] = JSON.parse(native.scheduleWidget.mock.lastCall[1]).entries;
+    expect(entry.json).toContain(ESCAPED);
+  });
+});
