@@ -65,3 +65,22 @@ test('a live status replaces the earlier one of its own show', async () => {
     native.cancelAllNotificationsWithIds.mock.calls.map(([ids]) => ids),
   ).toEqual([['doors']]);
 });
+
+test.each([
+  ['after its night has ended is cancelled', 1_000, 1],
+  ['late, but during its night, stays', 120_000, 0],
+])('a live status that arrives %s', async (_, timeoutAfter, cancelCount) => {
+  const {emit, native} = listen();
+  const notification = {
+    id: 'set',
+    data: {kind: 'live', link: LINK, shownAt: String(Date.now() - 60_000)},
+    android: {timeoutAfter},
+  };
+  native.getDisplayedNotifications.mockResolvedValue([{notification}]);
+
+  await emit(DELIVERED, notification);
+
+  expect(native.cancelAllNotificationsWithIds).toHaveBeenCalledTimes(
+    cancelCount,
+  );
+});

@@ -3,23 +3,31 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import {compact, sortBy} from 'es-toolkit/array';
+import {compact, maxBy} from 'es-toolkit/array';
 import type {ReminderServices} from '../../services/reminders';
 
 function linkOf({data}: Notification): string | null {
   return typeof data?.link === 'string' ? data.link : null;
 }
 
+/** An alarm that was missed while the phone was off goes off at the next start, and its timeout counts from then. */
+function isPastItsEnd({android, data}: Notification): boolean {
+  return (
+    android?.timeoutAfter !== undefined &&
+    Number(data?.shownAt) + android.timeoutAfter <= Date.now()
+  );
+}
+
 /** Android's countdown runs on below zero, so a live status is a row of notifications, each replacing the last. */
-async function keepNewestLiveStatus(link: string | null): Promise<void> {
+async function cancelOutdatedLiveStatus(link: string | null): Promise<void> {
   const ofShow = (await notifee.getDisplayedNotifications())
     .map(({notification}) => notification)
     .filter(shown => shown.data?.kind === 'live' && linkOf(shown) === link);
-  const older = sortBy(ofShow, [({data}) => Number(data?.shownAt)]).slice(
-    0,
-    -1,
+  const newest = maxBy(ofShow, ({data}) => Number(data?.shownAt));
+  const outdated = ofShow.filter(
+    shown => shown !== newest || isPastItsEnd(shown),
   );
-  for (const id of compact(older.map(shown => shown.id))) {
+  for (const id of compact(outdated.map(shown => shown.id))) {
     await notifee.cancelNotification(id);
   }
 }
@@ -44,7 +52,7 @@ export function listenToNotifications(): ReminderServices['taps'] {
       handleTap(notification);
     }
     if (type === EventType.DELIVERED && notification?.data?.kind === 'live') {
-      await keepNewestLiveStatus(linkOf(notification));
+      await cancelOutdatedLiveStatus(linkOf(notification));
     }
   };
   notifee.onBackgroundEvent(handleEvent);
