@@ -1,7 +1,12 @@
+import {unlink} from '@dr.pogodin/react-native-fs';
 import {launchImageLibrary} from 'react-native-image-picker';
 import {photoPicker} from './photoPicker';
 
 jest.mock('react-native-image-picker', () => ({launchImageLibrary: jest.fn()}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  exists: async () => true,
+  unlink: jest.fn(),
+}));
 
 test.each([
   [
@@ -23,4 +28,14 @@ test('any other error rejects', async () => {
   });
 
   await expect(photoPicker.pick(5)).rejects.toThrow('Activity error');
+});
+
+test('the copy of a photo picked past the limit is removed', async () => {
+  launchImageLibrary.mockResolvedValue({
+    assets: [{uri: 'file:///a.jpg'}, {uri: 'file:///b.jpg'}],
+  });
+
+  await photoPicker.pick(1);
+
+  expect(unlink.mock.calls).toEqual([['/b.jpg']]);
 });

@@ -1,5 +1,6 @@
 import {launchImageLibrary} from 'react-native-image-picker';
 import type {PhotoPicker} from '../services/photos';
+import {pathIn, removeIfThere} from './paths';
 
 export const photoPicker: PhotoPicker = {
   async pick(limit) {
@@ -18,6 +19,11 @@ export const photoPicker: PhotoPicker = {
     if (errorCode) {
       throw new Error(errorMessage ?? errorCode);
     }
-    return {status: 'picked', uris: assets.flatMap(asset => asset.uri ?? [])};
+    const uris = assets.flatMap(asset => asset.uri ?? []);
+    // Some Android pickers ignore the limit. Copies past it are never stored, which is what removes the others.
+    await Promise.allSettled(
+      uris.slice(limit).map(uri => removeIfThere(pathIn(uri))),
+    );
+    return {status: 'picked', uris};
   },
 };

@@ -17,7 +17,7 @@ export function failureFrom(error: unknown): Failure {
     return {code: error.code, message: error.message};
   }
   const cause = String(error);
-  if (/disk is full|ENOSPC|no space left/i.test(cause)) {
+  if (/disk is full|ENOSPC|no space left|is out of space/i.test(cause)) {
     return {
       code: 'storageFull',
       message: 'Your phone is out of storage. Free some space and try again.',
