@@ -38,7 +38,7 @@ function songsHeardAt(show: ConcertDraft): string[] {
   );
 }
 
-export function venueOf({venue}: ConcertDraft): string[] {
+function venueOf({venue}: ConcertDraft): string[] {
   return venue
     ? [venue.city ? `${venue.name}, ${venue.city}` : venue.name]
     : [];

@@ -13,7 +13,7 @@ import {VENUE_TIERS} from './venue';
 
 // What a show may hold, whichever way it reaches the diary. The messages are shown to the user.
 
-export const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
 const MAX_SETLIST_SONGS = 200;
 export const MAX_PHOTOS = 50;
 const MAX_PEOPLE = 100;

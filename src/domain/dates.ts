@@ -1,5 +1,4 @@
-import {addDays} from 'date-fns/addDays';
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {millisecondsInDay} from 'date-fns/constants';
 import {differenceInYears} from 'date-fns/differenceInYears';
 import {formatISO} from 'date-fns/formatISO';
 import {isValid} from 'date-fns/isValid';
@@ -63,12 +62,15 @@ export function monthOf(date: ConcertDate): ConcertDate {
   return date.slice(0, 'yyyy-mm'.length);
 }
 
+// A date with no time parses as UTC, where every day is equally long.
+
 export function shiftDay(day: Day, days: number): Day {
-  return dayOf(addDays(momentOf(day), days));
+  const shifted = new Date(Date.parse(day) + days * millisecondsInDay);
+  return shifted.toISOString().slice(0, 'yyyy-mm-dd'.length);
 }
 
 export function daysBetween(from: ConcertDate, to: ConcertDate): number {
-  return differenceInCalendarDays(momentOf(to), momentOf(from));
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
 export function wholeYearsBetween(from: ConcertDate, to: ConcertDate): number {
@@ -81,9 +83,13 @@ export function minutesIntoNight(time: ClockTime): number {
   return (hour < NIGHT_ENDS_AT_HOUR ? hour + 24 : hour) * 60 + minute;
 }
 
+export function isInSmallHours(time: ClockTime): boolean {
+  return parseInt(time, 10) < NIGHT_ENDS_AT_HOUR;
+}
+
 /** The day whose night a time falls in: 00:30 on Sunday is still Saturday. */
 export function nightOf(day: Day, time: ClockTime): Day {
-  return parseInt(time, 10) < NIGHT_ENDS_AT_HOUR ? shiftDay(day, -1) : day;
+  return isInSmallHours(time) ? shiftDay(day, -1) : day;
 }
 
 /** What the clock shows this many minutes after a midnight. */

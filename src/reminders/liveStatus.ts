@@ -2,8 +2,8 @@ import {millisecondsInHour} from 'date-fns/constants';
 import {compact, sortBy} from 'es-toolkit/array';
 import type {ConcertSummary} from '../domain/concert';
 import {
+  isInSmallHours,
   momentOf,
-  nightOf,
   shiftDay,
   type ClockTime,
   type Day,
@@ -30,7 +30,7 @@ export interface LivePhase extends Span {
 
 /** A time in the small hours falls on the next calendar day. */
 export function momentInNight(day: Day, time: ClockTime): number {
-  const calendarDay = nightOf(day, time) === day ? day : shiftDay(day, 1);
+  const calendarDay = isInSmallHours(time) ? shiftDay(day, 1) : day;
   return momentOf(calendarDay, time).getTime();
 }
 

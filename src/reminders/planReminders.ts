@@ -1,4 +1,5 @@
 import {compact} from 'es-toolkit/array';
+import {dayOf, shiftDay} from '../domain/dates';
 import {formatterFor} from '../domain/format';
 import type {LiveStatus, WidgetTimelines} from '../services/reminders';
 import {liveStatusAt} from './liveStatus';
@@ -21,8 +22,11 @@ export function planReminders(
 ): ReminderPlan {
   const format = formatterFor(locale);
   const madeAt = now.getTime();
+  const tomorrow = shiftDay(dayOf(now), 1);
   const live = compact(
-    outlook.comingShows.map(show => liveStatusAt(madeAt, show, format)),
+    outlook.comingShows
+      .filter(show => show.date <= tomorrow)
+      .map(show => liveStatusAt(madeAt, show, format)),
   );
   return {
     madeAt,

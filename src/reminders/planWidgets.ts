@@ -1,7 +1,5 @@
-import {addDays} from 'date-fns/addDays';
 import {uniq} from 'es-toolkit/array';
 import {range} from 'es-toolkit/math';
-import {isEqual} from 'es-toolkit/predicate';
 import {tierAt} from '../domain/access';
 import {dayOf, momentOf, shiftDay, type Day} from '../domain/dates';
 import type {Formatter} from '../domain/format';
@@ -35,7 +33,7 @@ export function planWidgets(
   const shows = comingShows.filter(show => show.date >= today);
   const changeovers = [today, ...shows.map(show => shiftDay(show.date, 1))];
   const countdownDays = [
-    ...range(COUNTDOWN_DAYS + 1).map(days => dayOf(addDays(now, days))),
+    ...range(COUNTDOWN_DAYS + 1).map(days => shiftDay(today, days)),
     ...shows.map(show => show.date),
   ];
 
@@ -69,8 +67,14 @@ function timelineOf(
 ): WidgetTimeline {
   return uniq(days)
     .sort()
-    .map(day => ({from: momentOf(day).getTime(), face: faceOn(day)}))
-    .filter(({face}, index, all) => !isEqual(face, all[index - 1]?.face));
+    .map(day => ({day, face: faceOn(day)}))
+    .filter(({face}, index, all) => !isSameFace(face, all[index - 1]?.face))
+    .map(({day, face}) => ({from: momentOf(day).getTime(), face}));
+}
+
+/** The link names the show, and only a show's headline changes from day to day. */
+function isSameFace(face: WidgetFace, other?: WidgetFace): boolean {
+  return face.link === other?.link && face.headline === other.headline;
 }
 
 function whilePaidFor(

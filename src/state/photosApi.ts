@@ -29,7 +29,7 @@ async function pickPhotos(
   };
 }
 
-export const photosApi = api.injectEndpoints({
+const photosApi = api.injectEndpoints({
   endpoints: build => ({
     pickPhotos: build.mutation<PickedPhotos, number>({
       queryFn: run(pickPhotos),

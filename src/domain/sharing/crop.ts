@@ -1,7 +1,7 @@
 import {attempt} from 'es-toolkit/util';
 import {z} from 'zod';
 
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 
 const share = z.number().min(0).max(1);
 const cropSchema = z.object({

@@ -10,7 +10,7 @@ import {readComingShows} from './comingShows';
 import {readAnniversaries} from './readAnniversaries';
 
 /** Leaves room for those of today that have already gone off. */
-const LIST_LENGTH = 2 * MAX_PENDING;
+export const LIST_LENGTH = MAX_PENDING + 10;
 
 export async function readOutlook(diary: Diary): Promise<Outlook> {
   const [forWidgets, plannedSets, anniversaries] = await Promise.all([

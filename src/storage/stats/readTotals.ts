@@ -11,7 +11,7 @@ import type {Scope} from '../../domain/scope';
 import {VENUE_TIERS, type VenueTier} from '../../domain/venue';
 import type {Diary} from '../Diary';
 import {countsIn} from './countsSql';
-import {CITY_ID, isAboutLiveMusic, playsIn, showsIn} from './scopeSql';
+import {CITY_ID, isAboutLiveMusic, playsIn} from './scopeSql';
 
 export const RATINGS = [5, 4, 3, 2, 1] as const;
 type Rating = (typeof RATINGS)[number];
