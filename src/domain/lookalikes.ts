@@ -1,4 +1,6 @@
+import {groupBy} from 'es-toolkit/array';
 import {distance} from 'fastest-levenshtein';
+import {mapInSlices} from './mapInSlices';
 
 export interface Candidate {
   id: string;
@@ -23,15 +25,11 @@ const TRIMMINGS = /^the |, the$| [([][^()[\]]*[)\]]$| and |[\s\p{P}+]/gu;
  * Pairs that are probably one name written two ways. Comparing every pair would take minutes in a large diary,
  * so names are sorted forwards and then backwards: a slip at one end leaves two spellings together at the other.
  */
-export function findLookalikes(candidates: Candidate[]): IdPair[] {
-  const groups = new Map<string, Map<string, string[]>>();
-  for (const {id, key, group} of candidates) {
-    const idsBySpelling = groups.get(group) ?? new Map<string, string[]>();
-    const spelling = key.replace(TRIMMINGS, '') || key;
-    idsBySpelling.set(spelling, [...(idsBySpelling.get(spelling) ?? []), id]);
-    groups.set(group, idsBySpelling);
-  }
-  const pairs = [...groups.values()].flatMap(pairsInGroup);
+export async function findLookalikes(
+  candidates: Candidate[],
+): Promise<IdPair[]> {
+  const groups = Object.values(groupBy(candidates, ({group}) => group));
+  const pairs = (await mapInSlices(groups, pairsInGroup)).flat();
   return [...new Map(pairs.map(pair => [pairIdOf(pair), pair])).values()];
 }
 
@@ -40,7 +38,12 @@ export function pairIdOf(pair: IdPair): string {
   return [...pair].sort().join('\n');
 }
 
-function pairsInGroup(idsBySpelling: Map<string, string[]>): IdPair[] {
+function pairsInGroup(candidates: Candidate[]): IdPair[] {
+  const idsBySpelling = new Map<string, string[]>();
+  for (const {id, key} of candidates) {
+    const spelling = key.replace(TRIMMINGS, '') || key;
+    idsBySpelling.set(spelling, [...(idsBySpelling.get(spelling) ?? []), id]);
+  }
   const spellings = [...idsBySpelling.keys()];
   const idsOf = (spelling: string): string[] =>
     idsBySpelling.get(spelling) ?? [];

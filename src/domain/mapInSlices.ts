@@ -1,6 +1,6 @@
 import {delay} from 'es-toolkit/promise';
 
-const SLICE_MS = 40;
+const SLICE_MS = 20;
 
 /** `map` for long lists. It pauses now and then, so that the screen can draw and take a tap. */
 export async function mapInSlices<Item, Result>(

@@ -2,6 +2,7 @@ import {difference} from 'es-toolkit/array';
 import sql from 'sql-template-tag';
 import {FREE_CONCERT_LIMIT, roomForConcerts} from '../../domain/access';
 import {photosOf} from '../../domain/concertFields';
+import {mapInSlices} from '../../domain/mapInSlices';
 import {Refusal} from '../../domain/Refusal';
 import type {Diary} from '../Diary';
 import {stageLoosePhotos, sweepPhotos} from '../photos';
@@ -22,7 +23,7 @@ export async function changeConcerts<Result>(
     await enforceFreeLimit(diary, concerts);
     await stageTicks(change, concerts, diary.today(), tickRule);
 
-    const droppedPhotoIds = concerts.flatMap(droppedPhotos);
+    const droppedPhotoIds = (await mapInSlices(concerts, droppedPhotos)).flat();
     stageLoosePhotos(change, droppedPhotoIds);
     return {result, droppedPhotoIds};
   });

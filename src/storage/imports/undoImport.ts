@@ -2,6 +2,7 @@ import {uniq} from 'es-toolkit/array';
 import {pickBy} from 'es-toolkit/object';
 import {isEqual} from 'es-toolkit/predicate';
 import sql, {type Sql} from 'sql-template-tag';
+import {mapInSlices} from '../../domain/mapInSlices';
 import type {AnyFields, RecordKind} from '../../domain/records';
 import {fieldGroupOf, wasEverEdited} from '../../domain/stamps';
 import type {Database} from '../../services/database';
@@ -92,7 +93,7 @@ async function stageAdditionsRemoved(
     sql`SELECT * FROM records WHERE id IN (${addedIds})`,
   );
   const usedIds = await readUsedIds(change, addedIds);
-  for (const record of added.map(recordFromRow)) {
+  for (const record of await mapInSlices(added, recordFromRow)) {
     if (wasEverEdited(record) || usedIds.has(record.id)) {
       continue;
     }

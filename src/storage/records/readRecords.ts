@@ -1,4 +1,5 @@
 import sql, {raw} from 'sql-template-tag';
+import {mapInSlices} from '../../domain/mapInSlices';
 import type {DiaryRecord, RecordKind} from '../../domain/records';
 import type {Database} from '../../services/database';
 import {queryByIds} from '../sql';
@@ -45,5 +46,5 @@ async function readFrom(
     list =>
       sql`SELECT id, kind, fields, stamps FROM ${raw(table)} WHERE id IN ${list}`,
   );
-  return rows.map(recordFromRow);
+  return mapInSlices(rows, recordFromRow);
 }

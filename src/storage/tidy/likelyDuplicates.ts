@@ -45,7 +45,7 @@ export async function readLikelyDuplicates(
     cities.has(second) &&
     cities.get(first) !== cities.get(second);
 
-  const pairs = findLookalikes(candidates)
+  const pairs = (await findLookalikes(candidates))
     .filter(pair => !areInTwoCities(pair) && !keptApart.has(pairIdOf(pair)))
     .slice(0, MAX_PAIRS);
   const names = await readUsedNames(db, kind, uniq(pairs.flat()));
