@@ -159,3 +159,17 @@ test('the install referrer is left out of the build', () => {
     'exclude group: "com.android.installreferrer"',
   );
 });
+
+test.each(['onCreate', 'onNewIntent'])(
+  '%s keeps a shared text file before expo-sharing can drop it',
+  method => {
+    const activity = readText(`${MAIN}/java/com/loudyears/app/MainActivity.kt`);
+
+    const beforeSuper = activity.slice(
+      activity.indexOf(`fun ${method}(`),
+      activity.indexOf(`super.${method}(`),
+    );
+
+    expect(beforeSuper).toContain('keepSharedTextFile(intent)');
+  },
+);
