@@ -1,3 +1,4 @@
+import {sumBy} from 'es-toolkit/math';
 import {concertDraft, type ConcertDraft} from '../domain/concert';
 import {concertSchema} from '../domain/concertSchema';
 import {precisionOf} from '../domain/dates';
@@ -65,6 +66,11 @@ function isSameNight(first: FoundShow, second: ConcertDraft): boolean {
     precisionOf(second.date) === 'day' &&
     (one.includes(other) || other.includes(one))
   );
+}
+
+/** How many rows have no entry of their own, because they are part of another row's show. */
+export function countJoinedRows(candidates: Candidate[]): number {
+  return sumBy(candidates, ({rows}) => (rows ? rows.length - 1 : 0));
 }
 
 /** What happens to a candidate unless the user says otherwise. A "maybe" is left for them to decide. */

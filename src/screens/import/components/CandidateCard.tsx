@@ -39,7 +39,10 @@ export function CandidateCard({
 }: Props): ReactNode {
   const {show, group, reason, rows, canSave} = candidate;
   const origin =
-    rows && `${rows.length === 1 ? 'Row' : 'Rows'} ${rows.join(', ')}`;
+    rows &&
+    (rows.length === 1
+      ? `Row ${rows[0]}`
+      : `Rows ${rows.join(', ')} as one show`);
   const canFinish =
     group === 'needsLook' || (group === 'skipped' && show.date !== undefined);
 

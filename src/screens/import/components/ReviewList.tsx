@@ -1,19 +1,18 @@
 import {FlashList} from '@shopify/flash-list';
 import {groupBy} from 'es-toolkit/array';
-import {sumBy} from 'es-toolkit/math';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {CANDIDATE_GROUPS, type CandidateGroup} from '../../../importing/found';
 import type {CheckedCandidate} from '../../../importing/review';
 import type {Batch} from '../../../state/readInput';
 import {space} from '../../../theme/metrics';
-import {AppText} from '../../../ui/AppText';
 import {ChoiceChips} from '../../../ui/ChoiceChips';
 import {useFormat} from '../../../ui/useFormat';
 import {useAddConcert} from '../../diary/useAddConcert';
 import type {Decisions} from '../useDecisions';
 import {CandidateCard} from './CandidateCard';
 import {GROUP_LABELS, GroupHeading} from './GroupHeading';
+import {ReviewSummary} from './ReviewSummary';
 
 type Row = CandidateGroup | CheckedCandidate;
 
@@ -45,10 +44,6 @@ export function ReviewList({
       ]),
     [filter, groups, members],
   );
-  const rowCount = sumBy(
-    batch.candidates,
-    candidate => candidate.rows?.length ?? 0,
-  );
 
   const renderRow = ({item}: {item: Row}): ReactElement =>
     typeof item === 'string' ? (
@@ -77,12 +72,7 @@ export function ReviewList({
   return (
     <>
       <View style={styles.summary}>
-        <AppText variant="secondary" tone="secondary" numberOfLines={2}>
-          {rowCount > 0
-            ? `${format.count(rowCount, 'row')} from ${batch.name}`
-            : `${batch.name}: ${format.number(batch.candidates.length)} found`}
-          , not saved yet
-        </AppText>
+        <ReviewSummary batch={batch} />
         {groups.length > 1 && (
           <ChoiceChips
             scrolls
