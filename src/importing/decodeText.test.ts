@@ -6,3 +6,11 @@ test('English UTF-8 keeps its only accent', () => {
 
   expect(decodeText(new Uint8Array(Buffer.from(text)))).toBe(text);
 });
+
+test.each([
+  ['UTF-8 with a byte order mark', Buffer.from('\uFEFFBjörk, Café')],
+  ['UTF-16', Buffer.from('\uFEFFBjörk, Café', 'utf16le')],
+  ['Windows-1252', Buffer.from('Björk, Café', 'latin1')],
+])('reads %s', (_, bytes) => {
+  expect(decodeText(new Uint8Array(bytes))).toBe('Björk, Café');
+});
