@@ -1,3 +1,4 @@
+import {freeze} from '@reduxjs/toolkit';
 import {readTable} from '../importing/history/readTable';
 import {readRoomForConcerts} from '../storage/concerts/changeConcerts';
 import {giveTextRecognitionConsent} from '../storage/imports/consent';
@@ -20,30 +21,36 @@ import {
 } from './readInput';
 import {scanCalendar, type ScanRequest, type ScanResult} from './scanCalendar';
 
+/** The store would freeze each of a long file's rows, unless it finds the result already frozen. */
+const runReader: typeof run = read =>
+  run(async (app, input) => freeze(await read(app, input)));
+
 export const importApi = api
   .enhanceEndpoints({addTagTypes: ['imports']})
   .injectEndpoints({
     endpoints: build => ({
       // Reading changes nothing, but as mutations these keep no ticket text in the cache.
       scanCalendar: build.mutation<ScanResult, ScanRequest>({
-        queryFn: run(scanCalendar),
+        queryFn: runReader(scanCalendar),
       }),
       readInput: build.mutation<NextStep, ImportInput>({
-        queryFn: run(readInput),
+        queryFn: runReader(readInput),
       }),
       previewSpreadsheet: build.mutation<Batch, Spreadsheet>({
-        queryFn: run(async (app, {name, table, layout}): Promise<Batch> => {
-          const candidates = await readTable(
-            table,
-            layout,
-            await readContextOf(app),
-          );
-          return {
-            name,
-            source: 'history',
-            candidates: await previewImport(app.diary.db, candidates),
-          };
-        }),
+        queryFn: runReader(
+          async (app, {name, table, layout}): Promise<Batch> => {
+            const candidates = await readTable(
+              table,
+              layout,
+              await readContextOf(app),
+            );
+            return {
+              name,
+              source: 'history',
+              candidates: await previewImport(app.diary.db, candidates),
+            };
+          },
+        ),
       }),
       getRoomForConcerts: build.query<number, void>({
         queryFn: run(({diary}) => readRoomForConcerts(diary)),
