@@ -1,4 +1,4 @@
-import {utils, write} from '@e965/xlsx';
+import {utils, write, type BookType} from '@e965/xlsx';
 import {zipSync} from 'fflate';
 
 export const TICKET_TEXT = `Your booking is confirmed
@@ -28,14 +28,22 @@ export const PASS_FIELDS = {
 };
 
 export function aWorkbook(rows: unknown[][]): Uint8Array {
-  const book = utils.book_new(utils.aoa_to_sheet(rows));
+  return aWorkbookOf({Gigs: rows});
+}
+
+export function aWorkbookOf(
+  sheets: Record<string, unknown[][]>,
+  {
+    bookType = 'xlsx',
+    date1904 = false,
+  }: {bookType?: BookType; date1904?: boolean} = {},
+): Uint8Array {
+  const book = {...utils.book_new(), Workbook: {WBProps: {date1904}}};
+  for (const [name, rows] of Object.entries(sheets)) {
+    utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
+  }
   return new Uint8Array(
-    write(book, {
-      type: 'array',
-      bookType: 'xlsx',
-      bookSST: true,
-      compression: true,
-    }),
+    write(book, {type: 'array', bookType, bookSST: true, compression: true}),
   );
 }
 

@@ -40,6 +40,10 @@ export function checkFileSize(
   }
 }
 
+export function checkUnpackedSize(bytes: number): void {
+  checkFileSize(bytes, 'Unpacked, that file');
+}
+
 export function checkRowCount(count: number): void {
   if (count > MAX_ROWS) {
     throw new Refusal(
@@ -57,11 +61,15 @@ export function parseOrRefuse<Result>(
   try {
     return parse();
   } catch (error) {
-    throw error instanceof Refusal
-      ? error
-      : new Refusal(
-          'invalid',
-          `That ${kindOfFile} is damaged or incomplete. Save or download it again.`,
-        );
+    throw refusalOf(kindOfFile, error);
   }
+}
+
+export function refusalOf(kindOfFile: string, error: unknown): Refusal {
+  return error instanceof Refusal
+    ? error
+    : new Refusal(
+        'invalid',
+        `That ${kindOfFile} is damaged or incomplete. Save or download it again.`,
+      );
 }

@@ -17,6 +17,17 @@ test.each([
     'more than 50,000 rows',
     () => `Artist,Date\n${'Low,2018\n'.repeat(50_001)}`,
   ],
+  [
+    'a.csv',
+    'Row 40002 opens a quotation mark',
+    () => `Artist,Date\n${'Low,2018\n'.repeat(40_000)}"Suede,2019`,
+  ],
+  [
+    'a.ics',
+    'more than 50,000 rows',
+    () =>
+      `BEGIN:VCALENDAR${'\nBEGIN:VEVENT\nEND:VEVENT'.repeat(50_001)}\nEND:VCALENDAR`,
+  ],
   ['a.csv', 'over 25 MB', () => OVER_LIMIT],
   ['a.txt', 'more than 1 MB', () => 'a'.repeat(1024 * 1024 + 1)],
   [
@@ -43,4 +54,16 @@ test.each([
   ],
 ])('%s is refused with "%s"', async (name, message, content) => {
   await expect(read(name, content())).rejects.toThrow(message);
+});
+
+test.each([
+  ['padded with NULs', 'Artist,Date\nLow\0\0,2018'],
+  [
+    'in UTF-16 with no byte order mark',
+    Buffer.from('Artist,Date\nLow,2018', 'utf16le'),
+  ],
+])('a file %s reads like a clean one', async (_, content) => {
+  expect(await read('a.csv', content)).toEqual(
+    await read('a.csv', 'Artist,Date\nLow,2018'),
+  );
 });

@@ -1,24 +1,18 @@
-import {delay} from 'es-toolkit/promise';
 import {Refusal} from '../domain/Refusal';
 import {readShowsCsv} from './backup/readShowsCsv';
 import type {KnownNames} from './calendar/judgeEvent';
-import {parseIcs} from './calendar/parseIcs';
-import {dayOfEvent, keyOfEvent, readEvents} from './calendar/readEvents';
+import {readIcs} from './calendar/readIcs';
 import {decodeText} from './decodeText';
-import {
-  firstKnown,
-  type Candidate,
-  type FoundShow,
-  type ReadContext,
-} from './found';
+import type {Candidate, FoundShow, ReadContext} from './found';
 import {guessLayout, type Layout} from './history/layout';
+import {isTable, parseDelimited, type Table} from './history/parseTable';
 import {
-  isTable,
-  parseDelimited,
-  parseWorkbook,
-  type Table,
-} from './history/parseTable';
+  parseWholeWorkbook,
+  parseWorkbookInParts,
+  type Workbook,
+} from './history/parseWorkbook';
 import {readSetlistFm} from './history/readSetlistFm';
+import {isSheetFile} from './history/splitWorkbook';
 import {checkFileSize, checkTextLength, parseOrRefuse} from './limits';
 import {isPassFile} from './pass/openPass';
 import {readPass} from './pass/readPass';
@@ -34,7 +28,7 @@ export type Reading =
       shows: FoundShow[];
     }
   | {kind: 'list'; source: 'calendar' | 'history'; candidates: Candidate[]}
-  | {kind: 'table'; table: Table; layout: Layout};
+  | {kind: 'table'; table: Table; layout: Layout; unreadSheets: string[]};
 
 /** These still need the phone's text recognition. */
 type Unread = {kind: 'image'} | {kind: 'pdf'};
@@ -63,15 +57,17 @@ export async function readFile(
     return {kind: 'image'};
   }
   if (signature.startsWith(OLD_EXCEL_SIGNATURE)) {
-    return readWorkbook(bytes, context);
+    return tableReading(await parseWholeWorkbook(bytes), context);
   }
   if (signature.startsWith(ZIP_SIGNATURE)) {
     return readArchive(bytes, context);
   }
-  const text = parseOrRefuse('file', () => decodeText(bytes));
-  if (text.includes('\0')) {
+  const decoded = parseOrRefuse('file', () => decodeText(bytes));
+  // Some exports pad their text with NULs, so it takes a second control character to mark a file as binary.
+  if (decoded.includes('\0') && decoded.includes('\x01')) {
     throw unknownFile();
   }
+  const text = decoded.replaceAll('\0', '');
   if (text.trim() === '') {
     throw new Refusal('invalid', 'That file is empty.');
   }
@@ -88,7 +84,7 @@ export async function readText(
     return {
       kind: 'list',
       source: 'calendar',
-      candidates: await readIcs(text, loadKnownNames, context),
+      candidates: await readIcs(text, await loadKnownNames(), context),
     };
   }
   if (/^\s*(?:\[\s*)?\{\s*"/.test(text) || /\.json$/i.test(name)) {
@@ -107,32 +103,13 @@ export async function readText(
   }
   const isMail = isMimeMessage(text) || isHtml(text);
   if (/\.[ct]sv$/i.test(name) || (!isMail && isTable(text))) {
-    return tableReading(parseDelimited(text), context);
+    const table = await parseDelimited(text);
+    return tableReading({table, unreadSheets: []}, context);
   }
   if (!isMail) {
     checkTextLength(text);
   }
   return {kind: 'tickets', source: 'email', shows: readEmail(text, context)};
-}
-
-/** Unlike a scan, a file accounts for the events that were left out. */
-async function readIcs(
-  text: string,
-  loadKnownNames: LoadKnownNames,
-  context: ReadContext,
-): Promise<Candidate[]> {
-  const events = parseIcs(text);
-  const shows = await readEvents(events, await loadKnownNames(), context);
-  const keys = new Set(shows.map(show => show.key));
-  const others = events
-    .filter(event => !keys.has(keyOfEvent(event)))
-    .map((event): Candidate => ({
-      key: keyOfEvent(event),
-      show: firstKnown({artist: event.title, date: dayOfEvent(event)}),
-      group: 'skipped',
-      reason: 'Does not look like a show',
-    }));
-  return [...shows, ...others];
 }
 
 async function readArchive(
@@ -143,30 +120,25 @@ async function readArchive(
   if (paths.some(isPassFile)) {
     return {kind: 'tickets', source: 'pass', shows: [readPass(bytes, context)]};
   }
-  if (paths.some(path => path.startsWith('xl/'))) {
+  if (paths.some(isSheetFile)) {
+    return tableReading(await parseWorkbookInParts(bytes), context);
+  }
+  if (paths.some(path => /\bworkbook\w*\.(?:xml|bin)$/.test(path))) {
     // The spreadsheet library's own unpacking never returns from some damaged files.
     const workbook = parseOrRefuse('spreadsheet', () => uncompressed(bytes));
-    return readWorkbook(workbook, context);
+    return tableReading(await parseWholeWorkbook(workbook), context);
   }
   throw unknownFile();
 }
 
-/** Parsing cannot be sliced, so the screen gets to draw on each side of it. */
-async function readWorkbook(
-  bytes: Uint8Array,
+async function tableReading(
+  {table, unreadSheets}: Workbook,
   context: ReadContext,
 ): Promise<Reading> {
-  await delay(0);
-  const table = parseWorkbook(bytes);
-  await delay(0);
-  return tableReading(table, context);
-}
-
-function tableReading(table: Table, context: ReadContext): Reading {
-  const candidates = readShowsCsv(table);
+  const candidates = await readShowsCsv(table);
   return candidates
     ? {kind: 'list', source: 'history', candidates}
-    : {kind: 'table', table, layout: guessLayout(table, context)};
+    : {kind: 'table', table, layout: guessLayout(table, context), unreadSheets};
 }
 
 function unknownFile(): Refusal {

@@ -36,6 +36,7 @@ export interface Spreadsheet {
   name: string;
   table: Table;
   layout: Layout;
+  unreadSheets: string[];
 }
 
 /** What the user has to do next with an input. */
@@ -152,10 +153,8 @@ async function stepAfter(
   reading: Reading,
 ): Promise<NextStep> {
   if (reading.kind === 'table') {
-    return {
-      step: 'matchColumns',
-      sheet: {name, table: reading.table, layout: reading.layout},
-    };
+    const {table, layout, unreadSheets} = reading;
+    return {step: 'matchColumns', sheet: {name, table, layout, unreadSheets}};
   }
   const {source} = reading;
   if (reading.kind === 'tickets' && reading.shows.length <= 1) {

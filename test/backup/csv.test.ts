@@ -31,8 +31,8 @@ test('any shows come back whole from their CSV', () =>
       async shows => {
         const original = await openDiary({shows});
 
-        const candidates = readShowsCsv(
-          tableOf(await exported(original, 'csv')),
+        const candidates = await readShowsCsv(
+          await tableOf(await exported(original, 'csv')),
         );
 
         const copy = await openDiary({shows: candidates.map(({show}) => show)});
@@ -69,7 +69,7 @@ test('once a spreadsheet has rewritten its dates, the file is imported like any 
   };
   const csv = String(await csvOf([show])).replace('2026-11-22', '22/11/2026');
 
-  expect(readShowsCsv(tableOf(Buffer.from(csv)))).toBeNull();
+  expect(await readShowsCsv(await tableOf(Buffer.from(csv)))).toBeNull();
   expect(await candidatesIn('shows.csv', csv)).toMatchObject([{show}]);
 });
 

@@ -105,3 +105,23 @@ for (const [name, content] of Object.entries(HISTORY_FILES)) {
     await expect(app.button(/^Low, Barbican.* 2018/)).toBeVisible();
   });
 }
+
+// Like a phone, a browser has no Buffer, and without one SheetJS decodes text another way.
+test('a long workbook keeps its accents and scripts', async ({app}) => {
+  const rows = Array.from({length: 250}, (_, index) => [
+    `Björk & 米津 🎸 ${index}`,
+    '2018-11-03',
+  ]);
+
+  await pickFile(
+    app,
+    /^Spreadsheet/,
+    'gigs.xlsx',
+    aWorkbook([['Artist', 'Date'], ...rows]),
+  );
+  await app.tap('Preview 250 rows');
+
+  await expect(
+    app.page.getByText('Björk & 米津 🎸 1', {exact: true}),
+  ).toBeVisible();
+});

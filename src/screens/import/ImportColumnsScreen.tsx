@@ -7,6 +7,7 @@ import {
 } from '../../importing/history/layout';
 import type {ScreenProps} from '../../navigation/routes';
 import {usePreviewSpreadsheetMutation} from '../../state/importApi';
+import {AppText} from '../../ui/AppText';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
@@ -21,7 +22,8 @@ export function ImportColumnsScreen({
   navigation,
   route,
 }: ScreenProps<'ImportColumns'>): ReactNode {
-  const {name, table, layout: guess} = route.params.sheet;
+  const {sheet} = route.params;
+  const {name, table, layout: guess, unreadSheets} = sheet;
   const format = useFormat();
   const today = useToday();
   const [previewSpreadsheet, previewing] = usePreviewSpreadsheetMutation();
@@ -40,7 +42,7 @@ export function ImportColumnsScreen({
     setLayout(withColumns(table, layout, others, today));
   };
   const handlePreview = async (): Promise<void> => {
-    const {data: batch} = await previewSpreadsheet({name, table, layout});
+    const {data: batch} = await previewSpreadsheet({...sheet, layout});
     if (batch && navigation.isFocused()) {
       navigation.navigate('ImportReview', {batch});
     }
@@ -65,6 +67,12 @@ export function ImportColumnsScreen({
         title={name}
         subtitle="Tap any column that was guessed wrong."
       />
+      {unreadSheets.length > 0 && (
+        <AppText variant="secondary" tone="warning">
+          Sheets with other headings are left out: {unreadSheets.join(', ')}. To
+          import one, save it as a file of its own.
+        </AppText>
+      )}
       <DateOrderField
         table={table}
         layout={layout}

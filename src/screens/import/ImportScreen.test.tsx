@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {choose, launchApp, meanwhile, tap, type} from '../../../test/app';
 import {allShows} from '../../../test/diary';
-import {aPass, HISTORY_CSV, TICKET_TEXT} from '../../../test/tickets';
+import {
+  aPass,
+  aWorkbookOf,
+  HISTORY_CSV,
+  TICKET_TEXT,
+} from '../../../test/tickets';
 
 async function openImport(setup) {
   const phone = await launchApp(setup);
@@ -149,4 +154,19 @@ test('text shared from another app opens as a draft', async () => {
   await meanwhile(() => services.links.receive('loudyears://expo-sharing'));
 
   expect(screen.getByLabelText('Artist')).toHaveDisplayValue('Big Thief');
+});
+
+test('a workbook’s unread sheets are named', async () => {
+  await importFile(
+    'a.xlsx',
+    aWorkbookOf({
+      Gigs: [
+        ['Artist', 'Date'],
+        ['Low', '2018'],
+      ],
+      Wishlist: [['Björk']],
+    }),
+  );
+
+  expect(await screen.findByText(/are left out: Wishlist/)).toBeVisible();
 });
