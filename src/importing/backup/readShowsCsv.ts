@@ -11,6 +11,7 @@ import {
 import {concertSchema, optionalNameSchema} from '../../domain/concertSchema';
 import {countryNamed} from '../../domain/countries';
 import {isDay} from '../../domain/dates';
+import {mapInSlices} from '../../domain/mapInSlices';
 import {parsePrice} from '../../domain/money';
 import {TIER_LABELS, type VenueDraft} from '../../domain/venue';
 import {firstKnown, type Candidate, type FoundShow} from '../found';
@@ -30,11 +31,12 @@ type Cells = Record<Heading, string>;
  * Reads the app's own CSV exactly, with none of the guesses that other people's spreadsheets need.
  * Null for any other table, and for one whose dates, times or prices a spreadsheet has since rewritten.
  */
-export function readShowsCsv([header, ...rows]: Table): Candidate[] | null {
-  if (!isEqual(header, HEADINGS)) {
+export async function readShowsCsv(table: Table): Promise<Candidate[] | null> {
+  if (!isEqual(table[0], HEADINGS)) {
     return null;
   }
-  const candidates = rows.flatMap((texts, index): Candidate[] => {
+  const rows = [...table.slice(1).entries()];
+  const read = await mapInSlices(rows, ([index, texts]): Candidate[] => {
     if (!texts.some(Boolean)) {
       return [];
     }
@@ -53,10 +55,14 @@ export function readShowsCsv([header, ...rows]: Table): Candidate[] | null {
       },
     ];
   });
-  const isAsWritten = candidates.every(
+  const candidates = read.flat();
+  const areAsWritten = await mapInSlices(
+    candidates,
     ({show}) => concertSchema.safeParse(draftOf(show)).success,
   );
-  return isAsWritten && candidates.length > 0 ? candidates : null;
+  return areAsWritten.every(Boolean) && candidates.length > 0
+    ? candidates
+    : null;
 }
 
 function unescaped(cell: string): string {

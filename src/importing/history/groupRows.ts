@@ -3,14 +3,17 @@ import {omit} from 'es-toolkit/object';
 import type {Act} from '../../domain/concert';
 import {precisionOf} from '../../domain/dates';
 import {venueIdOf} from '../../domain/ids';
+import {mapInSlices} from '../../domain/mapInSlices';
 import {isSameName, matchKey} from '../../domain/names';
 import {joinKnown} from '../../domain/words';
 import {firstKnown, type Candidate, type FoundShow} from '../found';
 import type {HistoryRow} from './readRow';
 
 /** Many people keep a row for each act. Rows of one day and venue are one show, unless they are sets at a festival. */
-export function groupRows(rows: HistoryRow[]): Candidate[] {
-  return Object.values(groupBy(rows, nightOf)).map((night): Candidate => {
+export async function groupRows(rows: HistoryRow[]): Promise<Candidate[]> {
+  const keys = await mapInSlices(rows, nightOf);
+  const nights = Object.values(groupBy(rows, (_, index) => keys[index] ?? ''));
+  return mapInSlices(nights, (night): Candidate => {
     const numbers = night.map(row => row.number);
     const skipReason = night[0]?.skipReason;
     const problem = joinKnown(
