@@ -3,12 +3,15 @@ import type {CalendarEvent} from '../../services/calendar';
 import type {Candidate} from '../found';
 import {findDoorsTime} from '../text/times';
 import {readTitle} from '../text/titles';
-import {VENUE_WORD} from '../words/places';
+import {wholeWord} from '../words/patterns';
+import {MUSIC_VENUE, VENUE_WORD} from '../words/places';
 import {findSeller} from '../words/sellers';
 import {isFixture, SPORT, SPORTS_GROUND} from '../words/sport';
 import {
   CHORE,
+  ERRAND,
   EVERYDAY,
+  HOUSE_NIGHT,
   OTHER_OUTING,
   PARKING,
   SALE,
@@ -31,6 +34,9 @@ const UNDECIDED =
   /you might go|you['’]re tracking|you(?:['’]re| are) interested|\?$/im;
 const CALLED_OFF =
   /\b(?:cancell?ed|postponed|abgesagt|annulé|cancelado|afgelast)/i;
+const NAMES_SUPPORT = wholeWord(
+  `support (?:from|acts?), opening act, vorband, première partie, teloner[oa]s?, voorprogramma`,
+);
 const AFTER_NAME = / (?:at|@|w\/|with|[-–+]) |: | \(/;
 
 /** Whether an event is a show, and why. Undefined for all the rest of a calendar. */
@@ -43,7 +49,9 @@ export function judgeEvent(
     return undefined;
   }
   if (
-    EVERYDAY.test(nameIn(event.title)) ||
+    soundsEveryday(nameIn(event.title), verdict) ||
+    ERRAND.test(event.title) ||
+    HOUSE_NIGHT.test(event.title.split(/ (?:at|@) /, 1)[0] ?? '') ||
     OTHER_OUTING.test(`${event.title}\n${event.notes}`)
   ) {
     // Bands are named after everyday things too, so one with every other sign is still offered.
@@ -68,6 +76,14 @@ function textOf({title, notes, location, organizer}: CalendarEvent): string {
 
 function nameIn(title: string): string {
   return title.split(AFTER_NAME, 1)[0] ?? '';
+}
+
+/** Where all else says a show, an everyday word in the midst of a capitalised name is part of a band's. */
+function soundsEveryday(name: string, {group}: Verdict): boolean {
+  const [before, after] = name.split(EVERYDAY);
+  const isWithinName =
+    Boolean(before && after) && /^(?:\p{Lu}\p{L}*(?: |$))+$/u.test(name);
+  return after !== undefined && !(group === 'new' && isWithinName);
 }
 
 function isDaytime({start}: CalendarEvent): boolean {
@@ -127,6 +143,12 @@ function weighSigns(
       group: 'new',
       reason: hasDoors ? 'Has a doors time' : 'Has tickets for a venue',
     };
+  }
+  if (isNightOut && NAMES_SUPPORT.test(`${title}\n${notes}`)) {
+    return {group: 'new', reason: 'Names a support act'};
+  }
+  if (isNightOut && MUSIC_VENUE.test(location)) {
+    return {group: 'new', reason: 'Is at a music venue'};
   }
   if (known.artists.has(matchKey(name))) {
     return {group: 'maybe', reason: 'Names an artist from your diary'};

@@ -82,6 +82,11 @@ test.each([
   ['new', {title: 'Low gig'}],
   ['new', {title: 'Low (3 tickets) - Usher Hall'}],
   ['new', {notes: 'Their songs are in many a film. dice.fm'}],
+  ['new', {location: 'Vega', notes: 'Support from Moth'}],
+  ['new', {location: 'Harbour Music Hall'}],
+  ['new', {title: 'Late Lunch Brigade', organizer: 'Eventim'}],
+  ['maybe', {title: 'Nineties Trivia', organizer: 'Eventim'}],
+  ['maybe', {title: 'Meet Ana by the AXS desk'}],
   ['maybe', {title: 'Lift to the concert hall', location: 'Home'}],
   ['maybe', {title: 'School concert', location: 'Main Hall'}],
   ['maybe', {title: 'Ausstellung Klimt', organizer: 'Eventim'}],
@@ -105,3 +110,15 @@ test.each([
     ).toMatchObject([{group: 'new', reason: 'Is listed among concerts'}]);
   },
 );
+
+test('a feed’s HTML entities are decoded', async () => {
+  const {show} = await judge({title: 'Salt &amp; Ash', organizer: 'AXS'});
+
+  expect(show.artist).toBe('Salt & Ash');
+});
+
+test('a location can start with its city', async () => {
+  const {show} = await judge({location: 'Kiel, Pumpwerk', organizer: 'AXS'});
+
+  expect(show.venue).toMatchObject({name: 'Pumpwerk', city: 'Kiel'});
+});

@@ -1,3 +1,4 @@
+import {decodeHTMLStrict} from 'entities';
 import {compact, uniqBy} from 'es-toolkit/array';
 import type {Day} from '../../domain/dates';
 import {isSameName} from '../../domain/names';
@@ -12,9 +13,9 @@ import {
 import {mapInSlices} from '../../domain/mapInSlices';
 import {MAX_LINE_LENGTH} from '../limits';
 import {readSupportLine, splitActs} from '../text/lineUp';
-import {readPlace, venueFrom, type Place} from '../text/places';
+import {readLocation, venueFrom, type Place} from '../text/places';
 import {cleanLines, isHtml, textOfHtml} from '../text/plainText';
-import {findTicketPrice} from '../text/prices';
+import {findTicketPrice} from '../text/ticketPrice';
 import {findDoorsTime} from '../text/times';
 import {readTimestamp} from '../text/timestamps';
 import {readTitle} from '../text/titles';
@@ -34,8 +35,8 @@ export async function readEvents(
   const candidates = await mapInSlices(events, whole => {
     const event = {
       ...whole,
-      title: whole.title.slice(0, MAX_LINE_LENGTH),
-      location: whole.location.slice(0, MAX_LINE_LENGTH),
+      title: decodeHTMLStrict(whole.title.slice(0, MAX_LINE_LENGTH)),
+      location: decodeHTMLStrict(whole.location.slice(0, MAX_LINE_LENGTH)),
       notes: whole.notes.slice(0, MAX_NOTES_LENGTH),
     };
     const verdict = judgeEvent(event, known);
@@ -66,7 +67,7 @@ function showOf(event: CalendarEvent, {currency}: ReadContext): FoundShow {
   const noted = (label: string): string =>
     labelled.find(line => line?.label === label)?.text ?? '';
 
-  const location = readPlace(event.location);
+  const location = readLocation(event.location);
   const title = readTitle(event.title, location.name);
   const support = noted('support')
     ? splitActs(noted('support'))
@@ -77,7 +78,7 @@ function showOf(event: CalendarEvent, {currency}: ReadContext): FoundShow {
       date: dayOfEvent(event),
       acts: supportActs(support),
       venue: venueFrom(
-        readPlace(noted('venue')),
+        readLocation(noted('venue')),
         besideVenue(location, title.place),
         title.place,
       ),

@@ -14,6 +14,10 @@ export const COLUMNS = {
     label: 'Support acts',
     headings: `supports?, supported by, support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, vorgruppe, premiere partie, teloneros?, invitados?, voorprogramma`,
   },
+  role: {
+    label: 'Headliner or support',
+    headings: `billing, role, slot, (?:is )?headlin(?:er?|ing), headliner (?:or )?(?:support|opener), (?:act|set|artist) type, rolle, rol`,
+  },
   date: {
     label: 'Date',
     headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when(?: was .+)?, datum, wann, termin, quand, fecha, cuando, wanneer, 日付, 公演日, 日程, 日時`,
@@ -51,6 +55,10 @@ export const COLUMNS = {
     label: 'Price',
     headings: `(?:ticket ?)?(?:price|cost|preis|prix|precio|prijs)(?: paid| per ticket| (?:in )?(?:[a-z]{3}|[$£€¥]))?, [$£€¥], (?:amount )?paid, spent, how much, face value, kosten, eintritt, cout, tarif, coste, 料金, 価格, チケット代`,
   },
+  quantity: {
+    label: 'Number of tickets',
+    headings: `qty, quantity, (?:(?:number|no|num) )?(?:of )?(?:tickets|tix), anzahl(?: tickets| karten)?, quantite, (?:nombre|nb) de places, cantidad, entradas, aantal, 枚数`,
+  },
   currency: {
     label: 'Currency',
     headings: `currency, wahrung, devise, moneda, valuta, 通貨`,
@@ -75,20 +83,24 @@ export const COLUMNS = {
 
 export type Column = keyof typeof COLUMNS;
 
+/** Under such a heading stand the names of events, with their tours and support acts. */
+export const EVENT_HEADING = wholeText(
+  `(?:concert|event|show|gig)(?:[ _]?(?:name|title))?, title, konzert, veranstaltung, spectacle, evenement, concierto, evento, 公演名`,
+);
+
 /** Headings that mean a column only when no plainer heading does, in order of preference. */
 const VAGUE_PLACE = wholeText(
   `location, place, where(?: was .+)?, ort, wo, lieu, ou, lugar, donde, locatie, waar, 場所`,
 );
 const VAGUE_HEADINGS: [Column, RegExp][] = [
   ['artist', wholeText(`name, nom, nombre, naam`)],
-  [
-    'artist',
-    wholeText(
-      `(?:concert|event|show|gig)(?: name| title)?, title, konzert, concierto, evento, 公演名`,
-    ),
-  ],
+  ['artist', EVENT_HEADING],
   ['venue', VAGUE_PLACE],
   ['city', VAGUE_PLACE],
+  [
+    'price',
+    wholeText(`(?:order )?tota+l, amount, gesamt(?:preis)?, montant, importe`),
+  ],
 ];
 const PLAIN_HEADINGS = mapValues(COLUMNS, ({headings}) => wholeText(headings));
 const HEADINGS: [Column, RegExp][] = [

@@ -1,7 +1,9 @@
 import {isCurrency} from '../../domain/money';
+import {matchKey} from '../../domain/names';
 import type {ReadContext} from '../found';
 import {currencyOfSign} from '../text/prices';
-import type {Column} from './columns';
+import {EACH, TOTAL} from '../words/priceWords';
+import {EVENT_HEADING, type Column} from './columns';
 import {cellsOf, type Layout} from './layout';
 import type {Table} from './parseTable';
 
@@ -11,6 +13,10 @@ export interface Habits {
   actSeparator?: string;
   /** Most venues are written "Venue, City". */
   venuesHaveCities: boolean;
+  /** The artist's column holds the names of events. */
+  listsEvents: boolean;
+  /** A price is for all of a row's tickets. */
+  pricesAreTotals: boolean;
   ratingScale: number;
   currency: string;
 }
@@ -40,6 +46,9 @@ export function findHabits(
       ),
       layout,
     ),
+    listsEvents: EVENT_HEADING.test(matchKey(headingOf('artist'))),
+    pricesAreTotals:
+      TOTAL.test(headingOf('price')) && !EACH.test(headingOf('price')),
     ratingScale: findRatingScale(
       headingOf('rating'),
       cellsOf(table, layout, 'rating'),

@@ -60,3 +60,48 @@ test('with no header, a column of countries is not the artist', async () => {
     venue: 'Vega',
   });
 });
+
+test('with no header, the venue can come first', async () => {
+  expect(
+    await lastShowIn('Corn Hall,2018-02-12,Ash\nVega,2018-02-13,Low'),
+  ).toMatchObject({artist: 'Low', venue: 'Vega'});
+});
+
+test('of two columns of places, the one with cities is the city', async () => {
+  expect(
+    await lastShowIn('Wann;Wer;Ort;Location\n2018;Low;Kiel;Pumpwerk'),
+  ).toMatchObject({venue: 'Pumpwerk', city: 'Kiel'});
+});
+
+test('a column of events holds titles', async () => {
+  expect(await lastShowIn('Date,Event\n2018,Low with Ash')).toMatchObject({
+    artist: 'Low',
+    support: ['Ash'],
+  });
+});
+
+test('a plus parts acts even in the only line-up of a file', async () => {
+  expect(await lastShowIn('Date,Artist\n2018,Low + Paper Lions')).toMatchObject(
+    {artist: 'Low', support: ['Paper Lions']},
+  );
+});
+
+test.each([
+  ['Billing', 'Ash,support', 'Low,headline'],
+  ['Headliner', 'Ash,no', 'Low,yes'],
+  ['Headliner', 'Ash,Low', 'Low,Low'],
+  ['Opener', 'Ash,yes', 'Low,no'],
+  ['Notes', 'Ash (support),', 'Low,'],
+])('under %s, "%s" opens for "%s"', async (heading, opener, headliner) => {
+  expect(
+    await lastShowIn(
+      `Date,Venue,Artist,${heading}\n2018-02-13,Vega,${opener}\n2018-02-13,Vega,${headliner}`,
+    ),
+  ).toMatchObject({artist: 'Low', support: ['Ash']});
+});
+
+test('a total is shared between a row’s tickets', async () => {
+  expect(
+    (await lastShowIn('Date,Artist,Tickets,Total\n2018,Low,2,50')).priceMinor,
+  ).toBe(2500);
+});

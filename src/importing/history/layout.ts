@@ -13,8 +13,13 @@ import {
   type WrittenDate,
 } from '../text/dates';
 import {hasMoney} from '../text/prices';
-import {isKnownCity} from '../words/places';
 import {withYear} from './cellDates';
+import {
+  cityLikeness,
+  isCity,
+  swapIfLikelier,
+  venueLikeness,
+} from './columnLikeness';
 import {columnsNamed, findHeader, type Column} from './columns';
 import type {Table} from './parseTable';
 
@@ -61,11 +66,12 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
   }
   if (headerIndex < 0) {
     guessFromCells('price', hasMoney);
-    guessFromCells('city', isKnownCity);
+    guessFromCells('city', isCity);
     guessFromCells('country', cell => countryNamed(cell) !== undefined);
     (['artist', 'venue', 'city'] as const).forEach(column =>
       guessFromCells(column, couldBeName),
     );
+    swapIfLikelier(columns, sample, ['venue', 'artist'], venueLikeness);
   } else {
     guessFromCells('artist', couldBeName);
     const artistAt = columns.indexOf('artist');
@@ -75,6 +81,7 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
       endOfLineUp(artistAt, headings, sample),
     );
   }
+  swapIfLikelier(columns, sample, ['city', 'venue'], cityLikeness);
   return withColumns(
     table,
     {headerIndex, columns, dateOrder: usualDateOrder(context.locale)},

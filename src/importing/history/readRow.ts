@@ -5,14 +5,19 @@ import {isCurrency} from '../../domain/money';
 import type {VenueDraft} from '../../domain/venue';
 import {joinKnown} from '../../domain/words';
 import {firstKnown, supportActs, type FoundShow} from '../found';
-import {NOBODY} from '../text/lineUp';
 import {countryOfRegion, venueFrom, type Place} from '../text/places';
-import {currencyOfSign, findMoney, priceFrom, type Price} from '../text/prices';
+import {
+  currencyOfSign,
+  findMoney,
+  priceFrom,
+  shareOf,
+  type Price,
+} from '../text/prices';
 import {findDoorsTime} from '../text/times';
-import {readTitle} from '../text/titles';
 import {wholeText, wholeWord} from '../words/patterns';
 import type {Column} from './columns';
 import type {Habits} from './habits';
+import {readBill, splitList, SUPPORT_ROLE} from './readBill';
 import {festivalNamedIn, typeOf} from './showType';
 
 export type Cells = Partial<Record<Column, string>>;
@@ -44,10 +49,6 @@ const CANCELLED = wholeWord(
 const MISSED = wholeWord(
   `missed, did(?: not|n['’]t) (?:go|attend), not attended, sold(?! out), skipped, wish ?list, interested, verpasst`,
 );
-const SUPPORT =
-  /^(?:support(?:ing)?|opener|opening|opened|vorband|première partie|telonero|voorprogramma)(?: act| slot| for .*)?$/i;
-/** A cell is taken as it is written, unless it has a mark that no name holds. */
-const BILLING_MARK = / @ |[ (]w\/|[ (]support:/i;
 
 export function readRow(
   number: number,
@@ -56,14 +57,7 @@ export function readRow(
   read: CellReaders,
 ): HistoryRow {
   const {notes = '', status = ''} = cells;
-  const title =
-    cells.artist && BILLING_MARK.test(cells.artist)
-      ? readTitle(cells.artist)
-      : undefined;
-  const [artist, ...sharing] = splitList(
-    title?.show.artist ?? cells.artist,
-    habits.actSeparator,
-  );
+  const {artist, support, place, isSupport} = readBill(cells, habits);
   const date = read.date(cells);
   const price = cells.price ? readPrice(cells, habits) : undefined;
   const rating = cells.rating
@@ -71,7 +65,7 @@ export function readRow(
     : undefined;
   const namedFestival = festivalNamedIn(cells);
   const venue = readVenue(
-    {...cells, venue: cells.venue ?? title?.place.name ?? namedFestival},
+    {...cells, venue: cells.venue ?? place.name ?? namedFestival},
     read,
   );
   const type = typeOf(cells, venue);
@@ -80,11 +74,11 @@ export function readRow(
     type === 'festivalSet' && artist && isDay(date ?? '')
       ? optionalNameSchema.safeParse(namedFestival || venue?.name).data
       : undefined;
-  const isNotedSupport = SUPPORT.test(notes);
+  const isNotedSupport = SUPPORT_ROLE.test(notes);
 
   return {
     number,
-    isSupport: isNotedSupport || SUPPORT.test(cells.type ?? ''),
+    isSupport: isSupport || isNotedSupport,
     skipReason: MISSED.test(status) ? `Marked “${status}”` : undefined,
     problem: joinKnown(
       [
@@ -99,9 +93,7 @@ export function readRow(
     show: firstKnown({
       artist,
       date,
-      acts: supportActs([...sharing, ...splitSupport(cells.support)]).concat(
-        title?.show.acts ?? [],
-      ),
+      acts: supportActs(support),
       type,
       festival,
       venue,
@@ -121,28 +113,8 @@ export function readRow(
   };
 }
 
-function splitList(
-  cell: string | undefined,
-  separator: string | RegExp | undefined,
-): string[] {
-  if (!cell) {
-    return [];
-  }
-  return (separator ? cell.split(separator) : [cell])
-    .map(name => name.trim())
-    .filter(Boolean);
-}
-
-/** Commas split a cell only when it has no plainer separator. */
-function splitSupport(cell: string = ''): string[] {
-  const plain = /;| \/ |\||\n|---/;
-  return splitList(cell, plain.test(cell) ? plain : /,| \+ (?!the )/i).filter(
-    name => !NOBODY.test(name),
-  );
-}
-
 function readPrice(
-  {price = '', currency: sign}: Cells,
+  {price = '', currency: sign, quantity = ''}: Cells,
   habits: Habits,
 ): Price | undefined {
   const currency = sign
@@ -154,7 +126,11 @@ function readPrice(
   const amount = FREE.test(price)
     ? '0'
     : price.normalize('NFKC').replace(/(?<=\d) (?=\d{3})|[.,]-+/g, '');
-  return priceFrom(amount, currency) ?? findMoney(amount, currency);
+  const paid = priceFrom(amount, currency) ?? findMoney(amount, currency);
+  const tickets = Number(/^\d\d?(?![\d.,])/.exec(quantity));
+  return paid && habits.pricesAreTotals && tickets > 0
+    ? shareOf(paid, tickets)
+    : paid;
 }
 
 /** Null is "not rated", and undefined a cell that makes no sense. */

@@ -5,7 +5,7 @@ import type {Candidate, ReadContext} from '../found';
 import {mapInSlices} from '../../domain/mapInSlices';
 import {readCity, readPlace, type Place} from '../text/places';
 import {wholeText} from '../words/patterns';
-import {isKnownCity} from '../words/places';
+import {isKnownCity} from '../words/cities';
 import {readDateCells} from './cellDates';
 import {canRepeat} from './columns';
 import {groupRows} from './groupRows';

@@ -7,8 +7,8 @@ interface TypeCells {
   festival?: string;
 }
 
-const NO = wholeText(`no?, nein, non, nee, false, 0`);
-const YES = wholeText(`y(?:es)?, x, ja, oui, s[ií], true, 1`);
+export const NO = wholeText(`no?, nein, non, nee, false, 0`);
+export const YES = wholeText(`y(?:es)?, x, ja, oui, s[ií], true, 1`);
 const FILM = wholeWord(`screening, film, movie, cinema, kino, live ?stream`);
 /** The word has to come last: a "Festival Hall" is a building. */
 const FESTIVAL_NAME = /fest(?:ival)?(?: \d{4})?$/i;

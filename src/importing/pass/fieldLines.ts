@@ -4,17 +4,23 @@ import type {ReadContext} from '../found';
 import {findDate, WEEKDAY} from '../text/dates';
 import {readPlace} from '../text/places';
 import {cleanLines} from '../text/plainText';
+import {hasMoney} from '../text/prices';
 import {readTimestamp} from '../text/timestamps';
 import {labelLines, type Line} from '../ticket/labelLines';
 import {labelNamed, leadingLabel, type Label} from '../words/labels';
 import {VENUE_WORD} from '../words/places';
+import {TOTAL} from '../words/priceWords';
 import {OTHER_DATE} from '../words/ticketPhrases';
 import type {PassField} from './openPass';
 
 const SMALL_PRINT = /^(?:id|code|number|url|terms|policy)$/i;
 
 /** Keys are the issuer's own, but one such as "venue-name" still tells what an unlabelled field holds. */
-function labelOf({label = '', key = ''}: PassField): Label | undefined {
+function labelOf({
+  label = '',
+  key = '',
+  value = '',
+}: PassField): Label | undefined {
   const keyWords = words(key);
   if (
     OTHER_DATE.test(`${label} ${keyWords.join(' ')}`) ||
@@ -22,11 +28,14 @@ function labelOf({label = '', key = ''}: PassField): Label | undefined {
   ) {
     return 'other';
   }
+  // The last word says what it is: "eventTime" is a time, and "venueName" a venue.
   const fromKey = keyWords
+    .filter(word => !/^name$/i.test(word))
     .map(labelNamed)
     .reverse()
-    .find(found => found && !['other', 'header', 'start'].includes(found));
-  return leadingLabel(label) ?? fromKey;
+    .find(found => found && found !== 'header');
+  const isShowName = fromKey === 'start' && !/\d/.test(value);
+  return leadingLabel(label) ?? (isShowName ? 'event' : fromKey);
 }
 
 /** A pass's field as the lines of a printed ticket. */
@@ -37,6 +46,9 @@ export function linesOf(field: PassField, {today}: ReadContext): Line[] {
     ? [joinKnown([label !== 'doors' && date, time], ' ')]
     : cleanLines(joinKnown([field.value, field.currencyCode], ' '));
   const [first = ''] = texts;
+  if (TOTAL.test(field.label ?? '') && hasMoney(first)) {
+    return [{label: 'other', text: `${field.label} ${first}`}];
+  }
 
   // A label can hold data too, such as the venue above the artist.
   const caption = labelNamed(field.label ?? '')

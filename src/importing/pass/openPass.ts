@@ -39,6 +39,7 @@ const fieldGroups = maybe(z.record(z.string(), looseList(fieldSchema)));
 const passSchema = z.object({
   organizationName: looseText,
   description: looseText,
+  logoText: looseText,
   relevantDate: looseText,
   relevantDates: looseList(z.object({date: looseText, startDate: looseText})),
   semantics: maybe(semanticsSchema),

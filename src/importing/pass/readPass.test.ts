@@ -80,3 +80,33 @@ test('a field with two labels holds the first one’s value first', () => {
 
   expect(showIn({eventTicket: withFields(times)}).doorsTime).toBe('18:30');
 });
+
+test('the main field’s label can be the venue', () => {
+  const main = {key: 'event', label: 'The Old Mill', value: 'Low'};
+
+  expect(showIn({eventTicket: withFields(main)}).venue).toBe('The Old Mill');
+});
+
+test('the label over a tour’s name can be the artist', () => {
+  const main = {key: 'event', label: 'Low', value: 'Long Way World Tour'};
+  const venue = {key: 'venue', value: 'Vega'};
+
+  expect(showIn({eventTicket: withFields(main, venue)}).artist).toBe('Low');
+});
+
+test('the artist can stand beside the logo', () => {
+  expect(showIn({logoText: 'Low', eventTicket: {}}).artist).toBe('Low');
+});
+
+test('the last word of a key says what a field holds', () => {
+  const type = {key: 'eventType', value: 'Rock'};
+  const name = {key: 'eventName', value: 'Low'};
+
+  expect(showIn({eventTicket: withFields(type, name)}).artist).toBe('Low');
+});
+
+test('an order’s total is not a ticket’s price', () => {
+  const total = {key: 'price', label: 'Order total', value: '£50'};
+
+  expect(showIn({eventTicket: withFields(total)}).priceMinor).toBeUndefined();
+});

@@ -14,11 +14,10 @@ import type {Line} from '../ticket/labelLines';
 import {isAboutSomethingElse} from '../ticket/otherTopics';
 import {preferringArtist} from '../ticket/pairLabels';
 import {readTicketLines} from '../ticket/readTicketText';
-import {labelNamed} from '../words/labels';
-import {findSeller} from '../words/sellers';
 import {isFixture} from '../words/sport';
 import {SHOP_TALK} from '../words/ticketPhrases';
 import {linesOf} from './fieldLines';
+import {describedShow, withCaption} from './looseNames';
 import {openPass, type Semantics} from './openPass';
 
 const NOT_A_SHOW = /Sports|Conference|Convention|Workshop/;
@@ -87,28 +86,14 @@ export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
       'That pass seems to be for a match, a film or another kind of event. If it is for a show, add it by hand.',
     );
   }
-  const [printed = {}] = readTicketLines(titled, nearShow);
+  const [inFields = {}] = readTicketLines(titled, nearShow);
+  const printed = withCaption(inFields, primaryFields[0]);
   return firstKnown(
     taggedShow(semantics, printed, context),
     printed,
     {date},
-    describedShow(pass.description, printed),
+    printed.artist ? {} : describedShow(pass, printed.venue?.name),
   );
-}
-
-/** A pass with no field for the event often names it in its description. */
-function describedShow(
-  description: string | undefined,
-  printed: FoundShow,
-): FoundShow {
-  const {show} = readTitle(description ?? '', printed.venue?.name);
-  const name = show.artist ?? '';
-  return printed.artist ||
-    SHOP_TALK.test(name) ||
-    findSeller(name) ||
-    labelNamed(name)
-    ? {}
-    : show;
 }
 
 function taggedShow(

@@ -1,8 +1,9 @@
-import {anyOf, trimMarks} from '../words/patterns';
+import {anyOf, trimMarks, wholeText} from '../words/patterns';
 import {calmCapitals} from './capitals';
 
 export const SUPPORT = new RegExp(
   `(?:^|[ (])${anyOf(`(?:(?:with|w/|plus|and|[+&]) )?(?:very )?special guests?:?, (?:(?:with|plus|\\+) )?support(?: from| by|:), supported by,
+    w/? ?sg\\.?(?= ), w/ support(?: from|:), (?:with )?open(?:er|ing act)s?:?(?= ), (?:\\+ )?(?:g[aä]ste?|vorband|(?:première|1[èe]re) partie|voorprogramma|artista invitad[oa]) ?:,
     (?:with|plus|\\+) (?:support|guests?), w/, feat\\.?(?= ), ft\\.(?= ), featuring`)} ?`,
   'i',
 );
@@ -10,22 +11,42 @@ export const SUPPORT = new RegExp(
 const PLAIN_SUPPORT =
   /^(?:With|WITH|Plus|PLUS|Avec|Mit|Met) |(?:^|[ (])(?:with|plus|avec) |(?:^| )\+ (?![Tt]he |THE )/;
 export const ASIDE = / ?[([【].*?(?:[)\]】]|$)/g;
-export const NOBODY =
-  /^(?:(?:special |very special )?guests?|supports?|more|friends|tb[acd]|none|n\/a|-+)$/i;
+export const UNNAMED_ACTS = anyOf(
+  `(?:very )?(?:special )?guests?(?: tb[acd])?, (?:local )?supports?(?: acts?)?(?: tb[acd])?, more, tb[acd], gäste, vorband, invit[ée]s?, (?:première|1[èe]re) partie,
+  (?:artistas? )?invitad[oa]s?, voorprogramma`,
+);
+export const NOBODY = wholeText(`${UNNAMED_ACTS}, friends, none, n/a, -+`);
 
-/** Splits a list of support acts. "and" splits only two longer names, since between single words it usually makes one. */
+/** After a single word, "+ The" brings in a backing band. */
+export const BETWEEN_ACTS = / \/\/? | \+ (?!the (?<=^\S+ \+ the ))/i;
+/** Not before a backing band, as in "& the Waves" or "& Sons". */
+const AND = new RegExp(
+  ` (?:and|&) (?!${anyOf(`the, his, her, band, co, company, sons, friends`)}\\b)`,
+  'i',
+);
+
+/** Between single words "and" usually makes one name, unless it is the "&" that closes a list. */
+function splitPair(text: string, closesList: boolean): string[] {
+  const names = text.split(AND);
+  const areTwoActs =
+    names.some(name => name.trim().includes(' ')) ||
+    (closesList && text.includes('&'));
+  return names.length === 2 && areTwoActs ? names : [text];
+}
+
+/** Splits a list of support acts. */
 export function splitActs(text: string): string[] {
-  return text
-    .split(
-      /[,;、] ?(?:and |& )?| \/ | \+ (?!the )|(?<=\w \w+) and (?!the |his |her )(?=\S+ \S)/i,
+  const list = text.replace(ASIDE, '');
+  const isClosed = /, (?:and|&) | [+/] /.test(list);
+  return list
+    .split(/[,;、] ?(?:and |& )?/i)
+    .flatMap(part => part.split(BETWEEN_ACTS))
+    .flatMap((name, index, {length}) =>
+      index < length - 1 || isClosed ? name : splitPair(name, length > 1),
     )
     .map(name =>
       calmCapitals(
-        trimMarks(
-          name
-            .replace(ASIDE, '')
-            .replace(/\)$| (?:and|&) (?:more|guests)$/i, ''),
-        ),
+        trimMarks(name.replace(/\)$| (?:and|&) (?:more|guests)$/i, '')),
       ),
     )
     .filter(name => name && !NOBODY.test(name));

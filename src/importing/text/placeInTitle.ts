@@ -1,20 +1,25 @@
 import {matchKey} from '../../domain/names';
-import {isKnownCity, VENUE_WORD} from '../words/places';
+import {isKnownCity} from '../words/cities';
+import {VENUE_WORD} from '../words/places';
 import {TOUR} from '../words/topics';
 import {ASIDE, SUPPORT} from './lineUp';
 import {readPlace, type Place} from './places';
 
 const AT =
   / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in|au|à|en) )|[@＠](?=[^ -~])/g;
+/** The first "at" of "Artist at The Dome at Castle Park". After a dash or a colon it may belong to a tour's name. */
+const AT_PART_OF_VENUE = / at (?<=^[^-–—:]+)(?=[^-–—:,]+ at \p{Lu})/gu;
 
 /** Parts "Artist at Venue" into who plays and where. */
 export function splitOffPlace(
   title: string,
   knownVenue?: string,
 ): {billing: string; place: Place} {
-  const marks = [...title.matchAll(AT)]
-    .reverse()
-    .concat([...title.matchAll(/ [-–—|·•] |, | \(/g)]);
+  const marks = [
+    ...title.matchAll(AT_PART_OF_VENUE),
+    ...[...title.matchAll(AT)].reverse(),
+    ...title.matchAll(/ [-–—|·•] |, | \(/g),
+  ];
   for (const {0: mark, index} of marks) {
     const tail = title.slice(index + mark.length);
     const place = readPlace(tail.replace(ASIDE, ''));
@@ -28,7 +33,10 @@ export function splitOffPlace(
           }
         : {
             billing: title.slice(0, index),
-            place: {...place, name: place.name?.split(' with ')[0]},
+            place: {
+              ...place,
+              name: place.name?.split(/ (?:with|mit|avec|con|met) /)[0],
+            },
           };
     }
   }

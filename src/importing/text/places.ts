@@ -2,8 +2,9 @@ import {countryNamed} from '../../domain/countries';
 import {tidyName} from '../../domain/names';
 import {venueNamed, type VenueDraft} from '../../domain/venue';
 import {MAX_LINE_LENGTH} from '../limits';
+import {isKnownCity} from '../words/cities';
 import {trimMarks} from '../words/patterns';
-import {isKnownCity, REGIONS, STREET_WORD, VENUE_WORD} from '../words/places';
+import {REGIONS, STREET_WORD, VENUE_WORD} from '../words/places';
 import {calmCapitals} from './capitals';
 
 export interface Place {
@@ -101,7 +102,9 @@ export function readPlace(text: string): Place {
   const isOnlyCity =
     parts.length === 1 &&
     (!VENUE_WORD.test(first) || (hasRegion && hasPostcode(text))) &&
-    (country !== undefined || isKnownCity(first) || hasPostcode(first));
+    (country !== undefined ||
+      isKnownCity(withoutPostcode(first)) ||
+      hasPostcode(first));
   const hasName = !isOnlyCity && !isStreetAddress(first);
   const towns = parts
     .slice(isOnlyCity ? 0 : 1)
@@ -118,12 +121,25 @@ export function readPlace(text: string): Place {
   };
 }
 
+/** Reads text that is known to be a place, where a city that comes first can't be a band. */
+export function readLocation(text: string): Place {
+  const place = readPlace(text);
+  const {name = '', city, country} = place;
+  return city &&
+    !country &&
+    isKnownCity(name) &&
+    !isKnownCity(city) &&
+    !/\d/.test(text)
+    ? {name: city, city: calmCapitals(name, 1)}
+    : place;
+}
+
 /** Reads text that is known to name a venue: "the Town Hall in Leeds". */
 export function readVenue(written: string): Place {
   const text = written
     .replace(/^the (?=\p{Lu})/u, '')
     .replace(/ in (?=\p{Lu}\S+(?: \p{Lu}\S+)?(?:,|$))/u, ', ');
-  const place = readPlace(text);
+  const place = readLocation(text);
   const {name, city = '', country} = place;
   return !name && city && text.startsWith(city) && !isKnownCity(city)
     ? {name: city, country}

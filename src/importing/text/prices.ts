@@ -1,6 +1,5 @@
 import {parsePrice} from '../../domain/money';
-import type {FoundShow} from '../found';
-import {wholeWord} from '../words/patterns';
+import {MAX_LINE_LENGTH} from '../limits';
 
 export interface Price {
   priceMinor: number;
@@ -33,38 +32,14 @@ const SIGNS: Record<string, string[]> = {
 const CODES = [
   ...new Set([...Object.values(SIGNS).flat(), 'CHF', 'HUF', 'ZAR']),
 ].join('|');
-const UNIT = `${CODES}|${Object.keys(SIGNS).join('|').replaceAll('$', '\\$')}`;
+export const UNIT = `${CODES}|${Object.keys(SIGNS).join('|').replaceAll('$', '\\$')}`;
 const AMOUNT = String.raw`\d+(?:[.,']\d+)*`;
 const MONEY = new RegExp(
   String.raw`(?<![a-z])(?<before>${UNIT}) ?(?<first>${AMOUNT})(?: ?(?<code>${CODES})\b)?` +
     String.raw`|(?<![\d.,])(?<second>${AMOUNT})(?:[.,]-+)? ?(?<after>${UNIT})(?![a-z]| ?\d+(?:[.,][\d-]+)?(?![\d.,]| ?(?:${UNIT}|[x×枚])))`,
   'i',
 );
-
-const FEE =
-  wholeWord(`fees?, charges?, tax, vat, levy, postage, delivery, shipping, insurance, donation, discount, parking, due, \\S*gebühr\\w*, versand\\w*, mwst,
-  frais, assurance, gastos, \\w*kosten, 手数料, 利用料, ドリンク`);
-const FEES_INCLUDED = /\(.*?\)|\b(?:in[ck]l|inc\b|dont|plus\b|zzgl).*|\+.*/gi;
-const TOTAL = wholeWord(
-  `(?:sub)?tota+l, amount, paid, charged, gesamt\\w*, \\w*summe, montant, importe, 合計`,
-);
-const EACH = wholeWord(
-  `each, ea, per (?:ticket|person|stuk), pp, je, pro \\w+, à(?= ?€? ?\\d), unitaire, einzelpreis, por entrada, cada, @`,
-);
-const TICKETS = String.raw`(?:e-?)?tickets?|items?|karten?|places?|billets?|entradas?|boletos?|kaart(?:en|jes)?|枚`;
-const QUANTITIES = [
-  /(?:qty|quantity|anzahl|quantité|cantidad|aantal):? ?(\d\d?)(?![\d.,]\d)/i,
-  /(?<![\d.,])(\d\d?) ?[x×](?![a-z])/i,
-  /(?<![a-z])[x×] ?(\d\d?)(?![\d.,]?\d)/i,
-  new RegExp(
-    String.raw`(?<![\d.,:#])(\d\d?) ?(?:[a-z]+ ){0,2}?(?:${TICKETS})`,
-    'i',
-  ),
-];
-const MULTIPLIED = new RegExp(
-  String.raw`(?:\d|${UNIT}|${TICKETS}) ?[x×] ?(?:\d|${UNIT})`,
-  'i',
-);
+const ALL_MONEY = new RegExp(MONEY, 'gi');
 
 export function currencyOfSign(sign: string, usualCurrency: string): string {
   const code = sign.toUpperCase();
@@ -81,60 +56,31 @@ export function priceFrom(amount: string, currency: string): Price | undefined {
     : undefined;
 }
 
-/** The first amount that has a currency beside it. */
+/** Every amount that has a currency beside it. */
+export function findAmounts(text: string, usualCurrency: string): Price[] {
+  return [...text.matchAll(ALL_MONEY)].flatMap(({groups = {}}) => {
+    const amount = groups.first ?? groups.second ?? '';
+    const sign = groups.code ?? groups.before ?? groups.after ?? '';
+    return priceFrom(amount, currencyOfSign(sign, usualCurrency)) ?? [];
+  });
+}
+
 export function findMoney(
   text: string,
   usualCurrency: string,
 ): Price | undefined {
-  const {before, first, code, second, after} = MONEY.exec(text)?.groups ?? {};
-  const [amount, sign] = [first ?? second, code ?? before ?? after];
-  return amount && sign
-    ? priceFrom(amount, currencyOfSign(sign, usualCurrency))
-    : undefined;
+  return findAmounts(text.slice(0, MAX_LINE_LENGTH), usualCurrency)[0];
+}
+
+/** An amount with no word to say what it is for. */
+export function isBareAmount(text: string): boolean {
+  return hasMoney(text) && !/\p{L}{2}/u.test(text.replace(ALL_MONEY, ''));
 }
 
 export function hasMoney(text: string): boolean {
   return MONEY.test(text);
 }
 
-function findQuantity(text: string): number | undefined {
-  return QUANTITIES.map(pattern => Number(pattern.exec(text)?.[1])).find(
-    count => count > 0,
-  );
-}
-
 export function shareOf(price: Price, tickets: number): Price {
   return {...price, priceMinor: Math.round(price.priceMinor / tickets)};
-}
-
-/** What one ticket cost: its face value, or else its share of the total. A total for an unknown number gives nothing. */
-export function findTicketPrice(
-  lines: string[],
-  usualCurrency: string,
-): FoundShow {
-  const amounts = lines.flatMap((line, index) => {
-    const price = findMoney(line, usualCurrency);
-    // In a table, an amount has its description on the line above.
-    const isBare = !/\p{L}{2}/u.test(line.replace(MONEY, ''));
-    const words = isBare ? `${lines[index - 1] ?? ''} ${line}` : line;
-    return price ? [{price, words}] : [];
-  });
-  const total = amounts.find(({words}) => TOTAL.test(words))?.price;
-  const ticket = amounts.find(
-    ({words}) =>
-      !FEE.test(words.replace(FEES_INCLUDED, '')) &&
-      (EACH.test(words) || !TOTAL.test(words)),
-  );
-  const quantity = findQuantity(lines.join('\n'));
-
-  if (!ticket) {
-    return total && quantity ? shareOf(total, quantity) : {};
-  }
-  if (!quantity || EACH.test(ticket.words) || MULTIPLIED.test(ticket.words)) {
-    return ticket.price;
-  }
-  const isForAll = total
-    ? ticket.price.priceMinor * quantity > total.priceMinor
-    : findQuantity(ticket.words) !== undefined;
-  return isForAll ? shareOf(ticket.price, quantity) : ticket.price;
 }

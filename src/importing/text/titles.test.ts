@@ -16,6 +16,7 @@ test.each([
   'Dinosaur Jr.',
   "Bonnie 'Prince' Billy",
   '2PM',
+  'Ada Vale & The Pilots',
 ])('%s stays whole', name => {
   expect(readTitle(name).show).toEqual({artist: name, acts: []});
 });
@@ -43,6 +44,13 @@ test.each([
   'Low setlist',
   'Low au Bataclan',
   'Concierto de Low con Pilar',
+  'AUSVERKAUFT | Low',
+  'SOLD OUT! Low',
+  'Rooftop Sessions: Low',
+  'Low & Special Guests',
+  'Low Album Release Show',
+  'Low The Long Way Tour',
+  'The Long Way Tour - Low',
 ])('the artist of "%s" is Low', title => {
   expect(readTitle(title).show.artist).toBe('Low');
 });
@@ -52,6 +60,7 @@ test.each([
   'Low with special guests Pom Poko, Iron and Wine',
   'Low (with Pom Poko, Iron and Wine)',
   'Low @ Vega w/ Pom Poko / Iron and Wine',
+  'Low wsg Pom Poko, Iron and Wine',
 ])('finds the support acts in "%s"', title => {
   expect(readTitle(title).show.acts.map(act => act.name)).toEqual([
     'Pom Poko',
@@ -61,4 +70,32 @@ test.each([
 
 test('a friend in a note to oneself is not a support act', () => {
   expect(readTitle('Low gig with Ana').show).toEqual({artist: 'Low', acts: []});
+});
+
+test('an act in capitals ends where the name of its tour begins', () => {
+  expect(readTitle('ADA VALE Long Way Tour').show.artist).toBe('Ada Vale');
+});
+
+test('a "The" before a tour with no name belongs to the band', () => {
+  expect(readTitle('Mind The Otter UK Tour').show.artist).toBe(
+    'Mind The Otter',
+  );
+});
+
+test.each([
+  ['Moth & Paper Lions', ['Moth', 'Paper Lions']],
+  ['Moth, Fern & Quill', ['Moth', 'Fern', 'Quill']],
+  ['Salt & Ash', ['Salt & Ash']],
+  ['Ada Vale & The Pilots', ['Ada Vale & The Pilots']],
+  ['Paper Lions + The Pilots', ['Paper Lions', 'The Pilots']],
+])('the support "%s" is %j', (support, names) => {
+  expect(readTitle(`Low w/ ${support}`).show.acts.map(act => act.name)).toEqual(
+    names,
+  );
+});
+
+test('a venue can have "at" in its name', () => {
+  expect(readTitle('Low at The Dome at Castle Park').place.name).toBe(
+    'The Dome at Castle Park',
+  );
 });

@@ -3,11 +3,19 @@ import {supportActs, type FoundShow} from '../found';
 import {MAX_LINE_LENGTH} from '../limits';
 import {anyOf, trimMarks} from '../words/patterns';
 import {findSeller} from '../words/sellers';
-import {SCREENING, SHOW_WORD, SHOW_WORDS, TOUR} from '../words/topics';
+import {PREFIX, SUBTITLE, SUFFIX} from '../words/titleWords';
+import {SCREENING, SHOW_WORD, TOUR} from '../words/topics';
 import {calmCapitals} from './capitals';
-import {ASIDE, findSupportMark, splitActs} from './lineUp';
+import {
+  ASIDE,
+  BETWEEN_ACTS,
+  findSupportMark,
+  splitActs,
+  UNNAMED_ACTS,
+} from './lineUp';
 import {splitOffPlace} from './placeInTitle';
 import type {Place} from './places';
+import {withoutTourName} from './tourNames';
 
 export interface Title {
   show: FoundShow;
@@ -16,29 +24,13 @@ export interface Title {
 }
 
 const EMOJI = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D/gu;
-const PREFIX = new RegExp(
-  `^(?:${anyOf(`${SHOW_WORDS}, (?:your )?(?:show|event|booking), confirmed, booked, going, tonight, reminder, live, tickets?, tix, sold out, new date, rescheduled, screening, fwd?, re`)} ?(?::| [-–] )|${anyOf(
-    `an? (?:\\w+ )?(?:evening|night) with, (?:your )?(?:tickets?|tix) (?:for|to), (?:going to )?see(?:ing)?(?! you), concert d[eu], concierto(?: de)?, konzert(?: von)?, concert`,
-  )} ) ?`,
-  'i',
-);
 export const PRESENTS =
   /(?:^| )(?:proudly )?(?:presents?|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:))(?:[:.… ]+|$)/i;
-/** A tour with no name of its own: "UK Arena Tour". */
-const PLAIN_TOUR = `(?:${anyOf(`the, on, world, uk, us, eu, europe(?:an)?, north american?, australian?, asian?, japan, arena, hall, dome, stadium, live,
-  farewell, reunion, summer, winter, spring, fall, autumn, 20\\d\\d`)} )*(?:tour|tourn[ée]e|gira)`;
-const SUBTITLE = new RegExp(
-  ` [-–—|·•] |: | [“"„«「]|「| ['‘](?=[^'’]+['’] ${PLAIN_TOUR})`,
-  'i',
-);
 const QUOTED = /^["“„«] ?([^"“”«»]+?) ?["“”»]$/;
-const SUFFIX = new RegExp(
-  `(?: |の|-(?=konzert))${anyOf(`${SHOW_WORDS}, en conc(?:ert|ierto), (?:one ?-?man )?live(?: in .*| 20\\d\\d)?, tickets?, \\d\\d\\+, sold out, setlist, \\d\\d?(?:[:.]\\d\\d)? ?[ap]m, \\d\\d[:h][03]0,
-    ${PLAIN_TOUR}(?: '?\\d+.*)?, \\S*(?:ツアー|ワンマン).*`)}$`,
-  'i',
-);
-/** In a note to oneself such as "Low gig with Ana", a lone name is company and not a support act. */
-const COMPANY = / (?:with|w\/|mit|avec|con|met) \p{Lu}\p{Ll}+$/u;
+const AND_OTHERS = new RegExp(` (?:&|and|und|et|y) ${UNNAMED_ACTS}$`, 'i');
+/** In a note to oneself such as "Low gig with Ana", a first name is company and not a support act. */
+const COMPANY =
+  / (?:with|w\/|mit|avec|con|met) \p{Lu}\p{Ll}+(?: (?:and|&|und|et|y|en) \p{Lu}\p{Ll}+)?$/u;
 
 export function looksLikeBilling(text: string): boolean {
   return (
@@ -61,10 +53,13 @@ export function readTitle(text: string, knownVenue?: string): Title {
   const mark = findSupportMark(billing);
   const headline = mark?.index ? billing.slice(0, mark.index) : billing;
   const support = mark?.index ? billing.slice(mark.index + mark[0].length) : '';
-  const [name = ''] = trimMarks(headline.replace(ASIDE, '')).split(SUBTITLE);
-  const [artist = '', ...sharing] = name.split(
-    isCommaList(name) ? /, / : / \/\/? | \+ (?!the )/i,
+  const name = withoutTourName(trimMarks(headline.replace(ASIDE, ''))).replace(
+    AND_OTHERS,
+    '',
   );
+  const [artist = '', ...sharing] = isCommaList(name)
+    ? splitActs(name)
+    : name.split(BETWEEN_ACTS);
 
   return {
     show: {

@@ -9,8 +9,9 @@ import {
   likeliestVenue,
   type PlacedLine,
 } from './likeliestLines';
-import {isAddress, isName, isPromoter} from './lineKinds';
+import {isAddress, isName, isPromoter, isSentence} from './lineKinds';
 import {couldBeTicket} from './otherTopics';
+import {isRestOfTitle} from './wrappedNames';
 
 /** The lines that name a show and its venue. */
 export interface Billing {
@@ -42,7 +43,7 @@ export function findBilling(
   const stated = statedTitle(lines, date);
   const printed = stated && names.find(line => repeats(line, stated));
   const venue =
-    lines.find(line => line.label === 'venue') ??
+    lines.find(line => line.label === 'venue' && !isSentence(line)) ??
     likeliestVenue(
       names.filter(line => line !== printed),
       date,
@@ -64,21 +65,37 @@ export function findBilling(
   if (!venue && !stated && !isCredibleAlone(title, block)) {
     return {support: []};
   }
-  if (!venue) {
-    return {
-      title,
-      venue: readTitle(title?.text ?? '').place.name ? undefined : under[0],
-      support: [],
-    };
-  }
-  const billEnd = Math.min(venue.position, date?.position ?? Infinity);
+  const place =
+    venue ??
+    (readTitle(title?.text ?? '').place.name
+      ? undefined
+      : venueByPosition(under, date));
+  const rest = under.find(
+    line =>
+      title &&
+      line !== place &&
+      line.position === title.position + 1 &&
+      isRestOfTitle(title.text, line.text, block),
+  );
+  const billEnd = Math.min(venue?.position ?? 0, date?.position ?? Infinity);
   return {
-    title,
-    venue,
+    title:
+      title && rest ? {...title, text: `${title.text} ${rest.text}`} : title,
+    venue: place,
     support: isPromoter(heading?.above)
-      ? under.filter(line => line.position < billEnd)
+      ? under.filter(line => line !== rest && line.position < billEnd)
       : [],
   };
+}
+
+/** A name between the title and the date may be a tour's, so one just after the date comes first. */
+function venueByPosition(
+  under: PlacedLine[],
+  date: PlacedLine | undefined,
+): PlacedLine | undefined {
+  return (
+    under.find(line => date && line.position === date.position + 1) ?? under[0]
+  );
 }
 
 /** With no label and no venue to go by, any text that has a date would have a title. */

@@ -10,6 +10,7 @@ import {
   SUBJECT_LEAD_IN,
 } from '../words/ticketPhrases';
 import {pairLabels} from './pairLabels';
+import {joinUnfinished} from './wrappedNames';
 
 /** A line of a ticket, with the label that stood before or above it. */
 export interface Line {
@@ -26,10 +27,6 @@ const BEFORE_DATE = new RegExp(
 const AFTER_DATE =
   /^(?:\(.{1,3}\)|[ ,.·•|+@«–—-]|(?:at|in der|im|in|um|au|à|a las|en|om|from|to)(?= |$))*/i;
 
-/** A line break in the middle of a name. */
-const WRAP =
-  /(?<=[^\n\d] (?:of|the|and|with|w\/|[&+]))\n|\n(?=& |(?:and|\+) the )/gi;
-
 /** A date drawn as a calendar's leaf, with the month above or below the day. */
 const DATE_TILE = /^(?:\p{L}{3,4}\n\d\d?|\d\d?\n\p{L}{3,4})(?:\n20\d\d)?$/gmu;
 
@@ -39,9 +36,8 @@ const PROSE = /^(?:\p{Ll}+ )+(?=\p{Lu})|(?<=\p{Ll}{3}\.) .*/gu;
 const SOON = /^(?:tonight|today|tomorrow|(?:this|next) \w+day)\b/i;
 
 export function labelLines(texts: string[], today: Day): Line[] {
-  const unwrapped = texts
+  const unwrapped = joinUnfinished(texts)
     .join('\n')
-    .replace(WRAP, ' ')
     .replace(
       DATE_TILE,
       tile => findDate(tile.replaceAll('\n', ' '), today)?.text ?? tile,

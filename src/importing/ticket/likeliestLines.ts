@@ -1,7 +1,10 @@
 import {maxBy} from 'es-toolkit/array';
+import {matchKey} from '../../domain/names';
 import {readPlace} from '../text/places';
 import {looksLikeBilling} from '../text/titles';
-import {isKnownCity, VENUE_WORD} from '../words/places';
+import {isNamedTour} from '../text/tourNames';
+import {cityEnding, isKnownCity} from '../words/cities';
+import {VENUE_WORD} from '../words/places';
 import {TOUR} from '../words/topics';
 import type {Line} from './labelLines';
 import {isAddress, isPromoter, isSupport} from './lineKinds';
@@ -18,6 +21,9 @@ export function distance(
 ): number {
   return other ? Math.abs(line.position - other.position) : 0;
 }
+
+/** "Artist in Leeds" */
+const IN_TOWN = / (?:in|en|à) \S+$/i;
 
 const pointsIf = (isTrue: boolean, points: number): number =>
   isTrue ? points : 0;
@@ -36,10 +42,12 @@ export function likeliestVenue(
     ) {
       return 0;
     }
-    const lastWord = name.split(' ').slice(1).at(-1) ?? '';
+    const hasCity = city
+      ? isKnownCity(city)
+      : cityEnding(name) !== undefined && !IN_TOWN.test(name);
     return (
       pointsIf(VENUE_WORD.test(name), 3) +
-      pointsIf(country !== undefined || isKnownCity(city ?? lastWord), 4) +
+      pointsIf(country !== undefined || hasCity, 4) +
       pointsIf(isAddress(line.below), 4) -
       distance(line, date) / 4
     );
@@ -61,15 +69,24 @@ export function likeliestTitle(
     return titles.find(line => looksLikeBilling(line.text));
   }
   const isCheer = (line: Line): boolean => line.text.endsWith('!');
+  const isRepeated = (line: Line): boolean =>
+    titles.some(
+      other =>
+        other !== line && matchKey(other.text).startsWith(matchKey(line.text)),
+    );
   return maxBy(titles, line => {
     const isBilling = looksLikeBilling(line.text);
     const isSubtitle =
       !isBilling &&
       titles.some(
-        other => other.position === line.position - 1 && !isCheer(other),
+        other =>
+          other.position === line.position - 1 &&
+          !isCheer(other) &&
+          !isNamedTour(other.text),
       );
     return (
       pointsIf(isPromoter(line.above), 5) +
+      pointsIf(isRepeated(line), 3) +
       pointsIf(
         isBilling || (isSupport(line.below) && !TOUR.test(line.text)),
         3,
@@ -79,6 +96,7 @@ export function likeliestTitle(
         3,
       ) -
       pointsIf(isSubtitle, 2.5) -
+      pointsIf(isNamedTour(line.text), 1) -
       Math.min(...anchors.map(anchor => distance(line, anchor)))
     );
   });

@@ -9,6 +9,8 @@ import {findSeller} from '../words/sellers';
 import {BUTTONS, GREETING, SHOP_TALK} from '../words/ticketPhrases';
 import type {Line} from './labelLines';
 
+const SENTENCE = /\S+ \S+ \p{Ll}\S*[.!]$|(?:(?:^| )\p{Ll}+){5}/u;
+
 const NOT_NAMES = Object.values({
   serialNumber: /^[^,]*(?:\d{5}|\d-\d{3})/,
   labelledCode: /: (?=[A-Z-]*\d)(?=[\d-]*[A-Z])[A-Z\d-]{5,}$/,
@@ -18,7 +20,7 @@ const NOT_NAMES = Object.values({
   strayLetters: /^[^\p{L}\p{N}]*[a-z]{1,2}[^\p{L}\p{N}]*$/u,
   aside: /^\(.*\)$/,
   unfinishedSentence: /[,:?。]$/,
-  sentence: /\S+ \S+ \p{Ll}\S*[.!]$|(?:(?:^| )\p{Ll}+){5}/u,
+  sentence: SENTENCE,
   credit: /^(?:(?:presented|promoted|organi[sz]ed|hosted|powered) )?by /i,
   greeting: GREETING,
   buttons: BUTTONS,
@@ -45,6 +47,10 @@ export function isName(line: Line): boolean {
     isSupport(line) ||
     NOT_NAMES.some(pattern => pattern.test(text))
   );
+}
+
+export function isSentence({text}: Line): boolean {
+  return SENTENCE.test(text);
 }
 
 /** "Somebody presents", with the act on the next line. */

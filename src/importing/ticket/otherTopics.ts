@@ -1,7 +1,7 @@
 import {findDoorsTime} from '../text/times';
 import {findSeller} from '../words/sellers';
 import {SPORT} from '../words/sport';
-import {PURCHASE, SALES_PITCH} from '../words/ticketPhrases';
+import {PURCHASE, SALES_PITCH, SOLD_ON} from '../words/ticketPhrases';
 import {
   OTHER_ORDER,
   OTHER_OUTING,
@@ -27,7 +27,13 @@ export function isAboutSomethingElse(
   const isNewsletter =
     (SALE.test(text) || pitches.length > 1) && !PURCHASE.test(text);
   const isOtherOrder = OTHER_ORDER.test(text) && !TICKET.test(text);
-  return isJourney || isOtherOuting || isNewsletter || isOtherOrder;
+  return (
+    isJourney ||
+    isOtherOuting ||
+    isNewsletter ||
+    isOtherOrder ||
+    SOLD_ON.test(text)
+  );
 }
 
 /** Whether anything in the text suggests a ticket or a show at all. */

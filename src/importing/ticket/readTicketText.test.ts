@@ -25,12 +25,23 @@ test.each([
     'Billing address\nAna Ruiz\nLow\n12 March 2027\nUsher Hall',
   ],
   ['beside one button to buy', 'Low\nUsher Hall\n12 March 2027\nBuy tickets'],
+  ['under a tour’s name', 'Long Way Tour\nLow\n12 March 2027\nCorn Hall'],
+  [
+    'that the ticket repeats',
+    'Hey Daybreak\nLow\nCorn Hall\n12 March 2027\nLow - Standing',
+  ],
+  ['before a town', 'Low en Vigo\n12/03/2027\nSala Faro'],
   ['in a bare note', 'Low\nVega\n12 March 2027'],
 ])('finds the artist %s', (_, text) => {
   expect(showIn(text).artist).toBe('Low');
 });
 
 test.each([
+  [
+    'after the date, and not in a tour’s name',
+    'My tickets\nLow\nHey Daybreak\n12 March 2027\nVega',
+    'Vega',
+  ],
   ['after "at"', 'Low\n12 March 2027\nat Vega', 'Vega'],
   [
     'under an age limit',
@@ -81,6 +92,7 @@ test.each([
     'a film',
     'Your cinema tickets\nFilm\nVertigo\n12 March 2027\nRegent Theatre',
   ],
+  ['a resale', 'You sold your tickets!\nLow\n12 March 2027\nCorn Hall'],
   ['a parking space', 'Parking for Low\nWembley Stadium\n12 March 2027'],
   ['a newsletter', 'Low\nUsher Hall\n12 March 2027\nBuy tickets\nUnsubscribe'],
 ])('%s names no artist', (_, text) => {
@@ -95,4 +107,14 @@ test('one word of another topic may be a band’s name', () => {
 
 test('a total is shared between its items', () => {
   expect(showIn('3 items\nTotal £60').priceMinor).toBe(2000);
+});
+
+test('a venue’s name can end in its city', () => {
+  expect(showIn('Low\n12.03.2027\nAlte Werft Kiel').city).toBe('Kiel');
+});
+
+test('a sentence after "Where" is not a venue', () => {
+  expect(
+    showIn('Where: Look for it at the back of the shop.').venue,
+  ).toBeUndefined();
 });

@@ -13,9 +13,10 @@ import {settleDate, usualDateOrder} from '../text/dates';
 import {readSupportLine, splitActs} from '../text/lineUp';
 import {readCity, readPlace, readVenue, venueFrom} from '../text/places';
 import {cleanLines} from '../text/plainText';
-import {findTicketPrice} from '../text/prices';
+import {findTicketPrice} from '../text/ticketPrice';
 import {findDoorsTime, findTime} from '../text/times';
 import {readTitle} from '../text/titles';
+import {cityEnding} from '../words/cities';
 import {ADVERTS, HELP_DESK} from '../words/ticketPhrases';
 import {isFixture} from '../words/sport';
 import {PARKING} from '../words/topics';
@@ -23,6 +24,7 @@ import {findBilling, type Billing} from './findBilling';
 import {labelLines, type Line} from './labelLines';
 import {isAddress} from './lineKinds';
 import {isAboutSomethingElse} from './otherTopics';
+import {joinVenueEnding} from './wrappedNames';
 
 /** The shows of one order or ticket, whether its text was pasted, mailed or recognised in a picture. */
 export function readTicketText(
@@ -33,7 +35,7 @@ export function readTicketText(
   return isAboutSomethingElse(texts.join('\n'))
     ? []
     : readTicketLines(
-        withoutAdverts(labelLines(texts, context.today)),
+        joinVenueEnding(withoutAdverts(labelLines(texts, context.today))),
         context,
       );
 }
@@ -182,6 +184,7 @@ function readShow(
         {...place, name: place.name && calmCapitals(place.name)},
         title.place,
         ...addresses,
+        readPlace(cityEnding(place.name ?? '') ?? ''),
       ),
       doorsTime: findDoorsTime(labelledTexts.join('\n')),
     },

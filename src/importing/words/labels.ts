@@ -21,7 +21,7 @@ const LABEL_WORDS = {
   support: `support(?:ing)?(?: acts?)?, openers?, opening act, special guests?, vorband, vorgruppe, (?:premiere|1ere) partie,
     teloner[oa]s?, artista invitad[oa], voorprogramma, ゲスト`,
   price: `(?:ticket |unit )?price, face value, cost, (?:einzel|ticket)?preis, prix(?: unitaire)?, precio, prijs, (?:チケット)?[料代]金`,
-  quantity: `qty, quantity, (?:number of )?tickets, anzahl, menge, quantite, cantidad, entradas, aantal, 枚数`,
+  quantity: `qty, quantity, admits?, nombre de (?:places|billets), (?:number of )?tickets, anzahl, menge, quantite, cantidad, entradas, aantal, 枚数`,
   subject: `subject, betreff, objet, asunto, onderwerp, 件名`,
   header: `from, to, cc, sent, reply-to, von, an, gesendet, de, a, envoye, para, enviado, van, aan, verzonden`,
   other: `tour, (?:shipping|billing|delivery) address, (?:liefer|rechnungs)adresse, (?:customer |guest )?name, attendee, titulaire, titular, (?:original|old|previous) date, customer, (?:ticket ?)?holder, buyer, promoter, organi[sz]er, sec, section, row, seats?, block,

@@ -1,15 +1,27 @@
-import {matchKey} from '../../domain/names';
-import {wholeText, wholeWord} from './patterns';
+import {anyOf, wholeText, wholeWord} from './patterns';
 
 export const VENUE_WORD =
   wholeWord(`arena, stadium, \\w*stadion, stade, estadio, \\w*halle?, (?:amphi)?th[eé][aâ]t(?:re|er), teatro, auditori(?:um|o), ballroom, club, klub,
   academy, cent(?:er|re), pavilion, gardens?, park, bowl, \\w*dome, forum, coliseum, palace, palais, palacio, palau, palladium, rooms?, lounge, tavern, saloon, bar, pub, caf[eé],
   church, chapel, opera, institute, union, warehouse, factory, \\w*fabrik, field, grounds, house, \\w*haus, \\w*bühne, \\w*saal, salle, z[ée]nith, sala, \\w*zaal, \\w*podium,
-  ホール, アリーナ, ドーム, 館, 劇場`);
+  stage, studios?, nightclub, casino, brewery, brewing, winery, taproom, inn, cellar, cathedral, exchange, fieldhouse, fairgrounds, racecourse, upstairs, downstairs,
+  \\w*zentrum, \\w*kirche, \\w+keller, \\w+park, \\w+theater, \\w+arena, philharmonie, espace, ar[èe]nes, pabell[óo]n, recinto, coliseo, foro, \\w*centrum, \\w*kerk, \\w*gebouw, \\w*schouwburg,
+  ホール, アリーナ, ドーム, 館, 劇場, スタジアム, シアター, メッセ, 公会堂, 音楽堂`);
+
+export const MUSIC_VENUE = wholeWord(
+  `(?:music|concert) (?:hall|club|venue), jazz ?(?:club|caf[eé]), konzert(?:haus|halle|saal), salle de concerts?, poppodium, ライブハウス`,
+);
+
+/** The end of a venue's name, which is no name by itself: "Arts Center". */
+export const VENUE_ENDING = wholeText(
+  `(?:${anyOf(`performing, arts, music, civic, concert, social, memorial, events?, entertainment, convention, square`)} )*${anyOf(
+    `cent(?:er|re), (?:amphi)?theat(?:re|er), auditorium, hall, ballroom, stadium, arena, gardens?, club, pavilion, bowl, empire, park`,
+  )}`,
+);
 
 export const STREET_WORD =
-  wholeWord(`st, street, rd, road, ave?, avenue, blvd, boulevard, dr, drive, lane, ln, way, pl, place, plaza, square, quay, pkwy, hwy, broadway,
-  \\S*(?:stra(?:ß|ss)e|str|platz|allee|weg|damm|ufer|gasse|ring), rue, quai, bd, calle, paseo, avenida, avda, carrer, \\S*(?:straat|laan|plein|kade|gracht|schans)`);
+  wholeWord(`st, street, rd, road, ave?, avenue, blvd, boulevard, dr, drive, lane, ln, way, pl, place, plaza, square, quay, pkwy, hwy, highway, parkway, terrace, broadway,
+  \\S*(?:stra(?:ß|ss)e|str|platz|allee|weg|damm|ufer|gasse|ring), rue, quai, bd, cours, all[ée]e, chemin, calle, passeig, paseo, avenida, avda, carrer, \\S*(?:straat|laan|plein|kade|gracht|schans)`);
 
 /** States and provinces, which stand between a city and its country. */
 export const REGIONS: Record<string, RegExp> = {
@@ -26,21 +38,3 @@ export const REGIONS: Record<string, RegExp> = {
   ),
   GB: wholeText(`England, Scotland, Wales, Northern Ireland`),
 };
-
-/** Big touring stops. They help where a line gives no other sign of being a place; any other city is known by its position. */
-const CITIES = new Set(
-  `london, manchester, birmingham, glasgow, edinburgh, leeds, liverpool, bristol, brighton, cardiff, newcastle, nottingham, sheffield, oxford, cambridge,
-  southampton, norwich, belfast, dublin, cork, new york, brooklyn, los angeles, san francisco, oakland, san diego, chicago, boston, seattle, portland, austin,
-  dallas, houston, denver, nashville, atlanta, miami, philadelphia, washington, detroit, minneapolis, las vegas, new orleans, phoenix, toronto, montreal,
-  vancouver, sydney, melbourne, brisbane, perth, adelaide, auckland, wellington, berlin, hamburg, munchen, munich, koln, cologne, frankfurt, stuttgart,
-  dusseldorf, leipzig, dresden, hannover, bremen, dortmund, nurnberg, wien, vienna, zurich, basel, geneve, paris, lyon, marseille, lille, bordeaux, toulouse,
-  nantes, rennes, strasbourg, bruxelles, brussel, brussels, antwerpen, gent, madrid, barcelona, valencia, sevilla, bilbao, malaga, zaragoza, lisboa, lisbon,
-  porto, amsterdam, rotterdam, utrecht, den haag, tilburg, eindhoven, groningen, nijmegen, milano, milan, roma, rome, copenhagen, stockholm, oslo, helsinki,
-  prague, warsaw, budapest, mexico city, ciudad de mexico, buenos aires, santiago, sao paulo, tokyo, osaka, seoul, singapore, 東京, 大阪, 名古屋, 横浜, 福岡, 札幌`.split(
-    /,\s+/,
-  ),
-);
-
-export function isKnownCity(text: string): boolean {
-  return CITIES.has(matchKey(text));
-}

@@ -11,8 +11,9 @@ const MUSIC_SELLERS = `Ticketmaster, Live Nation, AXS, DICE, See Tickets, Ticket
   Prekindle, Lyte, CashorTrade, Gigantic Tickets, Skiddle, WeGotTickets, Ticketline, Twickets, TicketSwap, Gigs and Tours,
   Resident Advisor, Fatsoma, Ents24, Ticketek, Moshtix, Oztix, Fnac Spectacles, France Billet, Digitick, Reservix,
   ADticket, oeticket, Ticketcorner, TicketOne, Vivaticket, Wegow, Paylogic, Eventix, Tickster, Billetlugen, Ticket Pia,
-  Lawson Ticket, eplus, Interpark, BookMyShow`;
-const GENERAL_SELLERS = `Eventbrite, Ticket Tailor, TicketSource, Billetto, Humanitix, Weezevent, Brown Paper Tickets`;
+  SimpleTix, Freshtix, HoldMyTicket, Ticketsauce, Tixel, Tixforgigs, Koka36, Ticketea, Entradium, Ticketportal, Ticketkantoor,
+  LivePocket, Lawson Ticket, eplus, Interpark, BookMyShow`;
+const GENERAL_SELLERS = `Eventbrite, Ticket Tailor, TicketSource, Billetto, Humanitix, Weezevent, HelloAsso, Billetweb, pretix, Showpass, TicketLeap, TryBooking, Peatix, Brown Paper Tickets`;
 
 /** Domains and spellings that the name does not give. */
 const ALIASES: Record<string, string> = {

@@ -33,6 +33,11 @@ export const PURCHASE = wholeWord(
   `order, booking, confirm\\w*, receipt, total, admission, your tickets?, sec(?:tion)?, seats?, doors, bestell\\w*, einlass, commande, compra, pedido, bestel\\w*, 購入, 当選`,
 );
 
+/** A reseller's word to someone who no longer has the tickets. */
+export const SOLD_ON = wholeWord(
+  `you(?:['’]ve| have)? sold, your (?:tickets?|listing) (?:has |have )?(?:been )?sold, your listing is (?:now )?live`,
+);
+
 /** The heading over a list of other shows. */
 export const ADVERTS =
   wholeWord(`(?:fans|customers|people) also, you (?:may|might) (?:also )?(?:like|enjoy|love), recommended(?: for you| events| shows), more (?:events|shows|gigs),
@@ -49,7 +54,7 @@ export const SHOP_TALK =
 
 /** "Support" also labels the seller's help desk. */
 export const HELP_DESK =
-  /\S@\S|\.com\b|\d{3}[ -]?\d{3}|contact us|help ?(?:desk|cent)|customer/i;
+  /\S@\S|\.com\b|\d{3}[ -]?\d{3}|contact us|help ?(?:desk|cent)|customer|\bfaq/i;
 
 export const GREETING =
   /^(?:congrat\w+|glückwunsch|félicitations|¡?enhorabuena|gefeliciteerd|hi|hey|hello|dear|hallo|guten tag|liebe[r]?|sehr geehrter?|bonjour|salut|¡?hola|hoi|beste)\b(?:.*[,!:]| \S+)?$/i;

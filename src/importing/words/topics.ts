@@ -39,8 +39,18 @@ export const OTHER_OUTING = wholeWord(
 
 /** What people have tickets to go and look at. A show's blurb uses these words too, so they count only in a title or on a ticket. */
 const SIGHTS = `exhibition, ausstellung, exposition, exposici[óo]n, tentoonstelling, 展覧会, \\w*museum, mus[ée]e, museo, 美術館, 博物館,
-  zoo, aquarium, cin[ée]mas?, kino, cines?, bioscoop, movie, film, pg-13, fsk \\d+, pel[íi]cula, 映画`;
+  zoo, aquarium, cin[ée]mas?, kino, cines?, bioscoop, movie, film, screen(?=\\s\\d), pg-13, fsk \\d+, pel[íi]cula, 映画`;
 export const SIGHT = wholeWord(SIGHTS);
+
+/** What a music venue puts on between its shows. Blurbs use these words too, so they count only in a title. */
+export const HOUSE_NIGHT = wholeWord(
+  `trivia, \\w*quiz, bingo, karaoke, open[ -]mic, improv, burlesque, drag (?:show|brunch), magic show, (?:art|craft|flea|night|holiday|makers|farmers) market, (?:record|craft|book) fair,
+  (?:dance|watch|listening|office|christmas|birthday) party, silent disco, book (?:launch|tour|signing), poetry slam, private (?:event|hire|party), lesung, vortrag, \\w*markt, lezing, mon[óo]logos?`,
+);
+
+/** A note of something to do around a show. */
+export const ERRAND =
+  /^(?:meet|pick up|collect|drop off|babysit\w*|leave for|abholen)\b/i;
 
 export const SALE =
   wholeWord(`pre-?sales?, on-? ?sale, general sale, just announced, ballot, vorverkauf, pr[ée]vente, mise en vente,

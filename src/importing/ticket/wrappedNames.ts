@@ -1,0 +1,104 @@
+import {readPlace} from '../text/places';
+import {isKnownCity} from '../words/cities';
+import {leadingLabel} from '../words/labels';
+import {anyOf} from '../words/patterns';
+import {VENUE_ENDING} from '../words/places';
+import {GREETING, SHOP_TALK} from '../words/ticketPhrases';
+import {TOUR} from '../words/topics';
+import type {Line} from './labelLines';
+import {isName} from './lineKinds';
+
+// A narrow screen breaks long names over two lines. Some breaks show in the words alone, and others only beside the rest of the ticket.
+
+const ENDS_UNFINISHED = /\D (?:of|the|and|with|w\/|[&+])$/i;
+const STARTS_UNFINISHED =
+  /^(?:& |(?:[Aa]nd|AND|\+) (?:[Tt]he|THE) |(?:of|for the) \p{Lu})/u;
+/** These also end sentences and buttons, so they count only in a line that is neither. */
+const MAY_END_UNFINISHED = new RegExp(
+  String.raw`(?<![\d,]) ${anyOf(`at, for, from, to, feat\\., del?, los, las, y, du, des, et, und, der, von, van`)}$|\p{L},$`,
+  'iu',
+);
+/** The rest of a tour's name: "World Tour 2027". */
+const TOUR_ENDING = /^(?:world )?tour(?: 20\d\d)?$/i;
+/** A title wraps only once it has filled its line. */
+const FULL_LINE = {words: 3, characters: 13};
+const MAX_WRAPPED_LENGTH = 80;
+
+function runsOn(text: string, next: string): boolean {
+  if (ENDS_UNFINISHED.test(text) || STARTS_UNFINISHED.test(next)) {
+    return true;
+  }
+  const seemsUnfinished =
+    (MAY_END_UNFINISHED.test(text) && /^\p{Lu}[^\d:]*$/u.test(next)) ||
+    (/(?: [-–]|:)$/.test(text) && TOUR.test(next) && !/: | [-–] /.test(next)) ||
+    TOUR_ENDING.test(next);
+  return (
+    seemsUnfinished &&
+    text.length < MAX_WRAPPED_LENGTH &&
+    ![text, next].some(
+      line => leadingLabel(line) || GREETING.test(line) || SHOP_TALK.test(line),
+    )
+  );
+}
+
+/** Joins the lines whose own words show that they run on. */
+export function joinUnfinished(texts: string[]): string[] {
+  return texts
+    .map(
+      (text, index) =>
+        text + (runsOn(text, texts[index + 1] ?? '') ? ' ' : '\n'),
+    )
+    .join('')
+    .trimEnd()
+    .split('\n');
+}
+
+/** Joins "Arts Center" to the line above, if that still leaves a name for the act. */
+export function joinVenueEnding(lines: Line[]): Line[] {
+  const position = lines.findIndex(
+    line =>
+      !line.label &&
+      !line.date &&
+      VENUE_ENDING.test(readPlace(line.text).name ?? ''),
+  );
+  const [start, ending] = [lines[position - 1], lines[position]];
+  if (!start || !ending) {
+    return lines;
+  }
+  const earlier = lines.slice(0, position - 1);
+  const startsVenue =
+    start.label === 'venue' ||
+    (isName(start) &&
+      !TOUR.test(start.text) &&
+      earlier.some(line => isName(line) || line.label === 'event'));
+  return startsVenue
+    ? [
+        ...earlier,
+        {...start, text: `${start.text} ${ending.text}`},
+        ...lines.slice(position + 1),
+      ]
+    : lines;
+}
+
+/** Whether the name under a title is the rest of it, and not a tour or a support act. */
+export function isRestOfTitle(
+  title: string,
+  next: string,
+  block: Line[],
+): boolean {
+  const whole = `${title} ${next}`.toLowerCase();
+  if (
+    !TOUR.test(next) &&
+    block.some(({text}) => text.toLowerCase().includes(whole))
+  ) {
+    return true;
+  }
+  const isShouted = (text: string): boolean => text === text.toUpperCase();
+  return (
+    title.split(' ').length >= FULL_LINE.words &&
+    title.length >= FULL_LINE.characters &&
+    /^\p{Lu}[\p{L}'’]+(?:$|: | [-–] )/u.test(next) &&
+    isShouted(title) === isShouted(next) &&
+    !isKnownCity(next)
+  );
+}
