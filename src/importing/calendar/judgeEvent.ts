@@ -12,6 +12,8 @@ import {
   ERRAND,
   EVERYDAY,
   HOUSE_NIGHT,
+  MUSIC_CATEGORY,
+  OTHER_CATEGORY,
   OTHER_OUTING,
   PARKING,
   SALE,
@@ -48,12 +50,7 @@ export function judgeEvent(
   if (!verdict || isSomethingElse(event, known)) {
     return undefined;
   }
-  if (
-    soundsEveryday(nameIn(event.title), verdict) ||
-    ERRAND.test(event.title) ||
-    HOUSE_NIGHT.test(event.title.split(/ (?:at|@) /, 1)[0] ?? '') ||
-    OTHER_OUTING.test(`${event.title}\n${event.notes}`)
-  ) {
+  if (soundsEveryday(nameIn(event.title), verdict) || isOtherOuting(event)) {
     // Bands are named after everyday things too, so one with every other sign is still offered.
     return verdict.group === 'new'
       ? {group: 'maybe', reason: 'May not be music'}
@@ -86,6 +83,24 @@ function soundsEveryday(name: string, {group}: Verdict): boolean {
   return after !== undefined && !(group === 'new' && isWithinName);
 }
 
+function isOtherOuting({title, notes, organizer}: CalendarEvent): boolean {
+  const isListedAsOther = organizer
+    .split('\n')
+    .some(
+      line =>
+        (OTHER_OUTING.test(line) ||
+          HOUSE_NIGHT.test(line) ||
+          OTHER_CATEGORY.test(line)) &&
+        !SHOW.test(line),
+    );
+  return (
+    isListedAsOther ||
+    ERRAND.test(title) ||
+    HOUSE_NIGHT.test(title.split(/ (?:at|@) /, 1)[0] ?? '') ||
+    OTHER_OUTING.test(`${title}\n${notes}`)
+  );
+}
+
 function isDaytime({start}: CalendarEvent): boolean {
   const time = start.slice('yyyy-mm-ddT'.length);
   return time > '05:00' && time < '16:00';
@@ -105,7 +120,7 @@ function weighSigns(
   if (seller && !seller.sellsAnything) {
     return {group: 'new', reason: `Mentions ${seller.name}`};
   }
-  if (SHOW.test(organizer)) {
+  if (SHOW.test(organizer) || MUSIC_CATEGORY.test(organizer)) {
     return {group: 'new', reason: 'Is listed among concerts'};
   }
 

@@ -53,7 +53,10 @@ function eventsOf(calendar: Component): CalendarEvent[] {
         event.getFirstProperty('organizer')?.toICALString(),
         textOf(calendar, 'prodid'),
         textOf(calendar, 'x-wr-calname'),
-        textOf(event, 'categories'),
+        event
+          .getAllProperties('categories')
+          .flatMap(property => property.getValues())
+          .join(', '),
       ],
       '\n',
     ),

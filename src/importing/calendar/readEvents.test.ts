@@ -26,6 +26,10 @@ test.each([
   ['a seller inside a word', {notes: 'Ask Candice'}],
   ['a game of dice', {title: 'Games night', notes: 'bring dice'}],
   ['sport', {title: 'Leeds vs Derby', organizer: 'Ticketmaster'}],
+  [
+    'a game between two cities',
+    {title: 'Denver Otters at Boston Pilots', organizer: 'AXS'},
+  ],
   ['travel', {title: 'Train to Leeds', notes: 'AXS tickets'}],
   [
     'a presale',
@@ -121,4 +125,30 @@ test('a location can start with its city', async () => {
   const {show} = await judge({location: 'Kiel, Pumpwerk', organizer: 'AXS'});
 
   expect(show.venue).toMatchObject({name: 'Pumpwerk', city: 'Kiel'});
+});
+
+test('a category can say that an event is not music', async () => {
+  expect(
+    await candidatesIn(
+      'a.ics',
+      ics(
+        'DTSTART:20270312\nSUMMARY:Ada Vale (AXS)\nCATEGORIES:Evening,Comedy',
+      ),
+    ),
+  ).toMatchObject([{group: 'maybe'}]);
+});
+
+test('a line-up in the notes gives the support acts', async () => {
+  const {show} = await judge({notes: 'Line-up: Low, Moth', organizer: 'AXS'});
+
+  expect(show.acts).toMatchObject([{name: 'Moth'}]);
+});
+
+test('a blurb that starts with "With" names no support act', async () => {
+  const {show} = await judge({
+    notes: 'With three albums out, they return',
+    organizer: 'AXS',
+  });
+
+  expect(show.acts).toBeUndefined();
 });

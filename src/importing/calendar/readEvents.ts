@@ -1,7 +1,7 @@
 import {decodeHTMLStrict} from 'entities';
 import {compact, uniqBy} from 'es-toolkit/array';
 import type {Day} from '../../domain/dates';
-import {isSameName} from '../../domain/names';
+import {isSameName, matchKey} from '../../domain/names';
 import type {CalendarEvent} from '../../services/calendar';
 import {
   firstKnown,
@@ -25,6 +25,8 @@ import {judgeEvent, type KnownNames} from './judgeEvent';
 
 /** A seller's details come first. Meeting invitations run on for pages. */
 const MAX_NOTES_LENGTH = 4000;
+const BLURB =
+  /^(?:With|Mit|Avec|Met|Featuring) (?!special|very|support|guest|open)\p{Ll}/u;
 
 /** Picks the shows out of a calendar. */
 export async function readEvents(
@@ -71,7 +73,7 @@ function showOf(event: CalendarEvent, {currency}: ReadContext): FoundShow {
   const title = readTitle(event.title, location.name);
   const support = noted('support')
     ? splitActs(noted('support'))
-    : sentences.flatMap(line => readSupportLine(line) ?? []);
+    : sentences.flatMap(line => supportIn(line, title.show.artist));
   return firstKnown(
     title.show,
     {
@@ -86,6 +88,17 @@ function showOf(event: CalendarEvent, {currency}: ReadContext): FoundShow {
     },
     findTicketPrice(sentences, currency),
   );
+}
+
+/** A line-up names the headliner too. A blurb can start with "With", but goes on in small letters. */
+function supportIn(sentence: string, artist: string = ''): string[] {
+  const [, lineUp] = /^(?:line-?up|artists|bands): (.+)/i.exec(sentence) ?? [];
+  if (lineUp) {
+    return splitActs(lineUp).filter(
+      name => !matchKey(artist).includes(matchKey(name)),
+    );
+  }
+  return BLURB.test(sentence) ? [] : (readSupportLine(sentence) ?? []);
 }
 
 /** When the title names the venue, a location of one other word is its town. */

@@ -8,11 +8,11 @@ import {wholeText} from '../words/patterns';
 export const COLUMNS = {
   artist: {
     label: 'Artist',
-    headings: `(?:main )?(?:artists?|bands?|acts?)(?: name| seen)?, headliners?, performers?, line ?up, who(?: did you see| played)?, wer, qui, quien, wie, kunstler(?:in)?, interpret, artistes?, groupes?, artistas?, grupo, banda, artiest(?:en)?, アーティスト名?, 出演者?`,
+    headings: `(?:main )?(?:artists?|bands?|acts?)(?: name| seen)?, headliners?, performers?, line ?up, who(?: did you see| played)?, wer, qui, quien, wie, kunstler(?:in)?, interpret(?:en)?, haupt(?:act|band), tete d affiche, cabeza de cartel, hoofdact, artistes?, groupes?, artistas?, grupos?, bandas?, groups?, musicians?, singers?, artiest(?:en)?, アーティスト名?, 出演者?`,
   },
   support: {
     label: 'Support acts',
-    headings: `supports?, supported by, support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, vorgruppe, premiere partie, teloneros?, invitados?, voorprogramma`,
+    headings: `supports?, supported by, support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, (?:other|additional) (?:acts?|bands?|artists?), also (?:saw|playing|appearing), guests, warm ?up, vorgruppen?, (?:premieres?|1e?re) parties?, teloneros?, invitados?, voorprogramma, 対バン, 共演, ゲスト`,
   },
   role: {
     label: 'Headliner or support',
@@ -20,14 +20,14 @@ export const COLUMNS = {
   },
   date: {
     label: 'Date',
-    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when(?: was .+)?, datum, wann, termin, quand, fecha, cuando, wanneer, 日付, 公演日, 日程, 日時`,
+    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when(?: was .+)?, datum, wann, termin, quand, fecha, cuando, wanneer, 日付, 年月日, 日にち, 開催日, 公演日, 日程, 日時`,
   },
   year: {label: 'Year', headings: `year, yr, jahr, annee, ano, jaar, 年`},
   month: {label: 'Month', headings: `month, monat, mois, mes, maand, 月`},
   day: {label: 'Day of the month', headings: `day, tag, jour, dia, dag, 日`},
   venue: {
     label: 'Venue',
-    headings: `venue(?: name)?, hall, club, halle, veranstaltungsort, spielstatte, salle, recinto, sala, zaal, podium, 会場`,
+    headings: `venue(?: name)?, hall, club, halle, veranstaltungsort, spielstatte, salle, recinto, sala, zaal, podium, 会場名?`,
   },
   city: {
     label: 'City',
@@ -53,7 +53,7 @@ export const COLUMNS = {
   },
   price: {
     label: 'Price',
-    headings: `(?:ticket ?)?(?:price|cost|preis|prix|precio|prijs)(?: paid| per ticket| (?:in )?(?:[a-z]{3}|[$£€¥]))?, [$£€¥], (?:amount )?paid, spent, how much, face value, kosten, eintritt, cout, tarif, coste, 料金, 価格, チケット代`,
+    headings: `(?:ticket ?)?(?:price|cost|preis|prix|precio|prijs)(?: paid| per ticket| (?:in )?(?:[a-z]{3}|[$£€¥]))?, [$£€¥], (?:amount )?paid, spent, how much, face value, kosten, eintritt, cout, tarif, coste, (?:チケット)?料金, 価格, 金額, チケット代`,
   },
   quantity: {
     label: 'Number of tickets',
@@ -85,7 +85,7 @@ export type Column = keyof typeof COLUMNS;
 
 /** Under such a heading stand the names of events, with their tours and support acts. */
 export const EVENT_HEADING = wholeText(
-  `(?:concert|event|show|gig)(?:[ _]?(?:name|title))?, title, konzert, veranstaltung, spectacle, evenement, concierto, evento, 公演名`,
+  `(?:concert|event|show|gig)(?:[ _]?(?:name|title))?, title, subject, summary, titel, titre, konzert, veranstaltung, spectacle, evenement, concierto, evento, (?:公演|ライブ|イベント)名`,
 );
 
 /** Headings that mean a column only when no plainer heading does, in order of preference. */

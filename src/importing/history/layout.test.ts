@@ -105,3 +105,18 @@ test('a total is shared between a row’s tickets', async () => {
     (await lastShowIn('Date,Artist,Tickets,Total\n2018,Low,2,50')).priceMinor,
   ).toBe(2500);
 });
+
+test('three names with commas are a line-up in any file', async () => {
+  expect(
+    (await lastShowIn('Date,Artist\n2018,"Low, Ash, Moth"')).support,
+  ).toEqual(['Ash', 'Moth']);
+});
+
+test.each(['Vega (https://a.b/c)', '[Vega](https://a.b/c)'])(
+  'the link in %s is no part of the name',
+  async cell => {
+    expect(
+      (await lastShowIn(`Date,Artist,Venue,City\n2018,Low,${cell},Kiel`)).venue,
+    ).toBe('Vega');
+  },
+);

@@ -1,5 +1,5 @@
 import {isSameName} from '../../domain/names';
-import {BETWEEN_ACTS, NOBODY} from '../text/lineUp';
+import {BETWEEN_ACTS, isCommaList, NOBODY} from '../text/lineUp';
 import type {Place} from '../text/places';
 import {readTitle} from '../text/titles';
 import {wholeText} from '../words/patterns';
@@ -79,11 +79,17 @@ function canHeadline({role, artist = ''}: BillCells): boolean {
 }
 
 function splitLineUp(cell: string, {actSeparator}: Habits): string[] {
-  const isPlusList = cell.includes(' + ') && !DUO.test(cell);
-  return splitList(
-    cell,
-    actSeparator ?? (isPlusList ? BETWEEN_ACTS : undefined),
-  ).filter((name, index) => index === 0 || !NOBODY.test(name));
+  return splitList(cell, actSeparator ?? plainSeparatorIn(cell)).filter(
+    (name, index) => index === 0 || !NOBODY.test(name),
+  );
+}
+
+/** In a file of single acts, a cell has to be a list beyond doubt. */
+function plainSeparatorIn(cell: string): RegExp | undefined {
+  if (isCommaList(cell)) {
+    return /, (?:and |& )?/;
+  }
+  return cell.includes(' + ') && !DUO.test(cell) ? BETWEEN_ACTS : undefined;
 }
 
 export function splitList(
@@ -101,7 +107,8 @@ export function splitList(
 /** Commas split a cell only when it has no plainer separator. */
 function splitSupport(cell: string): string[] {
   const plain = /;| \/ |\||\n|---/;
-  return splitList(cell, plain.test(cell) ? plain : /,| \+ (?!the )/i).filter(
-    name => !NOBODY.test(name),
-  );
+  return splitList(
+    cell,
+    plain.test(cell) ? plain : /,(?: and | & )?| \+ (?!the )/i,
+  ).filter(name => !NOBODY.test(name));
 }

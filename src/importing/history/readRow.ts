@@ -5,7 +5,7 @@ import {isCurrency} from '../../domain/money';
 import type {VenueDraft} from '../../domain/venue';
 import {joinKnown} from '../../domain/words';
 import {firstKnown, supportActs, type FoundShow} from '../found';
-import {countryOfRegion, venueFrom, type Place} from '../text/places';
+import {venueFrom, type Place} from '../text/places';
 import {
   currencyOfSign,
   findMoney,
@@ -15,6 +15,7 @@ import {
 } from '../text/prices';
 import {findDoorsTime} from '../text/times';
 import {wholeText, wholeWord} from '../words/patterns';
+import {countryOfRegion} from '../words/places';
 import type {Column} from './columns';
 import type {Habits} from './habits';
 import {readBill, splitList, SUPPORT_ROLE} from './readBill';

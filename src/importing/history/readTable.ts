@@ -3,7 +3,7 @@ import {compact} from 'es-toolkit/array';
 import {memoize} from 'es-toolkit/function';
 import type {Candidate, ReadContext} from '../found';
 import {mapInSlices} from '../../domain/mapInSlices';
-import {readCity, readPlace, type Place} from '../text/places';
+import {readCity, readLocation, type Place} from '../text/places';
 import {wholeText} from '../words/patterns';
 import {isKnownCity} from '../words/cities';
 import {readDateCells} from './cellDates';
@@ -85,7 +85,9 @@ function cellsByColumn(texts: string[], {columns}: Layout): Cells {
   columns.forEach((column, index) => {
     const text = texts[index]?.trim();
     if (column && text && !BLANK.test(text)) {
-      const cell = decodeHTMLStrict(text).replaceAll('\u00A0', ' ');
+      const cell = decodeHTMLStrict(
+        column === 'notes' ? text : withoutLinks(text),
+      ).replaceAll('\u00A0', ' ');
       const earlier = cells[column];
       cells[column] =
         earlier && canRepeat(column)
@@ -94,6 +96,13 @@ function cellsByColumn(texts: string[], {columns}: Layout): Cells {
     }
   });
   return cells;
+}
+
+/** Note-taking apps export a linked name as "Name (address)" or "[Name](address)". */
+function withoutLinks(text: string): string {
+  return text.includes('(http')
+    ? text.replace(/[\] ]\(https?:[^()]*\)|\[/g, '')
+    : text;
 }
 
 function isTotals(texts: string[]): boolean {
@@ -116,7 +125,7 @@ function whyNotAShow(
 
 /** A venue's name may hold a comma, so the cell is split only if it plainly ends in a city. */
 function readVenueCell(text: string, {venuesHaveCities}: Habits): Place {
-  const place = readPlace(text);
+  const place = readLocation(text);
   return place.name &&
     place.city &&
     (venuesHaveCities || place.country || isKnownCity(place.city))

@@ -57,15 +57,25 @@ export function linesOf(field: PassField, {today}: ReadContext): Line[] {
   if (WEEKDAY.test(field.label ?? '')) {
     return labelLines([`${field.label} ${first}`], today);
   }
-  if (!label) {
-    return labelLines([...caption, ...texts], today);
-  }
-  const text =
-    label === 'event' || label === 'artist' ? first : texts.join(', ');
   const captionData = caption.filter(
     line =>
       VENUE_WORD.test(line) || readPlace(line).city || findDate(line, today),
   );
+  if (!label) {
+    // A single word above a value is only a label that the tables lack.
+    const telling = caption.filter(
+      line => line.includes(' ') || captionData.includes(line),
+    );
+    return labelLines([...telling, ...texts], today);
+  }
+  if (label === 'doors' && /^\d+$/.test(first)) {
+    return [];
+  }
+  if (label === 'venue' && first && !readPlace(first).name) {
+    return [{label, text: [...caption, ...texts].join(', ')}];
+  }
+  const text =
+    label === 'event' || label === 'artist' ? first : texts.join(', ');
   const value = {
     label,
     text,

@@ -1,9 +1,11 @@
 import {isSameName} from '../../domain/names';
+import type {VenueDraft} from '../../domain/venue';
 import type {FoundShow} from '../found';
 import {readVenue, venueFrom} from '../text/places';
 import {PRESENTS, readTitle} from '../text/titles';
 import {isNamedTour} from '../text/tourNames';
 import {labelNamed} from '../words/labels';
+import {BUILDING} from '../words/places';
 import {findSeller} from '../words/sellers';
 import {BUTTONS, SHOP_TALK} from '../words/ticketPhrases';
 import {SHOW, TOUR} from '../words/topics';
@@ -55,4 +57,13 @@ export function describedShow(
           couldBeName(artist) && !isSameName(artist, venue ?? ''),
       ) ?? {}
   );
+}
+
+/** A venue that issues its own passes need not name itself again. */
+export function issuingVenue({
+  organizationName = '',
+}: Pass): VenueDraft | undefined {
+  return BUILDING.test(organizationName) && couldBeName(organizationName)
+    ? venueFrom(readVenue(organizationName))
+    : undefined;
 }

@@ -110,3 +110,21 @@ test('an order’s total is not a ticket’s price', () => {
 
   expect(showIn({eventTicket: withFields(total)}).priceMinor).toBeUndefined();
 });
+
+test('a hall that issues a pass is its venue', () => {
+  expect(
+    showIn({
+      organizationName: 'Corn Hall',
+      eventTicket: withFields({value: 'Low'}),
+    }).venue,
+  ).toBe('Corn Hall');
+});
+
+test('a venue can be the label of its city', () => {
+  const place = {key: 'venue', label: 'Vega', value: 'Dayton, OH'};
+
+  expect(showIn({eventTicket: {secondaryFields: [place]}})).toMatchObject({
+    venue: 'Vega',
+    city: 'Dayton',
+  });
+});

@@ -17,7 +17,7 @@ import {readTicketLines} from '../ticket/readTicketText';
 import {isFixture} from '../words/sport';
 import {SHOP_TALK} from '../words/ticketPhrases';
 import {linesOf} from './fieldLines';
-import {describedShow, withCaption} from './looseNames';
+import {describedShow, issuingVenue, withCaption} from './looseNames';
 import {openPass, type Semantics} from './openPass';
 
 const NOT_A_SHOW = /Sports|Conference|Convention|Workshop/;
@@ -91,7 +91,7 @@ export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
   return firstKnown(
     taggedShow(semantics, printed, context),
     printed,
-    {date},
+    {date, venue: issuingVenue(pass)},
     printed.artist ? {} : describedShow(pass, printed.venue?.name),
   );
 }

@@ -15,7 +15,9 @@ export const UNNAMED_ACTS = anyOf(
   `(?:very )?(?:special )?guests?(?: tb[acd])?, (?:local )?supports?(?: acts?)?(?: tb[acd])?, more, tb[acd], gäste, vorband, invit[ée]s?, (?:première|1[èe]re) partie,
   (?:artistas? )?invitad[oa]s?, voorprogramma`,
 );
-export const NOBODY = wholeText(`${UNNAMED_ACTS}, friends, none, n/a, -+`);
+export const NOBODY = wholeText(
+  `${UNNAMED_ACTS}, friends, none, no (?:openers?|support), keine?, aucune?, ninguno, geen, n/a, -+`,
+);
 
 /** After a single word, "+ The" brings in a backing band. */
 export const BETWEEN_ACTS = / \/\/? | \+ (?!the (?<=^\S+ \+ the ))/i;
@@ -61,4 +63,9 @@ export function readSupportLine(line: string): string[] | undefined {
 /** The words that bring in the support acts. */
 export function findSupportMark(text: string): RegExpExecArray | null {
   return SUPPORT.exec(text) ?? PLAIN_SUPPORT.exec(text);
+}
+
+/** Three or more names. A band with commas in its name has only one, or an "&" before its last word. */
+export function isCommaList(text: string): boolean {
+  return text.split(', ').length > 2 && !/(?:&|and) \S+$/.test(text);
 }

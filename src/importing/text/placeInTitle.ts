@@ -6,9 +6,11 @@ import {ASIDE, SUPPORT} from './lineUp';
 import {readPlace, type Place} from './places';
 
 const AT =
-  / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in|au|à|en) )|[@＠](?=[^ -~])/g;
-/** The first "at" of "Artist at The Dome at Castle Park". After a dash or a colon it may belong to a tour's name. */
-const AT_PART_OF_VENUE = / at (?<=^[^-–—:]+)(?=[^-–—:,]+ at \p{Lu})/gu;
+  / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in der|in de|in|au|à|en) |(?:plays|is playing)(?: at)? )|[@＠](?=[^ -~])/g;
+/** The first "at" of "Artist at The Dome at Castle Park". */
+const AT_PART_OF_VENUE = / at (?=\p{Lu}[^-–—:,]+ at \p{Lu})/gu;
+
+const ENDS_BAND_NAME = /^(?:work|last|night|dawn|sea|heart|war|the disco)\b/i;
 
 /** Parts "Artist at Venue" into who plays and where. */
 export function splitOffPlace(
@@ -31,16 +33,28 @@ export function splitOffPlace(
             billing: title.slice(0, index) + tail.slice(support.index),
             place: readPlace(tail.slice(0, support.index)),
           }
-        : {
-            billing: title.slice(0, index),
-            place: {
-              ...place,
-              name: place.name?.split(/ (?:with|mit|avec|con|met) /)[0],
-            },
-          };
+        : splitOffTown(title.slice(0, index), {
+            ...place,
+            name: place.name?.split(/ (?:with|mit|avec|con|met) /)[0],
+          });
     }
   }
   return {billing: title, place: {}};
+}
+
+/** The town can come before the venue: "Artist in Leeds - The Mill". */
+function splitOffTown(
+  billing: string,
+  place: Place,
+): {billing: string; place: Place} {
+  const [ending = '', town = ''] =
+    / (?:in|à|en) ([^ ]+(?: [^ ]+)?)$/.exec(billing) ?? [];
+  return isKnownCity(town)
+    ? {
+        billing: billing.slice(0, -ending.length),
+        place: {...place, city: place.city ?? town},
+      }
+    : {billing, place};
 }
 
 /** "at" also stands inside the names of bands and tours, so what follows it has to look like a place. */
@@ -61,16 +75,10 @@ function isPlaceOfShow(
   const [written, known] = [name, knownVenue ?? ''].map(text =>
     matchKey(text).replace(/^the /, ''),
   );
+  const isPlainAt =
+    / (?:at|im|au|à|plays|playing) /.test(mark) && !ENDS_BAND_NAME.test(name);
   if (written && known) {
-    return (
-      written.includes(known) ||
-      known.includes(written) ||
-      (mark === ' at ' && VENUE_WORD.test(name))
-    );
+    return isPlainAt || written.includes(known) || known.includes(written);
   }
-  return (
-    VENUE_WORD.test(name) ||
-    isKnownCity(city ?? '') ||
-    (/ (?:at|im|au|à) /.test(mark) && !/^(?:work|the disco)\b/i.test(name))
-  );
+  return isPlainAt || VENUE_WORD.test(name) || isKnownCity(city ?? '');
 }

@@ -10,3 +10,14 @@ test.each([
 ])('reads "%s"', (text, place) => {
   expect(readPlace(text)).toEqual(place);
 });
+
+test.each([
+  ['Vega 12 Mill Avenue NW Dayton, OH 45402', 'Dayton'],
+  ['Vega, Mühlweg 3, Aalen, Baden-Württemberg, 73430', 'Aalen'],
+  ['Vega, Mühlweg 3, 06108 Naumburg (Saale)', 'Naumburg'],
+  ['Vega, Mühlweg 3, CH-5000 Aarau', 'Aarau'],
+  ['Vega, 日本、〒920-0000 石川県金沢市本町1-2', '金沢'],
+  ['Vega + Dayton, OH', 'Dayton'],
+])('"%s" is Vega in %s', (text, city) => {
+  expect(readPlace(text)).toMatchObject({name: 'Vega', city});
+});

@@ -1,10 +1,8 @@
 import {countryNamed} from '../../domain/countries';
-import {tidyName} from '../../domain/names';
 import {venueNamed, type VenueDraft} from '../../domain/venue';
-import {MAX_LINE_LENGTH} from '../limits';
 import {isKnownCity} from '../words/cities';
-import {trimMarks} from '../words/patterns';
-import {REGIONS, STREET_WORD, VENUE_WORD} from '../words/places';
+import {countryOfRegion, STREET_WORD, VENUE_WORD} from '../words/places';
+import {addressParts, hasPostcode, withoutPostcode} from './addressParts';
 import {calmCapitals} from './capitals';
 
 export interface Place {
@@ -13,17 +11,8 @@ export interface Place {
   country?: string;
 }
 
-const SEPARATOR = /[,\n()]| [-–—|·•/] | (?=\d{5} \p{Lu})/u;
-/** "LEEDS: The Venue" */
-const TOWN_FIRST = /^([\p{Lu} -]{4,}): (.*\p{Ll}.*)/u;
-/** "12, rue Haute" */
-const HOUSE_NUMBER_COMMA = /(?<=(?:^|, )\d{1,4}),(?= \p{Ll})/u;
-const POSTCODE =
-  /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}|(?<=[Ll]ondon |LONDON )[A-Z]{1,2}\d\w?$|[A-Z]\d[A-Z] ?\d[A-Z]\d|\d{4} ?[A-Z]{2}(?= \p{Lu}\p{Ll}+$|$)|(?:D-)?\d{5}(?:-\d{4})?|(?<=[A-Z]{2} )\d{4}$)\b/u;
-const TRAILING_STATE = /(?<=\p{L}{3}) (?=[A-Z]{2,3}(?: \d{4,5})?$)/u;
-
 function isStreet(part: string): boolean {
-  const bare = part.replace(POSTCODE, '').trim();
+  const bare = withoutPostcode(part);
   return /\d/.test(bare) || (STREET_WORD.test(bare) && !/^st\b/i.test(bare));
 }
 
@@ -35,43 +24,13 @@ function isStreetAddress(part: string): boolean {
   );
 }
 
-export function countryOfRegion(part: string): string | undefined {
-  return Object.keys(REGIONS).find(country => REGIONS[country]?.test(part));
-}
-
-function partsOf(text: string): string[] {
-  return text
-    .slice(0, MAX_LINE_LENGTH)
-    .replace(TOWN_FIRST, '$2, $1')
-    .replace(HOUSE_NUMBER_COMMA, '')
-    .split(SEPARATOR)
-    .map(part => trimMarks(tidyName(part)))
-    .filter(Boolean)
-    .flatMap(part => {
-      const [city = '', state = ''] = part.split(TRAILING_STATE);
-      const [name = '', town = ''] = part.split(/-(?=[^-]+$)/);
-      if (isKnownCity(town) && VENUE_WORD.test(name)) {
-        return [name, town];
-      }
-      return countryOfRegion(withoutPostcode(state)) ? [city, state] : [part];
-    });
-}
-
-function withoutPostcode(part: string): string {
-  return part
-    .replace(POSTCODE, '')
-    .replace(/^\d{4} (?=\p{L}+$)/u, '')
-    .replace(/(?<=^(?:paris|lyon|dublin)) \d+\S*$/i, '')
-    .trim();
-}
-
 function isCityThenVenue([first = '', second = '', third]: string[]): boolean {
   return !third && isKnownCity(first) && VENUE_WORD.test(second);
 }
 
 /** Reads "Venue, street, postcode City, Region, Country", of which any part may be missing. */
 export function readPlace(text: string): Place {
-  const parts = partsOf(text);
+  const parts = addressParts(text);
   let country: string | undefined;
   let hasRegion = false;
   while (parts.length > 1) {
@@ -113,6 +72,9 @@ export function readPlace(text: string): Place {
     .reverse();
   const city =
     towns.find(isKnownCity) ??
+    towns.find(town =>
+      parts.some(part => hasPostcode(part) && part.endsWith(town)),
+    ) ??
     towns.find(part => country !== undefined || !VENUE_WORD.test(part));
   return {
     name: (hasName && first) || undefined,
@@ -144,10 +106,6 @@ export function readVenue(written: string): Place {
   return !name && city && text.startsWith(city) && !isKnownCity(city)
     ? {name: city, country}
     : place;
-}
-
-export function hasPostcode(text: string): boolean {
-  return POSTCODE.test(text);
 }
 
 /** Reads text that is known to name a city, with or without a street, a region and a country. */

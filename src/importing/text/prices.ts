@@ -36,7 +36,7 @@ export const UNIT = `${CODES}|${Object.keys(SIGNS).join('|').replaceAll('$', '\\
 const AMOUNT = String.raw`\d+(?:[.,']\d+)*`;
 const MONEY = new RegExp(
   String.raw`(?<![a-z])(?<before>${UNIT}) ?(?<first>${AMOUNT})(?: ?(?<code>${CODES})\b)?` +
-    String.raw`|(?<![\d.,])(?<second>${AMOUNT})(?:[.,]-+)? ?(?<after>${UNIT})(?![a-z]| ?\d+(?:[.,][\d-]+)?(?![\d.,]| ?(?:${UNIT}|[x×枚])))`,
+    String.raw`|(?<![\d.,])(?<second>${AMOUNT})(?:[.,]-+)? ?(?<after>${UNIT})(?![a-z]|(?<=[$£€])\d| ?\d+(?:[.,][\d-]+)?(?![\d.,]| ?(?:${UNIT}|[x×枚])))`,
   'i',
 );
 const ALL_MONEY = new RegExp(MONEY, 'gi');

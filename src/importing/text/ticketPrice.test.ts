@@ -11,6 +11,7 @@ test.each([
   ['a sum before the price of one', '2 x Standing £50.00 (£25.00 each)'],
   ['a price before its row’s sum', '2 Standing £25.00 £50.00'],
   ['a column of amounts', '2 tickets\nSubtotal\nFees\nTotal\n£45\n£5\n£50'],
+  ['a seat’s number before it', 'GA 114 £25.00 £3.00'],
   ['a numbered tier', 'Tier 2 £25.00'],
 ])('one ticket costs £25 with %s', (_, text) => {
   expect(priceIn(text)).toBe(2500);

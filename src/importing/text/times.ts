@@ -26,6 +26,9 @@ const WORDS_FOLLOW = new RegExp(
   'i',
 );
 
+/** "Door 5" is a way in. */
+const NUMBERED_DOOR = /\bdoor:? \d\d?(?![:.]?\d| ?[ap]\.?m)/gi;
+
 function clockTimeFrom(written: string): ClockTime | undefined {
   const [hour = 0, minute = 0] = written.match(/\d+/g)?.map(Number) ?? [];
   const half = /([ap])\.?m\b/i.exec(written)?.[1]?.toLowerCase();
@@ -46,7 +49,8 @@ export function withoutTimes(text: string): string {
 }
 
 /** Only a time that is called doors: a start time is not one. */
-export function findDoorsTime(text: string): ClockTime | undefined {
+export function findDoorsTime(lines: string): ClockTime | undefined {
+  const text = lines.replace(NUMBERED_DOOR, '');
   const written = (WORDS_FOLLOW.exec(text) ??
     DOORS_THEN_TIME.exec(text) ??
     TIME_THEN_DOORS.exec(text))?.[1];

@@ -46,6 +46,9 @@ test.each([
   'Concierto de Low con Pilar',
   'AUSVERKAUFT | Low',
   'SOLD OUT! Low',
+  'Entradas Low',
+  'Low en concert à Caen • Le Phare Club',
+  'Low plays Vega',
   'Rooftop Sessions: Low',
   'Low & Special Guests',
   'Low Album Release Show',
@@ -99,3 +102,10 @@ test('a venue can have "at" in its name', () => {
     'The Dome at Castle Park',
   );
 });
+
+test.each(['Corn Hall: Low', 'Low at the Corny'])(
+  'at the Corn Hall, the artist of "%s" is Low',
+  title => {
+    expect(readTitle(title, 'Corn Hall').show.artist).toBe('Low');
+  },
+);

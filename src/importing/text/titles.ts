@@ -1,4 +1,4 @@
-import {tidyName} from '../../domain/names';
+import {isSameName, tidyName} from '../../domain/names';
 import {supportActs, type FoundShow} from '../found';
 import {MAX_LINE_LENGTH} from '../limits';
 import {anyOf, trimMarks} from '../words/patterns';
@@ -10,6 +10,7 @@ import {
   ASIDE,
   BETWEEN_ACTS,
   findSupportMark,
+  isCommaList,
   splitActs,
   UNNAMED_ACTS,
 } from './lineUp';
@@ -25,7 +26,7 @@ export interface Title {
 
 const EMOJI = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D/gu;
 export const PRESENTS =
-  /(?:^| )(?:proudly )?(?:presents?|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:))(?:[:.… ]+|$)/i;
+  /(?:^| )(?:proudly )?(?:presents?|welcomes|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:))(?:[:.… ]+|$)/i;
 const QUOTED = /^["“„«] ?([^"“”«»]+?) ?["“”»]$/;
 const AND_OTHERS = new RegExp(` (?:&|and|und|et|y) ${UNNAMED_ACTS}$`, 'i');
 /** In a note to oneself such as "Low gig with Ana", a first name is company and not a support act. */
@@ -42,8 +43,9 @@ export function looksLikeBilling(text: string): boolean {
 
 /** Takes the artist and the support acts out of an event's name, leaving the promoter, the tour and the small print. */
 export function readTitle(text: string, knownVenue?: string): Title {
-  const whole = withoutSeller(
+  const whole = withoutHost(
     tidyName(text.slice(0, MAX_LINE_LENGTH).replace(EMOJI, ' ')),
+    knownVenue,
   ).replace(PREFIX, '');
   const {billing, place} = splitOffPlace(
     withoutPromoter(SHOW_WORD.test(text) ? whole.replace(COMPANY, '') : whole),
@@ -76,15 +78,15 @@ export function readTitle(text: string, knownVenue?: string): Title {
   };
 }
 
-/** Three or more names. A band with commas in its name has only one, or an "&" before its last word. */
-function isCommaList(name: string): boolean {
-  return name.split(', ').length > 2 && !/(?:&|and) \S+$/.test(name);
-}
-
-function withoutSeller(title: string): string {
-  const [, opening = '', rest = ''] =
-    /^(\S+(?: \S+)?)(?::| [-–|]) (.+)/.exec(title) ?? [];
-  return findSeller(opening) ? rest : title;
+/** A listing can open with its seller or its venue. */
+function withoutHost(title: string, venue: string = ''): string {
+  const [, opening, rest = ''] =
+    /^(.{1,40}?)(?::| [-–|]) (.+)/.exec(title) ?? [];
+  const isHost =
+    opening &&
+    (isSameName(opening, venue) ||
+      (opening.split(' ').length <= 2 && findSeller(opening)));
+  return isHost ? rest : title;
 }
 
 function withoutPromoter(title: string): string {

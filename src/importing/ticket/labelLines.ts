@@ -21,7 +21,7 @@ export interface Line {
 }
 
 const BEFORE_DATE = new RegExp(
-  String.raw`(?:(?:^|[ ,.·•|-]+)(?:${ANY_WEEKDAY}|scheduled|valid|gültig|valable|válid[oa]|geldig|on|the|am|den|le|el|op))*[ ,.·•|-]*$`,
+  String.raw`(?:(?:^|[ ,.·•|-]+)(?:${ANY_WEEKDAY}|scheduled|valid|gültig|valable|válid[oa]|geldig|on|the|this|next|am|den|le|el|op))*[ ,.·•|-]*$`,
   'i',
 );
 const AFTER_DATE =
@@ -58,7 +58,7 @@ export function labelLines(texts: string[], today: Day): Line[] {
 /** Gives a date, and the show's name in "Your tickets for X on 5 March", lines of their own. */
 function splitSentence(line: Line, today: Day): Line[] {
   const {label} = line;
-  if (label === 'header' || label === 'other') {
+  if (label === 'header' || label === 'other' || label === 'otherDate') {
     return [{...line, date: findDate(line.text, today)}];
   }
   if (
@@ -91,7 +91,7 @@ function splitSentence(line: Line, today: Day): Line[] {
     ? text.split(date.text)
     : [];
   if (OTHER_DATE.test(isMention || after.length > 60 ? before : text)) {
-    return [{text, date, label: 'other'}];
+    return [{text, date, label: 'otherDate'}];
   }
   const dateLine: Line = {
     text,

@@ -4,7 +4,7 @@ import {readPlace} from '../text/places';
 import {looksLikeBilling} from '../text/titles';
 import {isNamedTour} from '../text/tourNames';
 import {cityEnding, isKnownCity} from '../words/cities';
-import {VENUE_WORD} from '../words/places';
+import {BUILDING, VENUE_WORD} from '../words/places';
 import {TOUR} from '../words/topics';
 import type {Line} from './labelLines';
 import {isAddress, isPromoter, isSupport} from './lineKinds';
@@ -24,6 +24,7 @@ export function distance(
 
 /** "Artist in Leeds" */
 const IN_TOWN = / (?:in|en|à) \S+$/i;
+const NAME_THEN_TOWN = /^[^,]+, \p{Lu}[\p{L}-]+$/u;
 
 const pointsIf = (isTrue: boolean, points: number): number =>
   isTrue ? points : 0;
@@ -32,6 +33,14 @@ export function likeliestVenue(
   names: PlacedLine[],
   date: PlacedLine | undefined,
 ): PlacedLine | undefined {
+  // The only name above the date is the act's, however it sounds, when another name follows the date.
+  const [first, second] = names;
+  const heading =
+    date &&
+    second?.position === date.position + 1 &&
+    !BUILDING.test(first?.text ?? '')
+      ? first
+      : undefined;
   const score = (line: PlacedLine): number => {
     const {name, city, country} = readPlace(line.text);
     if (
@@ -46,8 +55,9 @@ export function likeliestVenue(
       ? isKnownCity(city)
       : cityEnding(name) !== undefined && !IN_TOWN.test(name);
     return (
-      pointsIf(VENUE_WORD.test(name), 3) +
+      pointsIf(VENUE_WORD.test(name) && line !== heading, 3) +
       pointsIf(country !== undefined || hasCity, 4) +
+      pointsIf(line !== first && NAME_THEN_TOWN.test(line.text), 1) +
       pointsIf(isAddress(line.below), 4) -
       distance(line, date) / 4
     );
@@ -55,7 +65,7 @@ export function likeliestVenue(
   // Many a band sounds like a venue, but it is named first.
   return maxBy(
     names.filter(line => score(line) > 0),
-    line => score(line) + pointsIf(line !== names[0], 1),
+    line => score(line) + pointsIf(line !== first, 1),
   );
 }
 

@@ -1,5 +1,6 @@
+import {hasPostcode} from '../text/addressParts';
 import {readSupportLine} from '../text/lineUp';
-import {hasPostcode, readPlace} from '../text/places';
+import {readPlace} from '../text/places';
 import {hasMoney} from '../text/prices';
 import {findDoorsTime, findTime} from '../text/times';
 import {PRESENTS} from '../text/titles';
@@ -38,7 +39,10 @@ export function isName(line: Line): boolean {
   const isFromShop =
     hasMoney(text) ||
     SHOP_TALK.test(opening) ||
-    (findSeller(text) && !PRESENTS.test(text) && !readPlace(text).city);
+    (findSeller(text) &&
+      !PRESENTS.test(text) &&
+      !VENUE_WORD.test(text) &&
+      !readPlace(text).city);
   return !(
     isTimetable ||
     isFromShop ||

@@ -1,11 +1,15 @@
+import {ANY_WEEKDAY} from '../text/dates';
 import {hasMoney} from '../text/prices';
 import {findTime} from '../text/times';
 import {labelNamed, leadingLabel, type Label} from '../words/labels';
+import {SHOP_TALK} from '../words/ticketPhrases';
 
 interface Pair {
   label?: Label;
   text: string;
 }
+
+const STARTS_WITH_WEEKDAY = new RegExp(`^${ANY_WEEKDAY}[., ]`, 'i');
 
 /** Labels stand before their value, above it, or in a row above one or more rows of values. */
 export function pairLabels(texts: string[]): Pair[] {
@@ -96,10 +100,17 @@ function canHold(label: Label, text: string): boolean {
     case 'price':
       return hasMoney(text);
     case 'date':
-    case 'quantity':
+    case 'otherDate':
       return /\d/.test(text);
+    case 'quantity':
+      return (
+        /^\d\d?$/.test(text) ||
+        (/\d/.test(text) && (SHOP_TALK.test(text) || hasMoney(text)))
+      );
     case 'other':
-      return text.split(' ').length <= 3 || /\d/.test(text);
+      return /\d/.test(text)
+        ? !STARTS_WITH_WEEKDAY.test(text)
+        : text.split(' ').length <= 3;
     case 'header':
       return text.includes('@');
     default:

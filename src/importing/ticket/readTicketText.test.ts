@@ -31,6 +31,11 @@ test.each([
     'Hey Daybreak\nLow\nCorn Hall\n12 March 2027\nLow - Standing',
   ],
   ['before a town', 'Low en Vigo\n12/03/2027\nSala Faro'],
+  [
+    'under a greeting',
+    'Hi Ana, glad you came with Us.\nLow\nCorn Hall\n12 March 2027',
+  ],
+  ['above an unknown town', 'Hi Ana,\nLow\nVega, Ludlow\n12 March 2027'],
   ['in a bare note', 'Low\nVega\n12 March 2027'],
 ])('finds the artist %s', (_, text) => {
   expect(showIn(text).artist).toBe('Low');
@@ -42,6 +47,7 @@ test.each([
     'My tickets\nLow\nHey Daybreak\n12 March 2027\nVega',
     'Vega',
   ],
+  ['named after a seller', 'Low\n12 March 2027\nAXS Arena', 'AXS Arena'],
   ['after "at"', 'Low\n12 March 2027\nat Vega', 'Vega'],
   [
     'under an age limit',
@@ -117,4 +123,34 @@ test('a sentence after "Where" is not a venue', () => {
   expect(
     showIn('Where: Look for it at the back of the shop.').venue,
   ).toBeUndefined();
+});
+
+test('a band that sounds like a venue is known by standing above the date', () => {
+  expect(showIn('My tickets\nOtter Club\n12 March 2027\nVega')).toMatchObject({
+    artist: 'Otter Club',
+    venue: 'Vega',
+  });
+});
+
+test('an estimated delivery is not the show’s date', () => {
+  expect(
+    showIn('Estimated delivery\n10 March 2027\nLow\nCorn Hall\n12 March 2027')
+      .date,
+  ).toBe('2027-03-12');
+});
+
+test('a label whose value was lost does not take the date', () => {
+  expect(showIn('Low\nCorn Hall\nSeat\nFri 12 March 2027').date).toBe(
+    '2027-03-12',
+  );
+});
+
+test('a numbered door is not a doors time', () => {
+  expect(showIn('Door 5, Row K').doorsTime).toBeUndefined();
+});
+
+test('a name with a number is no count of tickets', () => {
+  expect(showIn('Tickets\nOtter 45\n12 March 2027\nCorn Hall').artist).toBe(
+    'Otter 45',
+  );
 });

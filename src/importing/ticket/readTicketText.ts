@@ -22,7 +22,7 @@ import {isFixture} from '../words/sport';
 import {PARKING} from '../words/topics';
 import {findBilling, type Billing} from './findBilling';
 import {labelLines, type Line} from './labelLines';
-import {isAddress} from './lineKinds';
+import {isAddress, isName} from './lineKinds';
 import {isAboutSomethingElse} from './otherTopics';
 import {joinVenueEnding} from './wrappedNames';
 
@@ -77,7 +77,7 @@ function withoutAdverts(lines: Line[]): Line[] {
 }
 
 function isOtherDate({label}: Line): boolean {
-  return label === 'header' || label === 'other';
+  return label === 'header' || label === 'other' || label === 'otherDate';
 }
 
 /** Shows start at round times, and purchases happen at any. */
@@ -113,8 +113,9 @@ function splitIntoShows(lines: Line[]): {block: Line[]; dateLine?: Line}[] {
       ),
     dateLines[0],
   );
+  const above = lines[first - 1];
   const lead = Math.max(
-    0,
+    above && isName(above) ? 1 : 0,
     ...[title, venue].map(line => (line ? first - line.position : 0)),
   );
   const starts = positions.map((position, index) => {

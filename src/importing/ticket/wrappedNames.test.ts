@@ -12,6 +12,13 @@ test.each([
   expect(artistOf(title)).toBe(artist);
 });
 
+test('a list of support acts runs on', () => {
+  expect(
+    showIn('Ada Vale with Moth, Paper\nLions\n12 March 2027\nCorn Hall')
+      .support,
+  ).toEqual(['Moth', 'Paper Lions']);
+});
+
 test('a word under a short name is not the rest of it', () => {
   expect(artistOf('Ada Vale\nDaybreak')).toBe('Ada Vale');
 });

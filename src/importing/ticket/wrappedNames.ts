@@ -1,9 +1,11 @@
+import {findSupportMark} from '../text/lineUp';
 import {readPlace} from '../text/places';
 import {isKnownCity} from '../words/cities';
 import {leadingLabel} from '../words/labels';
 import {anyOf} from '../words/patterns';
 import {VENUE_ENDING} from '../words/places';
 import {GREETING, SHOP_TALK} from '../words/ticketPhrases';
+import {SUBTITLE} from '../words/titleWords';
 import {TOUR} from '../words/topics';
 import type {Line} from './labelLines';
 import {isName} from './lineKinds';
@@ -15,17 +17,22 @@ const STARTS_UNFINISHED =
   /^(?:& |(?:[Aa]nd|AND|\+) (?:[Tt]he|THE) |(?:of|for the) \p{Lu})/u;
 /** These also end sentences and buttons, so they count only in a line that is neither. */
 const MAY_END_UNFINISHED = new RegExp(
-  String.raw`(?<![\d,]) ${anyOf(`at, for, from, to, feat\\., del?, los, las, y, du, des, et, und, der, von, van`)}$|\p{L},$`,
+  String.raw`(?<![\d,]) ${anyOf(`at, for, from, to, feat\\., del?, los, las, y, du, des, et, und, der, von, van, auditorio, teatro, estadio, palacio, palais, stade`)}$|\p{L},$`,
   'iu',
 );
 /** The rest of a tour's name: "World Tour 2027". */
 const TOUR_ENDING = /^(?:world )?tour(?: 20\d\d)?$/i;
 /** A title wraps only once it has filled its line. */
 const FULL_LINE = {words: 3, characters: 13};
+const LONG_BILLING = 24;
 const MAX_WRAPPED_LENGTH = 80;
 
 function runsOn(text: string, next: string): boolean {
-  if (ENDS_UNFINISHED.test(text) || STARTS_UNFINISHED.test(next)) {
+  if (
+    ENDS_UNFINISHED.test(text) ||
+    STARTS_UNFINISHED.test(next) ||
+    (TOUR_ENDING.test(next) && SUBTITLE.test(text))
+  ) {
     return true;
   }
   const seemsUnfinished =
@@ -92,6 +99,9 @@ export function isRestOfTitle(
     block.some(({text}) => text.toLowerCase().includes(whole))
   ) {
     return true;
+  }
+  if (findSupportMark(title) && title.length >= LONG_BILLING) {
+    return !TOUR.test(next);
   }
   const isShouted = (text: string): boolean => text === text.toUpperCase();
   return (

@@ -45,3 +45,11 @@ export function cityEnding(name: string): string | undefined {
     .map(ending => ending.join(' '))
     .find(isKnownCity);
 }
+
+/** The city that a longer name starts with. */
+export function cityStarting(name: string): string | undefined {
+  const words = name.split(' ').slice(0, -1);
+  return [words.slice(0, 2), words.slice(0, 1)]
+    .map(start => start.join(' '))
+    .find(isKnownCity);
+}

@@ -4,7 +4,7 @@ import {anyOf, wholeText} from './patterns';
 export const DOORS = `doors?(?: opens?| time| opening)?, gates?(?: opens?), einlass(?:beginn|zeit)?, t[üu]r[öo]ffnung,
   ouverture(?: des portes)?, portes, apertura(?: de)?(?: puertas)?, puertas, (?:zaal|deuren|deur) open, deuren, 開場(?:時間)?`;
 
-/** What a ticket calls its fields, without accents. `other` lists the labels whose values are of no use. */
+/** What a ticket calls its fields, without accents. `otherDate` and `other` list the labels whose values are not the show's. */
 const LABEL_WORDS = {
   artist: `artists?, headliner, performer, act, band, kunstler, artiste, artista, artiest, アーティスト名?, 出演者?`,
   event: `event(?: name| title)?, performance, production, show (?:name|title), title, what, concert,
@@ -16,7 +16,7 @@ const LABEL_WORDS = {
   city: `city, town, stadt, ville, ciudad, stad`,
   date: `(?:event |show |concert |performance |start |new |rescheduled )?date(?: ?(?:&|and|/) ?time)?, when, (?:neuer )?termin, nouvelle date, nueva fecha, nieuwe datum, wann, (?:veranstaltungs)?datum(?: ?(?:&|und|en|/) ?(?:uhrzeit|zeit|tijd))?,
     date et heure, quand, seance, fecha(?: y hora| del evento)?, cuando, wanneer, 公演日時?, 開催日時?, 日時, 日程`,
-  doors: DOORS,
+  doors: `${DOORS}, open`,
   start: `(?:start |show ?)?time, starts?, show, beginn, uhrzeit, debut, heure, inicio, hora, aanvang, tijd, 開演`,
   support: `support(?:ing)?(?: acts?)?, openers?, opening act, special guests?, vorband, vorgruppe, (?:premiere|1ere) partie,
     teloner[oa]s?, artista invitad[oa], voorprogramma, ゲスト`,
@@ -24,10 +24,14 @@ const LABEL_WORDS = {
   quantity: `qty, quantity, admits?, nombre de (?:places|billets), (?:number of )?tickets, anzahl, menge, quantite, cantidad, entradas, aantal, 枚数`,
   subject: `subject, betreff, objet, asunto, onderwerp, 件名`,
   header: `from, to, cc, sent, reply-to, von, an, gesendet, de, a, envoye, para, enviado, van, aan, verzonden`,
-  other: `tour, (?:shipping|billing|delivery) address, (?:liefer|rechnungs)adresse, (?:customer |guest )?name, attendee, titulaire, titular, (?:original|old|previous) date, customer, (?:ticket ?)?holder, buyer, promoter, organi[sz]er, sec, section, row, seats?, block,
-    gate, entrance, level, (?:ticket )?type, (?:order|booking|purchase|payment|delivery|transaction)(?: date| number| reference| id| no\\.?)?,
-    (?:ordered|purchased|booked)(?: on)?, reference, bereich, reihe, platz, veranstalter, bestell(?:datum|nummer), kaufdatum, nom, rang,
-    date (?:de commande|d'achat), nombre, fila, asiento, fecha de compra, naam, rij, stoel, besteldatum, 購入日時?, 申込日時?`,
+  otherDate: `(?:original|old|previous|sale|ship|issue|print|invoice) date, (?:estimated|expected) (?:\\S+ )?(?:date|delivery|arrival),
+    (?:order|booking|purchase|payment|delivery|transaction)(?: date| time| placed(?: on)?)?, (?:ordered|purchased|booked)(?: on)?,
+    (?:bestell?|kauf|rechnungs|buchungs|aankoop)datum, (?:bestellt|gekauft) am, date (?:de (?:la )?commande|d'achat), fecha (?:de compra|del? pedido), (?:購入|申込|受付)日時?`,
+  other: `tour, (?:shipping|billing|delivery) address, (?:liefer|rechnungs)adresse, (?:customer |guest )?name, attendee, titulaire, titular, customer, (?:ticket ?)?holder, buyer,
+    promoter, organi[sz]er, presented by, sec, section, row, seats?, block, area, zone, tier, aisle, category, genre, ages, age (?:limit|restrictions?),
+    gate, entrance, entry(?: info)?, level, (?:ticket )?type, (?:order|booking|purchase|payment|delivery|transaction) (?:number|reference|id|no\\.?|method),
+    reference, bereich, reihe, platz, eingang, kategorie, veranstalter, bestellnummer, nom, rang, porte, categorie, organisateur,
+    nombre, fila, asiento, seccion, sector, zona, puerta, organizador, naam, rij, stoel, vak, ingang, 席種, 座席, 整理番号, 氏名, 主催`,
 };
 
 export type Label = keyof typeof LABEL_WORDS;

@@ -10,7 +10,8 @@ export function anyOf(table: string): string {
 
 /** Finds one of the words, but not inside another: "Candice" does not hold "dice". */
 export function wholeWord(table: string, flags: string = 'i'): RegExp {
-  return new RegExp(WORD_EDGE + anyOf(table) + WORD_EDGE, flags);
+  const withAccents = anyOf(table).replaceAll('\\w', LETTER);
+  return new RegExp(WORD_EDGE + withAccents + WORD_EDGE, flags);
 }
 
 export function wholeText(table: string): RegExp {

@@ -4,9 +4,14 @@ export const VENUE_WORD =
   wholeWord(`arena, stadium, \\w*stadion, stade, estadio, \\w*halle?, (?:amphi)?th[eé][aâ]t(?:re|er), teatro, auditori(?:um|o), ballroom, club, klub,
   academy, cent(?:er|re), pavilion, gardens?, park, bowl, \\w*dome, forum, coliseum, palace, palais, palacio, palau, palladium, rooms?, lounge, tavern, saloon, bar, pub, caf[eé],
   church, chapel, opera, institute, union, warehouse, factory, \\w*fabrik, field, grounds, house, \\w*haus, \\w*bühne, \\w*saal, salle, z[ée]nith, sala, \\w*zaal, \\w*podium,
-  stage, studios?, nightclub, casino, brewery, brewing, winery, taproom, inn, cellar, cathedral, exchange, fieldhouse, fairgrounds, racecourse, upstairs, downstairs,
+  stage, studios?, nightclub, hippodrome, apollo, lyceum, casino, brewery, brewing, winery, taproom, inn, cellar, cathedral, exchange, fieldhouse, fairgrounds, racecourse, upstairs, downstairs,
   \\w*zentrum, \\w*kirche, \\w+keller, \\w+park, \\w+theater, \\w+arena, philharmonie, espace, ar[èe]nes, pabell[óo]n, recinto, coliseo, foro, \\w*centrum, \\w*kerk, \\w*gebouw, \\w*schouwburg,
   ホール, アリーナ, ドーム, 館, 劇場, スタジアム, シアター, メッセ, 公会堂, 音楽堂`);
+
+/** The venue words that bands hardly ever take. */
+export const BUILDING = wholeWord(
+  `\\w*arena, \\w*stadi(?:um|on), \\w*halle?, (?:amphi)?th[eé][aâ]t(?:re|er), teatro, auditori(?:um|o), ballroom, academy, cent(?:er|re), pavilion, forum, salle, sala`,
+);
 
 export const MUSIC_VENUE = wholeWord(
   `(?:music|concert) (?:hall|club|venue), jazz ?(?:club|caf[eé]), konzert(?:haus|halle|saal), salle de concerts?, poppodium, ライブハウス`,
@@ -24,7 +29,7 @@ export const STREET_WORD =
   \\S*(?:stra(?:ß|ss)e|str|platz|allee|weg|damm|ufer|gasse|ring), rue, quai, bd, cours, all[ée]e, chemin, calle, passeig, paseo, avenida, avda, carrer, \\S*(?:straat|laan|plein|kade|gracht|schans)`);
 
 /** States and provinces, which stand between a city and its country. */
-export const REGIONS: Record<string, RegExp> = {
+const REGIONS: Record<string, RegExp> = {
   US: wholeText(`A[LKZR], C[AOT], D\\.?C\\.?, FL, GA, HI, I[DLNA], K[SY], LA, M[EDAINSOT], N[EVHJMYCD], O[HKR], PA, RI, S[CD], T[NX], UT, V[TA], W[AVIY],
     Alabama, Alaska, Arizona, Arkansas, California, Colorado, Connecticut, Delaware, District of Columbia, Florida, Georgia, Hawaii, Idaho, Illinois, Indiana, Iowa,
     Kansas, Kentucky, Louisiana, Maine, Maryland, Massachusetts, Michigan, Minnesota, Mississippi, Missouri, Montana, Nebraska, Nevada,
@@ -36,5 +41,21 @@ export const REGIONS: Record<string, RegExp> = {
   AU: wholeText(
     `NSW, VIC, QLD, ACT, TAS, New South Wales, Victoria, Queensland, (?:Western|South) Australia, Tasmania`,
   ),
-  GB: wholeText(`England, Scotland, Wales, Northern Ireland`),
+  GB: wholeText(`England, Scotland, Wales, Northern Ireland, (?:(?:North|South|East|West) )?(?:[A-Z]+shire|Sussex|Midlands), Greater (?:London|Manchester),
+    Merseyside, Tyne (?:and|&) Wear, Devon, Cornwall, Dorset, Somerset, Cumbria, Suffolk, Essex`),
+  DE: wholeText(`Baden-Württemberg, Bayern, Bavaria, Hessen?, Mecklenburg-Vorpommern, Niedersachsen, Nordrhein-Westfalen, North Rhine-Westphalia, NRW,
+    Rheinland-Pfalz, Saarland, Sachsen(?:-Anhalt)?, (?:Lower )?Saxony, Schleswig-Holstein, Thüringen`),
+  FR: wholeText(
+    `[ÎI]le-de-France, Bretagne, Normandie, Occitanie, Grand Est, Hauts-de-France, Nouvelle-Aquitaine, Auvergne-Rhône-Alpes, Pays de la Loire`,
+  ),
+  ES: wholeText(
+    `Catalu(?:ña|nya), Catalonia, Andalucía, Galicia, Asturias, Navarra, País Vasco, Bizkaia, Gipuzkoa, Comunidad (?:de Madrid|Valenciana)`,
+  ),
+  NL: wholeText(
+    `(?:Noord|Zuid|North|South)[- ](?:Holland|Brabant), Gelderland, Overijssel, Friesland, Drenthe, Flevoland`,
+  ),
 };
+
+export function countryOfRegion(name: string): string | undefined {
+  return Object.keys(REGIONS).find(country => REGIONS[country]?.test(name));
+}

@@ -1,7 +1,7 @@
 import {anyOf, wholeWord} from './patterns';
 
 export const FEE =
-  wholeWord(`fees?, charges?, tax(?:es)?, vat, levy, postage, delivery, shipping, handling, insurance, protection, donation, discount, voucher, credit, parking, due, \\S*gebühr\\w*, versand\\w*, mwst,
+  wholeWord(`fees?, charges?, tax(?:es)?, vat, levy, postage, delivery, shipping, handling, insurance, protection, donation, discount, voucher, credit, parking, due, owes?, \\S*gebühr\\w*, versand\\w*, mwst,
   \\w*versicherung, rabatt, frais, assurance, tva, gastos, cargos?, comisi[óo]n, seguro, \\w*kosten, lidmaatschap, 手数料, 利用料, ドリンク`);
 
 export const TOTAL = wholeWord(
@@ -14,7 +14,7 @@ export const EACH = wholeWord(
 );
 
 export const TICKETS = anyOf(
-  `(?:e-?)?tickets?, tix, items?, karten?, places?, billets?, entradas?, boletos?, kaart(?:en|jes)?, 枚`,
+  `(?:e-?)?tickets?, tix, items?, karten?, places?, billets?, entradas?, boletos?, kaart(?:en|jes)?, uds?\\b, unidades, stück, stk, stuks, 枚`,
 );
 
 export const NUMBER_WORDS: [number, string][] = [

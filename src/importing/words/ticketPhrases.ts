@@ -2,10 +2,10 @@ import {anyOf, wholeWord} from './patterns';
 
 /** What comes before the show's name in a subject line or a sentence. */
 export const LEAD_IN = new RegExp(
-  `${anyOf(`you['’]?(?:re| are) (?:going|off|all set) (?:to(?: see)?|for), you['’]re seeing, (?:tickets?|passes) (?:to see|to(?! (?:you|your|a|the (?:event|wait|show|venue|door)))|for),
+  `${anyOf(`you['’]?(?:re| are) (?:going|off|all set) (?:to(?: see)?|for), you['’]re seeing, on your way to see, get ready (?:for|to see), reminder that, (?:tickets?|passes) (?:to see|to(?! (?:you|your|a|the (?:event|wait|show|venue|door)))|for),
     (?:order|booking|purchase|confirmation|receipt|reservation)(?: details| confirmed)? for, (?:tickets?|karten|bestellung) für,
     (?:billets?|places?|commande|réservation) pour(?: le concert de)?, (?:entradas?|compra) para(?: ver a| el concierto de)?, vas a ver a,
-    (?:tickets?|kaarten|bestelling)(?: gekocht)? voor, je gaat naar`)}:? (?<rest>.+)`,
+    (?:tickets?|kaarten|bestelling)(?: gekocht)? voor, je gaat naar, veel plezier bij, viel spa(?:ß|ss) bei`)}:? (?<rest>.+)`,
   'i',
 );
 
@@ -47,7 +47,7 @@ export const ADVERTS =
 /** Words of the shop, the app or the phone, which a show's name hardly ever holds. */
 export const SHOP_TALK =
   wholeWord(`\\w*tickets?\\w*, orders?, booking, confirm\\w*, receipt, purchase, payment, reference, ref, account, (?:sub)?total, fees?, admission, admit,
-  standing, seated, stalls, seats?, row, section, ga, barcode, qr, wallet, thanks?, thank you, your, you['’](?:re|ve|ll), details, information, summary, privacy, terms, unsubscribe,
+  standing, seated, stalls, seats?, row, section, ga, barcode, qr, wallet, thanks?, thank you, your, you['’](?:re|ve|ll), details, information, summary, übersicht, overzicht, guarantee, followers, sign in, log in, privacy, terms, unsubscribe,
   refunds?, all ages, (?:view|add to|get|open in|send to|show) (?:a |the )?(?:map|calendar|directions|app|friend|code|in browser|online), lte, [45]g, inbox, events, veranstaltungen, [ée]v[ée]nement(?:s|en), eventos, visa, mastercard, paypal,
   ihre?, deine?, bestell\\w*, \\w*bestätigung, danke?, \\w*platz(?!,? \\d), platzwahl, innenraum, \\w*karten?, meine, votre, vos, merci, commande, (?:e-)?billet\\w*, mes, fosse, placement, tarif, cat[ée]gorie, récapitulatif,
   tus?, mis, gracias, compra, pedido, orden, boletos?, entradas?, resumen, je, jouw, uw, mijn, bedankt, bestel\\w*, \\w+plaats, チケ, 購入, ありがとう, 様, 番号`);
@@ -57,10 +57,10 @@ export const HELP_DESK =
   /\S@\S|\.com\b|\d{3}[ -]?\d{3}|contact us|help ?(?:desk|cent)|customer|\bfaq/i;
 
 export const GREETING =
-  /^(?:congrat\w+|glückwunsch|félicitations|¡?enhorabuena|gefeliciteerd|hi|hey|hello|dear|hallo|guten tag|liebe[r]?|sehr geehrter?|bonjour|salut|¡?hola|hoi|beste)\b(?:.*[,!:]| \S+)?$/i;
+  /^(?:congrat\w+|glückwunsch|félicitations|¡?enhorabuena|gefeliciteerd|hi|hey|hello|dear|hallo|guten tag|liebe[r]?|sehr geehrter?|bonjour|salut|¡?hola|hoi|beste)\b(?:.*[,!:]| \S+|(?: \S+){0,2}, .*)?$/i;
 
 const BUTTON =
-  anyOf(`done, back, close, share, help, more, menu, home, search, transfer, sell, resell, info, (?:event|venue|more) info(?:rmation)?, directions, map, upcoming, past, plans, going, interested, saved, discover, explore, profile, settings, overview, line-?up,
+  anyOf(`done, back, close, cancel, edit, next, follow(?:ing)?, invite(?: friends)?, set reminder, about, download, print, share, help, more, menu, home, search, transfer, sell, resell, info, (?:event|venue|more) info(?:rmation)?, directions, map, upcoming, past, plans, going, interested, saved, discover, explore, profile, settings, overview, line-?up,
   (?:my )?(?:shows|gigs|plans), music, sports?, concerts, theat(?:re|er), adult, floor, balcony, vip, early bird, free, reply, forward, today, tonight, fertig, zurück, teilen, suche, mehr, anstehend, vergangen,
   retour, partager, à venir, passés, ok, próximos, pasados, volver, listo, compartir, terug, delen, aankomend, afgelopen, gereed, 完了, 戻る`);
 /** One or a row of them, perhaps with counts: "Upcoming (1) Past (14)". */

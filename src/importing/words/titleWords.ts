@@ -13,7 +13,7 @@ export const PREFIX = new RegExp(
     `[*!]*${anyOf(SALE_STATUS)} ?[*!:|/–-][ *!:|/–-]*`,
     `${SERIES}: (?!.*\\btour\\b)`,
     `${anyOf(`an? (?:\\w+ ){0,2}(?:evening|night|afternoon) with, (?:your )?(?:tickets?|tix) (?:for|to), (?:going to )?see(?:ing)?(?! you), concert d[eu], concierto(?: de)?,
-      konzert(?: von)?, concert(?: van)?, optreden(?: van)?`)} `,
+      konzert(?: von)?, concert(?: van)?, optreden(?: van)?, naar, entradas(?: para)?, karten(?: für)?, kaartjes(?: voor)?, (?:billets|places) pour`)} `,
   ].join('|')}) ?`,
   'i',
 );
@@ -36,6 +36,6 @@ export const SUBTITLE = new RegExp(
 export const SUFFIX = new RegExp(
   `(?: |の|-(?=konzert))${anyOf(`(?:live )?${anyOf(SHOW_WORDS)}, en conc(?:ert|ierto), en (?:directo|vivo), (?:one ?-?man )?live(?: in .*| 20\\d\\d.*|!)?, tickets?, \\d\\d\\+, sold out, setlist,
     \\d\\d?(?:[:.]\\d\\d)? ?[ap]m, \\d\\d[:h][03]0, (?:album|record|ep|single) (?:release|launch)(?: show| party)?, dj set, \\d+(?:th|st|nd|rd) anniversary.*, (?:open air )?20[2-9]\\d,
-    ${PLAIN_TOUR}(?: '?\\d+.*)?, gira .*, \\S*(?:ツアー|ワンマン|公演).*`)}$`,
+    ${PLAIN_TOUR}(?: '?\\d+.*)?, gira .*, \\S*(?:ツアー|ワンマン|単独|公演|演奏会).*`)}$`,
   'i',
 );

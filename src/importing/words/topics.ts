@@ -1,4 +1,4 @@
-import {wholeWord} from './patterns';
+import {wholeText, wholeWord} from './patterns';
 
 export const SHOW_WORDS = `concerts?, gigs?, live music, in concert, konzerte?, conciertos?, concerten, optredens?, ライブ, コンサート`;
 export const SHOW_WORD = wholeWord(SHOW_WORDS);
@@ -21,7 +21,8 @@ export const PARKING = wholeWord(
 
 export const TRAVEL = wholeWord(
   `flights? (?:to|from|number|no|data|[a-z]{2} ?\\d+), your flight, flight(?=:|$), boarding(?: pass)?, airlines?, airways,
-  airport, passengers?, departure, departs, arrives, outbound, inbound, platform \\d+, gleis, (?:train|bus|coach|ferry|drive|taxi|trip|travel) (?:to|from|home), hbf, stay at, hotel(?= for|:| booking| reservation),
+  airport, passengers?, departure, departs, arrives, outbound, inbound, platform \\d+, gleis, (?:train|bus|coach|ferry|drive|taxi|trip|travel) (?:to|from|home), hbf, [12]\\. klasse, (?:ice|tgv) \\d+, \\w*sparpreis, fahrkarte, railcard, off-peak, (?:anytime|day) (?:return|single), voiture \\d+, aller-retour, ida y vuelta, enkele reis,
+  stay at, hotel(?= for|:| booking| reservation),
   check-?out, \\d+ nights?, \\d rooms?, airbnb, car (?:hire|rental), flug, abflug, abfahrt, bordkarte, vol (?:pour|vers), embarquement, vuelo, embarque, vlucht, 搭乗`,
   'im',
 );
@@ -33,7 +34,7 @@ export const OTHER_ORDER = wholeWord(
 /** What else the same sellers have tickets for. */
 export const OTHER_OUTING = wholeWord(
   `comedy, comedian, stand-?up, (?:the|a|new) musical, ^musical, broadway show, ballet, circus, cirque, pantomime, on ice,
-  podcast, in conversation, workshop, seminar, conference, exhibition, kabarett, cabaretier, humoriste`,
+  podcast, in conversation, workshop, seminar, conference, \\w+conf, convention, hackathon, keynote, (?<=\\()touring(?=\\)), matinee, cast members?, running time, (?:a|new) play, exhibition, kabarett, cabaretier, humoriste`,
   'im',
 );
 
@@ -45,7 +46,14 @@ export const SIGHT = wholeWord(SIGHTS);
 /** What a music venue puts on between its shows. Blurbs use these words too, so they count only in a title. */
 export const HOUSE_NIGHT = wholeWord(
   `trivia, \\w*quiz, bingo, karaoke, open[ -]mic, improv, burlesque, drag (?:show|brunch), magic show, (?:art|craft|flea|night|holiday|makers|farmers) market, (?:record|craft|book) fair,
-  (?:dance|watch|listening|office|christmas|birthday) party, silent disco, book (?:launch|tour|signing), poetry slam, private (?:event|hire|party), lesung, vortrag, \\w*markt, lezing, mon[óo]logos?`,
+  (?:dance|watch|listening|office|christmas|birthday|halloween|\\d0(?:['’]?s|er)|20[01]0(?:s|er)|ü\\d0)[ -]party, silent disco, book (?:launch|tour|signing), poetry slam, private (?:event|hire|party), lesung, vortrag, \\w*markt, lezing, mon[óo]logos?`,
+);
+
+/** How a venue's calendar files its events. */
+export const MUSIC_CATEGORY =
+  /(?:^|, )(?:music|musik|musique|m[úu]sica|muziek|音楽)(?:,|$)/im;
+export const OTHER_CATEGORY = wholeText(
+  `part(?:y|ies|ys), club ?nights?, th[eé][aâ]t(?:re|er), teatro, film, kino, sports?, talks?`,
 );
 
 /** A note of something to do around a show. */
