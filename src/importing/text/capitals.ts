@@ -5,6 +5,6 @@ export function calmCapitals(name: string, fewestWords: number = 2): string {
     /\p{Lu}{4}/u.test(name) &&
     name.split(' ').length >= fewestWords;
   return isShouted
-    ? name.replace(/(?<=\p{L}['’]?)\p{Lu}/gu, letter => letter.toLowerCase())
+    ? name.replace(/(?<=\p{L}['’´]?)\p{Lu}/gu, letter => letter.toLowerCase())
     : name;
 }

@@ -9,18 +9,19 @@ export const SUPPORT = new RegExp(
 );
 /** In lower case only: in "Sleeping With Sirens" the word belongs to the name. */
 const PLAIN_SUPPORT =
-  /^(?:With|WITH|Plus|PLUS|Avec|Mit|Met) |(?:^|[ (])(?:with|plus|avec) |(?:^| )\+ (?![Tt]he |THE )/;
+  /^(?:With|WITH|Plus|PLUS|Avec|Mit|Met) |(?:^|[ (])(?:with|plus|avec) |(?:^|[ (])\+ (?!(?:[Tt]he|THE) (?<=^\S+ \+ ...\s))/;
 export const ASIDE = / ?[([【].*?(?:[)\]】]|$)/g;
 export const UNNAMED_ACTS = anyOf(
   `(?:very )?(?:special )?guests?(?: tb[acd])?, (?:local )?supports?(?: acts?)?(?: tb[acd])?, more, tb[acd], gäste, vorband, invit[ée]s?, (?:première|1[èe]re) partie,
   (?:artistas? )?invitad[oa]s?, voorprogramma`,
 );
 export const NOBODY = wholeText(
-  `${UNNAMED_ACTS}, friends, none, no (?:openers?|support), keine?, aucune?, ninguno, geen, n/a, -+`,
+  `${UNNAMED_ACTS}, friends, band, none, no (?:openers?|support), keine?, aucune?, ninguno, geen, n/a, -+`,
 );
 
 /** After a single word, "+ The" brings in a backing band. */
 export const BETWEEN_ACTS = / \/\/? | \+ (?!the (?<=^\S+ \+ the ))/i;
+const SURNAMES = /^(?:[^ ,]+, )+[^ ,]+,? (?:&|and) \S+$/;
 /** Not before a backing band, as in "& the Waves" or "& Sons". */
 const AND = new RegExp(
   ` (?:and|&) (?!${anyOf(`the, his, her, band, co, company, sons, friends`)}\\b)`,
@@ -41,8 +42,7 @@ export function splitActs(text: string): string[] {
   const list = text.replace(ASIDE, '');
   const isClosed = /, (?:and|&) | [+/] /.test(list);
   return list
-    .split(/[,;、] ?(?:and |& )?/i)
-    .flatMap(part => part.split(BETWEEN_ACTS))
+    .split(/[,;、] ?(?:and |& )?| \/\/? | \+ /i)
     .flatMap((name, index, {length}) =>
       index < length - 1 || isClosed ? name : splitPair(name, length > 1),
     )
@@ -65,7 +65,7 @@ export function findSupportMark(text: string): RegExpExecArray | null {
   return SUPPORT.exec(text) ?? PLAIN_SUPPORT.exec(text);
 }
 
-/** Three or more names. A band with commas in its name has only one, or an "&" before its last word. */
+/** Three or more names. A band with commas in its name has only one, or is a row of surnames. */
 export function isCommaList(text: string): boolean {
-  return text.split(', ').length > 2 && !/(?:&|and) \S+$/.test(text);
+  return text.split(', ').length > 2 && !SURNAMES.test(text);
 }

@@ -75,8 +75,7 @@ function isPlaceOfShow(
   const [written, known] = [name, knownVenue ?? ''].map(text =>
     matchKey(text).replace(/^the /, ''),
   );
-  const isPlainAt =
-    / (?:at|im|au|à|plays|playing) /.test(mark) && !ENDS_BAND_NAME.test(name);
+  const isPlainAt = / (?:at|im|au|à) /.test(mark) && !ENDS_BAND_NAME.test(name);
   if (written && known) {
     return isPlainAt || written.includes(known) || known.includes(written);
   }

@@ -16,6 +16,8 @@ test.each([
   'Dinosaur Jr.',
   "Bonnie 'Prince' Billy",
   '2PM',
+  'The Leaving Present',
+  'Vale, Marsh, Fern & Quill',
   'Ada Vale & The Pilots',
 ])('%s stays whole', name => {
   expect(readTitle(name).show).toEqual({artist: name, acts: []});
@@ -47,6 +49,10 @@ test.each([
   'AUSVERKAUFT | Low',
   'SOLD OUT! Low',
   'Entradas Low',
+  'Daybreak Tour: Low',
+  'Low Performs Hey Daybreak',
+  "Low 'Hey Daybreak' 10 Year Anniversary Tour",
+  'Cellar Nights Vol. 3: Low',
   'Low en concert à Caen • Le Phare Club',
   'Low plays Vega',
   'Rooftop Sessions: Low',
@@ -63,6 +69,8 @@ test.each([
   'Low with special guests Pom Poko, Iron and Wine',
   'Low (with Pom Poko, Iron and Wine)',
   'Low @ Vega w/ Pom Poko / Iron and Wine',
+  'Low (+ Pom Poko, Iron and Wine)',
+  'Low, Pom Poko, & Iron and Wine',
   'Low wsg Pom Poko, Iron and Wine',
 ])('finds the support acts in "%s"', title => {
   expect(readTitle(title).show.acts.map(act => act.name)).toEqual([
@@ -107,5 +115,12 @@ test.each(['Corn Hall: Low', 'Low at the Corny'])(
   'at the Corn Hall, the artist of "%s" is Low',
   title => {
     expect(readTitle(title, 'Corn Hall').show.artist).toBe('Low');
+  },
+);
+
+test.each(['Low: an hour filled with old songs', 'Low + Band'])(
+  '"%s" names no support act',
+  title => {
+    expect(readTitle(title).show.acts).toEqual([]);
   },
 );

@@ -26,7 +26,9 @@ export interface Title {
 
 const EMOJI = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D/gu;
 export const PRESENTS =
-  /(?:^| )(?:proudly )?(?:presents?|welcomes|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:))(?:[:.… ]+|$)/i;
+  /(?:^| )(?:proudly )?(?:presents|(?<!^the \S+ )present|welcomes|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:)|(?<=\| )an evening with)(?:[:.… ]+|$)/i;
+/** The "with" of a subtitle such as "an hour filled with songs and stories" brings in no act. */
+const PROSE = /^\p{Ll}+ \p{Ll}/u;
 const QUOTED = /^["“„«] ?([^"“”«»]+?) ?["“”»]$/;
 const AND_OTHERS = new RegExp(` (?:&|and|und|et|y) ${UNNAMED_ACTS}$`, 'i');
 /** In a note to oneself such as "Low gig with Ana", a first name is company and not a support act. */
@@ -54,7 +56,8 @@ export function readTitle(text: string, knownVenue?: string): Title {
 
   const mark = findSupportMark(billing);
   const headline = mark?.index ? billing.slice(0, mark.index) : billing;
-  const support = mark?.index ? billing.slice(mark.index + mark[0].length) : '';
+  const rest = mark?.index ? billing.slice(mark.index + mark[0].length) : '';
+  const support = SUBTITLE.test(headline) && PROSE.test(rest) ? '' : rest;
   const name = withoutTourName(trimMarks(headline.replace(ASIDE, ''))).replace(
     AND_OTHERS,
     '',

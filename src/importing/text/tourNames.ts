@@ -11,10 +11,11 @@ const TRAILING_TOUR = new RegExp(
   String.raw`(?<! (?:and|of|in|on|to|for|[&+])) ${THE_TOUR}`,
   'i',
 );
+const TOUR_THEN_ACT = new RegExp(`^[^:–-]+(?<! ${TOUR_REACH}) tour: `, 'i');
 /** In "ARTIST Long Way Tour", the capitals end where the act does. */
 const LEADING_CAPITALS = /^\P{Ll}*\p{Lu}{3}(?= \p{Lu}\p{Ll})/u;
 
-export function isOnlyTour(text: string): boolean {
+function isOnlyTour(text: string): boolean {
   return ONLY_TOUR.test(text) && !SUBTITLE.test(text);
 }
 
@@ -31,7 +32,11 @@ export function isNamedTour(text: string): boolean {
 /** The part of a headline that names who plays. */
 export function withoutTourName(headline: string): string {
   const [first = '', second] = headline.split(SUBTITLE).map(trimMarks);
-  if (second && isOnlyTour(first) && !TOUR.test(second)) {
+  if (
+    second &&
+    !TOUR.test(second) &&
+    (isOnlyTour(first) || TOUR_THEN_ACT.test(headline))
+  ) {
     return second;
   }
   if (!ENDS_IN_TOUR.test(first)) {

@@ -77,6 +77,7 @@ test.each(['MAR\n12', '12\nMar\n2027', 'Fri 12 Mar - Sat 13 Mar 2027'])(
 
 test.each([
   'Doors:18:30',
+  '6:30 PM – Doors 8 PM – Show',
   'Doors: 12/03/2027 18:30',
   'Einlass 12.03.2027, 18:30',
   'DOORS TICKET HOLDER\n18:30 Ana Ruiz',
