@@ -13,6 +13,7 @@ import {
   EVERYDAY,
   HOUSE_NIGHT,
   MUSIC_CATEGORY,
+  ONLINE_MEETING,
   OTHER_CATEGORY,
   OTHER_OUTING,
   PARKING,
@@ -106,6 +107,10 @@ function isDaytime({start}: CalendarEvent): boolean {
   return time > '05:00' && time < '16:00';
 }
 
+function isMorning({start}: CalendarEvent): boolean {
+  return /T(?:0[7-9]|1[01]):/.test(start);
+}
+
 /** "Low concert" does, and "Lift to the concert hall" does not. */
 function namesItsAct(title: string): boolean {
   return !SHOW_WORD.test(readTitle(title).show.artist ?? '');
@@ -118,7 +123,12 @@ function weighSigns(
   const {title, notes, location, organizer} = event;
   const seller = findSeller(textOf(event));
   if (seller && !seller.sellsAnything) {
-    return {group: 'new', reason: `Mentions ${seller.name}`};
+    // A morning entry with no place is more often about buying the tickets.
+    const isReminder = location === '' && isMorning(event);
+    return {
+      group: isReminder ? 'maybe' : 'new',
+      reason: `Mentions ${seller.name}`,
+    };
   }
   if (SHOW.test(organizer) || MUSIC_CATEGORY.test(organizer)) {
     return {group: 'new', reason: 'Is listed among concerts'};
@@ -201,6 +211,7 @@ function isSomethingElse(event: CalendarEvent, known: KnownNames): boolean {
   return (
     (isSport && !isMusic) ||
     isSaleReminder ||
+    ONLINE_MEETING.test(location) ||
     TRAVEL.test(title) ||
     PARKING.test(title)
   );

@@ -1,5 +1,3 @@
-import {memoize} from 'es-toolkit/function';
-import {attempt} from 'es-toolkit/util';
 import ICAL from 'ical.js';
 import {joinKnown} from '../../domain/words';
 import type {CalendarEvent} from '../../services/calendar';
@@ -26,7 +24,7 @@ export function parseIcs(text: string): CalendarEvent[] {
 }
 
 function eventsOf(calendar: Component): CalendarEvent[] {
-  const zone = textOf(calendar, 'x-wr-timezone');
+  const zone = zoneOf(calendar);
   const events = calendar.getAllSubcomponents('vevent');
   checkRowCount(events.length);
   return events.map((event, index) => ({
@@ -63,6 +61,15 @@ function eventsOf(calendar: Component): CalendarEvent[] {
   }));
 }
 
+/** A calendar that names no zone of its own may still define just one. */
+function zoneOf(calendar: Component): string {
+  const [defined, another] = calendar.getAllSubcomponents('vtimezone');
+  return (
+    textOf(calendar, 'x-wr-timezone') ||
+    (defined && !another ? textOf(defined, 'tzid') : '')
+  );
+}
+
 function textOf(component: Component, property: string): string {
   return String(component.getFirstPropertyValue(property) ?? '');
 }
@@ -72,29 +79,6 @@ function wallClockOf(start: string, zone: string): string {
   if (!start.endsWith('Z')) {
     return start.slice(0, 'yyyy-mm-ddThh:mm'.length);
   }
-  const parts = zone && clockIn(zone)?.formatToParts(new Date(start));
-  if (!parts) {
-    const {date, time} = readTimestamp(start);
-    return `${date}T${time}`;
-  }
-  const {year, month, day, hour, minute} = Object.fromEntries(
-    parts.map(({type, value}) => [type, value]),
-  );
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  const {date, time} = readTimestamp(start, zone);
+  return `${date}T${time}`;
 }
-
-/** Null for a zone that the phone does not know. */
-const clockIn = memoize(
-  (timeZone: string) =>
-    attempt(
-      () =>
-        new Intl.DateTimeFormat('en-GB', {
-          timeZone,
-          year: 'numeric',
-          month: '2-digit',
-          day: '2-digit',
-          hour: '2-digit',
-          minute: '2-digit',
-        }),
-    )[1],
-);

@@ -30,6 +30,7 @@ test.each([
     'a game between two cities',
     {title: 'Denver Otters at Boston Pilots', organizer: 'AXS'},
   ],
+  ['a call', {title: 'AXS', location: 'Zoom'}],
   ['travel', {title: 'Train to Leeds', notes: 'AXS tickets'}],
   [
     'a presale',
@@ -61,6 +62,10 @@ const ics = (lines, calendarLines = '') =>
 
 test.each([
   ['DTSTART:20270312', ''],
+  [
+    'DTSTART:20270311T200000Z',
+    'BEGIN:VTIMEZONE\nTZID:Asia/Tokyo\nEND:VTIMEZONE\n',
+  ],
   ['DTSTART;TZID=Asia/Tokyo:20270312T010000', ''],
   ['DTSTART:20270313T040000Z', ''],
   ['DTSTART:20270311T200000Z', 'X-WR-TIMEZONE:Asia/Tokyo\n'],
@@ -151,4 +156,16 @@ test('a blurb that starts with "With" names no support act', async () => {
   });
 
   expect(show.acts).toBeUndefined();
+});
+
+test('a seller on a morning with no place is a maybe', async () => {
+  expect(
+    await judge({start: '2026-05-01T09:00', notes: 'axs.com'}),
+  ).toMatchObject({group: 'maybe'});
+});
+
+test('the venue can be a line of the notes', async () => {
+  const {show} = await judge({notes: 'Corn Hall, Dayton, OH\naxs.com'});
+
+  expect(show.venue).toMatchObject({name: 'Corn Hall', city: 'Dayton'});
 });

@@ -19,7 +19,9 @@ import {findTicketPrice} from '../text/ticketPrice';
 import {findDoorsTime} from '../text/times';
 import {readTimestamp} from '../text/timestamps';
 import {readTitle} from '../text/titles';
+import {isName} from '../ticket/lineKinds';
 import {inlineLabel} from '../ticket/pairLabels';
+import {cityEnding, isKnownCity} from '../words/cities';
 import {VENUE_WORD} from '../words/places';
 import {judgeEvent, type KnownNames} from './judgeEvent';
 
@@ -83,10 +85,28 @@ function showOf(event: CalendarEvent, {currency}: ReadContext): FoundShow {
         readLocation(noted('venue')),
         besideVenue(location, title.place),
         title.place,
+        location.name
+          ? {city: cityEnding(location.name)}
+          : venueAmong(sentences),
       ),
       doorsTime: findDoorsTime([...sentences, event.title].join('\n')),
     },
     findTicketPrice(sentences, currency),
+  );
+}
+
+/** A line of the notes that is plainly a venue and its city. */
+function venueAmong(sentences: string[]): Place {
+  return (
+    sentences
+      .filter(
+        text =>
+          VENUE_WORD.test(text) && isName({text}) && !/ (?:at|@) /.test(text),
+      )
+      .map(readLocation)
+      .find(
+        ({name, city = '', country}) => name && (country || isKnownCity(city)),
+      ) ?? {}
   );
 }
 

@@ -97,6 +97,7 @@ const VAGUE_HEADINGS: [Column, RegExp][] = [
   ['artist', EVENT_HEADING],
   ['venue', VAGUE_PLACE],
   ['city', VAGUE_PLACE],
+  ['city', wholeText(`(?:venue )?address, adresse, direccion, adres`)],
   [
     'price',
     wholeText(`(?:order )?tota+l, amount, gesamt(?:preis)?, montant, importe`),

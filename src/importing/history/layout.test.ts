@@ -48,6 +48,24 @@ test('an artist’s cell can hold the support and the venue', async () => {
   });
 });
 
+test('a ditto mark repeats the cell above', async () => {
+  expect(
+    (await lastShowIn('Date,Artist,Venue\n2017,Ash,Vega\n2018,Low,〃')).venue,
+  ).toBe('Vega');
+});
+
+test('a year on a row of its own completes the dates below', async () => {
+  expect((await lastShowIn('Date,Artist\n2018,\n13 Feb,Low')).date).toBe(
+    '2018-02-13',
+  );
+});
+
+test('a slash with no spaces parts two names', async () => {
+  expect((await lastShowIn('Date,Artist\n2018,Low/Ash')).support).toEqual([
+    'Ash',
+  ]);
+});
+
 test('a ditto mark is not a venue', async () => {
   expect(
     (await lastShowIn('Date,Artist,Venue\n2018,Low,〃')).venue,

@@ -32,6 +32,7 @@ const HEADLINE_ROLE = wholeText(
 /** A cell is taken as it is written, unless it has a mark that no name holds. */
 const BILLING_MARK =
   / @ |[ (]w\/|[ (]support:|\(with | special guests?\b|(?: [-–]|:) .{0,80}\btour\b/i;
+const NIGHT_OF_RUN = /^(?:night|day|show) \d$/i;
 /** Two single words around a plus are a duo. */
 const DUO = /^\S+ \+ \S+$/;
 
@@ -40,7 +41,7 @@ export function readBill(cells: BillCells, habits: Habits): Bill {
   const [aside = '', remark = ''] = / \(([^()]{1,60})\)$/.exec(cell) ?? [];
   const isMarkedSupport = SUPPORT_ROLE.test(remark);
   const written =
-    isMarkedSupport || HEADLINE_ROLE.test(remark)
+    isMarkedSupport || HEADLINE_ROLE.test(remark) || NIGHT_OF_RUN.test(remark)
       ? cell.replace(aside, '')
       : cell;
   const title =
@@ -89,7 +90,7 @@ function plainSeparatorIn(cell: string): RegExp | undefined {
   if (isCommaList(cell)) {
     return /, (?:and |& )?/;
   }
-  return cell.includes(' + ') && !DUO.test(cell) ? BETWEEN_ACTS : undefined;
+  return DUO.test(cell) ? undefined : BETWEEN_ACTS;
 }
 
 export function splitList(

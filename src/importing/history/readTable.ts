@@ -1,13 +1,16 @@
-import {decodeHTMLStrict} from 'entities';
 import {compact} from 'es-toolkit/array';
 import {memoize} from 'es-toolkit/function';
 import type {Candidate, ReadContext} from '../found';
 import {mapInSlices} from '../../domain/mapInSlices';
-import {readCity, readLocation, type Place} from '../text/places';
+import {
+  readCity,
+  readLocation,
+  readVenueField,
+  type Place,
+} from '../text/places';
 import {wholeText} from '../words/patterns';
 import {isKnownCity} from '../words/cities';
 import {readDateCells} from './cellDates';
-import {canRepeat} from './columns';
 import {groupRows} from './groupRows';
 import {findHabits, type Habits} from './habits';
 import type {Layout} from './layout';
@@ -18,11 +21,11 @@ import {
   type Cells,
   type HistoryRow,
 } from './readRow';
+import {createCellReader} from './rowCells';
 
 const TOTALS = wholeText(
   `(?:grand |sub)?tota+ls?(?: \\w+)?:?, sum(?:me)?:?, gesamt:?, average, 合計`,
 );
-const BLANK = wholeText(`[-–—?"〃]+, #?n/a, null, none, unknown, tb[acd]`);
 
 /** Every row that holds anything ends up in exactly one candidate. */
 export async function readTable(
@@ -51,6 +54,7 @@ export async function readTable(
     venue: memoize((text: string) => readVenueCell(text, habits)),
   };
 
+  const cellsOfNextRow = createCellReader(layout);
   const rows = await mapInSlices(
     [...table.entries()].slice(layout.headerIndex + 1),
     ([index, texts]): HistoryRow | undefined => {
@@ -58,12 +62,7 @@ export async function readTable(
       if (!texts.some(text => text.trim())) {
         return undefined;
       }
-      const row = readRow(
-        number,
-        cellsByColumn(texts, layout),
-        habits,
-        readers,
-      );
+      const row = readRow(number, cellsOfNextRow(texts), habits, readers);
       if (header && texts.slice(headingCount).some(text => text.trim())) {
         return {
           number,
@@ -78,31 +77,6 @@ export async function readTable(
     },
   );
   return groupRows(compact(rows));
-}
-
-function cellsByColumn(texts: string[], {columns}: Layout): Cells {
-  const cells: Cells = {};
-  columns.forEach((column, index) => {
-    const text = texts[index]?.trim();
-    if (column && text && !BLANK.test(text)) {
-      const cell = decodeHTMLStrict(
-        column === 'notes' ? text : withoutLinks(text),
-      ).replaceAll('\u00A0', ' ');
-      const earlier = cells[column];
-      cells[column] =
-        earlier && canRepeat(column)
-          ? `${earlier}\n${cell}`
-          : (earlier ?? cell);
-    }
-  });
-  return cells;
-}
-
-/** Note-taking apps export a linked name as "Name (address)" or "[Name](address)". */
-function withoutLinks(text: string): string {
-  return text.includes('(http')
-    ? text.replace(/[\] ]\(https?:[^()]*\)|\[/g, '')
-    : text;
 }
 
 function isTotals(texts: string[]): boolean {
@@ -123,12 +97,7 @@ function whyNotAShow(
   return show.artist ? undefined : 'Has no artist and no date';
 }
 
-/** A venue's name may hold a comma, so the cell is split only if it plainly ends in a city. */
 function readVenueCell(text: string, {venuesHaveCities}: Habits): Place {
-  const place = readLocation(text);
-  return place.name &&
-    place.city &&
-    (venuesHaveCities || place.country || isKnownCity(place.city))
-    ? place
-    : {name: text};
+  const place = venuesHaveCities ? readLocation(text) : {};
+  return place.name && place.city ? place : readVenueField(text);
 }

@@ -1,7 +1,8 @@
 import {words} from 'es-toolkit/string';
+import type {Day} from '../../domain/dates';
 import {joinKnown} from '../../domain/words';
 import type {ReadContext} from '../found';
-import {findDate, WEEKDAY} from '../text/dates';
+import {dayFrom, findDate, WEEKDAY} from '../text/dates';
 import {readPlace} from '../text/places';
 import {cleanLines} from '../text/plainText';
 import {hasMoney} from '../text/prices';
@@ -13,6 +14,7 @@ import {TOTAL} from '../words/priceWords';
 import {OTHER_DATE} from '../words/ticketPhrases';
 import type {PassField} from './openPass';
 
+const CUT_SHORT = /\.\.\.$/;
 const SMALL_PRINT = /^(?:id|code|number|url|terms|policy)$/i;
 
 /** Keys are the issuer's own, but one such as "venue-name" still tells what an unlabelled field holds. */
@@ -38,8 +40,40 @@ function labelOf({
   return leadingLabel(label) ?? (isShowName ? 'event' : fromKey);
 }
 
-/** A pass's field as the lines of a printed ticket. */
-export function linesOf(field: PassField, {today}: ReadContext): Line[] {
+/** A pass as the lines of a printed ticket. Once the front has a date, those in the small print are deadlines. */
+export function linesOfPass(
+  frontFields: PassField[],
+  backFields: PassField[],
+  context: ReadContext,
+): Line[] {
+  const front = frontFields.flatMap(field => linesOf(field, context));
+  const isDated = front.some(line => line.date);
+  const back = backFields
+    .flatMap(field => linesOf(field, context))
+    .map(line =>
+      isDated && line.date && !line.label
+        ? {text: line.text, label: 'other' as const}
+        : line,
+    );
+  return [...front, ...back].filter(line => !CUT_SHORT.test(line.text));
+}
+
+/** The pass's own timestamp settles whether a printed date has its day or its month first. */
+export function inOrderOf(relevantDay: Day | undefined, line: Line): Line {
+  const parts =
+    relevantDay &&
+    Object.values(line.date?.readings ?? {}).find(
+      reading => dayFrom(reading) === relevantDay,
+    );
+  return line.date && parts
+    ? {
+        ...line,
+        date: {...line.date, readings: {dayFirst: parts, monthFirst: parts}},
+      }
+    : line;
+}
+
+function linesOf(field: PassField, {today}: ReadContext): Line[] {
   const label = labelOf(field);
   const {date, time} = readTimestamp(field.value);
   const texts = date

@@ -18,7 +18,7 @@ const semanticsSchema = z.object({
     }),
   ),
   eventStartDate: looseText,
-  eventStartDateInfo: maybe(z.object({date: looseText})),
+  eventStartDateInfo: maybe(z.object({date: looseText, timeZone: looseText})),
   venueDoorsOpenDate: looseText,
   totalPrice: maybe(z.object({amount: looseText, currencyCode: looseText})),
 });

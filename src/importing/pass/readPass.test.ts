@@ -128,3 +128,38 @@ test('a venue can be the label of its city', () => {
     city: 'Dayton',
   });
 });
+
+test('the performer that the event is named after is the artist', () => {
+  const semantics = {eventName: 'Low Live', performerNames: ['Ash', 'Low']};
+
+  expect(showIn({eventTicket: {}, semantics}).artist).toBe('Low');
+});
+
+test('a start in UTC is moved to the pass’s zone', () => {
+  const eventStartDateInfo = {
+    date: '2027-03-11T20:00:00Z',
+    timeZone: 'Asia/Tokyo',
+  };
+
+  expect(showIn({eventTicket: {}, semantics: {eventStartDateInfo}}).date).toBe(
+    '2027-03-12',
+  );
+});
+
+test('the relevant date settles the order of day and month', () => {
+  expect(
+    showIn({
+      relevantDate: '2027-03-12T20:00-05:00',
+      eventTicket: withFields({label: 'Date', value: '03/12/2027'}),
+    }).date,
+  ).toBe('2027-03-12');
+});
+
+test('a date in the small print is not the show’s', () => {
+  const eventTicket = {
+    ...withFields({label: 'Date', value: '12/03/2027'}),
+    backFields: [{value: 'Swaps open on Friday 5 March 2027 10:00'}],
+  };
+
+  expect(showIn({eventTicket}).date).toBe('2027-03-12');
+});

@@ -5,7 +5,8 @@ import {
   type FoundShow,
   type ReadContext,
 } from '../found';
-import {readCity, venueFrom} from '../text/places';
+import {headlinerFirst} from '../text/lineUp';
+import {readCity, readVenueField, venueFrom} from '../text/places';
 import {cleanLines} from '../text/plainText';
 import {findMoney} from '../text/prices';
 import {readTimestamp} from '../text/timestamps';
@@ -16,12 +17,11 @@ import {preferringArtist} from '../ticket/pairLabels';
 import {readTicketLines} from '../ticket/readTicketText';
 import {isFixture} from '../words/sport';
 import {SHOP_TALK} from '../words/ticketPhrases';
-import {linesOf} from './fieldLines';
+import {inOrderOf, linesOfPass} from './fieldLines';
 import {describedShow, issuingVenue, withCaption} from './looseNames';
 import {openPass, type Semantics} from './openPass';
 
 const NOT_A_SHOW = /Sports|Conference|Convention|Workshop/;
-const CUT_SHORT = /\.\.\.$/;
 
 export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
   const pass = openPass(bytes, context.locale);
@@ -45,9 +45,9 @@ export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
   // A printed date wins, since the relevant date may be in UTC. That still tells the year.
   const nearShow = {...context, today: date ?? context.today};
   const lines = preferringArtist(
-    fields
-      .flatMap(field => linesOf(field, nearShow))
-      .filter(line => !CUT_SHORT.test(line.text)),
+    linesOfPass(frontFields, backFields, nearShow).map(line =>
+      inOrderOf(date, line),
+    ),
   );
   const [primary] = cleanLines(primaryFields[0]?.value ?? '');
   const hasEvent = lines.some(line => line.label === 'event');
@@ -101,9 +101,13 @@ function taggedShow(
   printed: FoundShow,
   {currency}: ReadContext,
 ): FoundShow {
-  const [artist, ...support] = tags.performerNames ?? [];
+  const [artist, ...support] = headlinerFirst(
+    tags.performerNames ?? [],
+    tags.eventName,
+  );
   const venue = venueFrom(
-    {...readCity(tags.venueRegionName ?? ''), name: tags.venueName},
+    {...readCity(tags.venueRegionName ?? ''), name: undefined},
+    readVenueField(tags.venueName ?? ''),
     {
       name: printed.venue?.name,
       city: printed.venue?.city ?? undefined,
@@ -119,7 +123,10 @@ function taggedShow(
       type: tags.eventType === 'PKEventTypeMovie' ? 'screening' : undefined,
       venue: venue && {...venue, lat, lng},
       date: tagsDate(tags, printed),
-      doorsTime: readTimestamp(tags.venueDoorsOpenDate).time,
+      doorsTime: readTimestamp(
+        tags.venueDoorsOpenDate,
+        tags.eventStartDateInfo?.timeZone,
+      ).time,
       ...findMoney(
         `${tags.totalPrice?.amount} ${tags.totalPrice?.currencyCode}`,
         currency,
@@ -133,5 +140,5 @@ function tagsDate(tags: Semantics, printed: FoundShow): string | undefined {
   const start = tags.eventStartDateInfo?.date ?? tags.eventStartDate;
   return start?.endsWith('Z') && printed.date
     ? printed.date
-    : readTimestamp(start).date;
+    : readTimestamp(start, tags.eventStartDateInfo?.timeZone).date;
 }

@@ -1,3 +1,5 @@
+import {partition} from 'es-toolkit/array';
+import {matchKey} from '../../domain/names';
 import {anyOf, trimMarks, wholeText} from '../words/patterns';
 import {calmCapitals} from './capitals';
 
@@ -20,7 +22,8 @@ export const NOBODY = wholeText(
 );
 
 /** After a single word, "+ The" brings in a backing band. */
-export const BETWEEN_ACTS = / \/\/? | \+ (?!the (?<=^\S+ \+ the ))/i;
+export const BETWEEN_ACTS =
+  / \/\/? |(?<=\p{Ll}{2})\/ ?(?=\p{Lu})| \+ (?!(?:[Tt]he|THE) (?<=^\S+ \+ ...\s))/u;
 const SURNAMES = /^(?:[^ ,]+, )+[^ ,]+,? (?:&|and) \S+$/;
 /** Not before a backing band, as in "& the Waves" or "& Sons". */
 const AND = new RegExp(
@@ -68,4 +71,14 @@ export function findSupportMark(text: string): RegExpExecArray | null {
 /** Three or more names. A band with commas in its name has only one, or is a row of surnames. */
 export function isCommaList(text: string): boolean {
   return text.split(', ').length > 2 && !SURNAMES.test(text);
+}
+
+/** A list of performers can be in any order, so the one that the event is named after goes first. */
+export function headlinerFirst(
+  performers: string[],
+  eventName: string = '',
+): string[] {
+  const isNamed = (name: string): boolean =>
+    matchKey(eventName).startsWith(matchKey(name));
+  return partition(performers, isNamed).flat();
 }

@@ -1,14 +1,20 @@
 import {matchKey} from '../../domain/names';
 import {isKnownCity} from '../words/cities';
+import {anyOf} from '../words/patterns';
 import {VENUE_WORD} from '../words/places';
-import {TOUR} from '../words/topics';
+import {SHOW_WORDS, TOUR} from '../words/topics';
 import {ASIDE, SUPPORT} from './lineUp';
-import {readPlace, type Place} from './places';
+import {readLocation, readPlace, type Place} from './places';
 
 const AT =
   / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in der|in de|in|au|à|en) |(?:plays|is playing)(?: at)? )|[@＠](?=[^ -~])/g;
 /** The first "at" of "Artist at The Dome at Castle Park". */
 const AT_PART_OF_VENUE = / at (?=\p{Lu}[^-–—:,]+ at \p{Lu})/gu;
+
+const TOWN_ENDING = new RegExp(
+  ` ${anyOf(`in, à, en, ${SHOW_WORDS}`)} (?!(?:in|à|en) )([^ ]+(?: [^ ]+)?)$`,
+  'i',
+);
 
 const ENDS_BAND_NAME = /^(?:work|last|night|dawn|sea|heart|war|the disco)\b/i;
 
@@ -24,7 +30,7 @@ export function splitOffPlace(
   ];
   for (const {0: mark, index} of marks) {
     const tail = title.slice(index + mark.length);
-    const place = readPlace(tail.replace(ASIDE, ''));
+    const place = readLocation(tail.replace(ASIDE, ''));
     if (isPlaceOfShow(mark, place, knownVenue)) {
       // Support acts can follow the venue too.
       const support = SUPPORT.exec(tail);
@@ -39,7 +45,7 @@ export function splitOffPlace(
           });
     }
   }
-  return {billing: title, place: {}};
+  return splitOffTown(title, {});
 }
 
 /** The town can come before the venue: "Artist in Leeds - The Mill". */
@@ -47,8 +53,7 @@ function splitOffTown(
   billing: string,
   place: Place,
 ): {billing: string; place: Place} {
-  const [ending = '', town = ''] =
-    / (?:in|à|en) ([^ ]+(?: [^ ]+)?)$/.exec(billing) ?? [];
+  const [ending = '', town = ''] = TOWN_ENDING.exec(billing) ?? [];
   return isKnownCity(town)
     ? {
         billing: billing.slice(0, -ending.length),

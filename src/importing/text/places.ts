@@ -100,12 +100,20 @@ export function readLocation(text: string): Place {
 export function readVenue(written: string): Place {
   const text = written
     .replace(/^the (?=\p{Lu})/u, '')
-    .replace(/ in (?=\p{Lu}\S+(?: \p{Lu}\S+)?(?:,|$))/u, ', ');
+    .replace(/ (?:in|te) (?=\p{Lu}\S+(?: \p{Lu}\S+)?(?:,|$))/u, ', ');
   const place = readLocation(text);
   const {name, city = '', country} = place;
   return !name && city && text.startsWith(city) && !isKnownCity(city)
     ? {name: city, country}
     : place;
+}
+
+/** A venue's name may hold a comma, so a field meant for it is split only if it plainly ends in a city. */
+export function readVenueField(text: string): Place {
+  const place = readLocation(text);
+  return place.name && place.city && (place.country || isKnownCity(place.city))
+    ? place
+    : {name: text};
 }
 
 /** Reads text that is known to name a city, with or without a street, a region and a country. */

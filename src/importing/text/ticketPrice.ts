@@ -17,7 +17,8 @@ interface Charge {
   words: string;
 }
 
-const FEES_INCLUDED = /\(.*?\)|\b(?:in[ck]l|inc\b|dont|plus\b|zzgl).*|\+.*/gi;
+const FEES_INCLUDED =
+  /\(.*?\)|(?<=. )(?:in[ck]l|inc\b|dont|plus\b|zzgl).*|\+.*/gi;
 const QUANTITIES = [
   /(?:qty|quantity|anzahl|quantité|cantidad|aantal|admits?):? ?(\d\d?)(?![.,]?\d)/i,
   /(?<![\d.,])(\d\d?) ?[x×](?![a-z])/i,

@@ -3,7 +3,7 @@ import {DOORS} from '../words/labels';
 import {anyOf, WORD_EDGE} from '../words/patterns';
 
 const TWELVE_HOUR = String.raw`\d{1,2}(?:[:.]\d\d){0,2} ?[ap]\.?m\b\.?`;
-const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hrs|h)\b`;
+const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hrs|h|u)\b`;
 const TWENTY_FOUR_HOUR = String.raw`\d{1,2}[:hu時]\d\d(?::\d\d)?(?!\d)`;
 const TIME = String.raw`(?<!\d:?)(?:${TWELVE_HOUR}|${WITH_UNIT}|${TWENTY_FOUR_HOUR})`;
 const NUMERIC_DATE = String.raw`\d\d?[./-]\d\d?[./-]\d{2,4}\b`;

@@ -24,7 +24,8 @@ export interface Title {
   place: Place;
 }
 
-const EMOJI = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D/gu;
+const DECORATION =
+  /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D|(?<=\p{L})!{2,}/gu;
 export const PRESENTS =
   /(?:^| )(?:proudly )?(?:presents|(?<!^the \S+ )present|welcomes|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:)|(?<=\| )an evening with)(?:[:.… ]+|$)/i;
 /** The "with" of a subtitle such as "an hour filled with songs and stories" brings in no act. */
@@ -46,7 +47,7 @@ export function looksLikeBilling(text: string): boolean {
 /** Takes the artist and the support acts out of an event's name, leaving the promoter, the tour and the small print. */
 export function readTitle(text: string, knownVenue?: string): Title {
   const whole = withoutHost(
-    tidyName(text.slice(0, MAX_LINE_LENGTH).replace(EMOJI, ' ')),
+    tidyName(text.slice(0, MAX_LINE_LENGTH).replace(DECORATION, ' ')),
     knownVenue,
   ).replace(PREFIX, '');
   const {billing, place} = splitOffPlace(

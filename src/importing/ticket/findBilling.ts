@@ -1,7 +1,7 @@
 import {minBy} from 'es-toolkit/array';
 import {matchKey} from '../../domain/names';
 import {looksLikeBilling, readTitle} from '../text/titles';
-import {TOUR} from '../words/topics';
+import {SIGHT, TOUR} from '../words/topics';
 import type {Line} from './labelLines';
 import {
   distance,
@@ -42,8 +42,12 @@ export function findBilling(
 
   const stated = statedTitle(lines, date);
   const printed = stated && names.find(line => repeats(line, stated));
+  const places = lines.filter(
+    line => line.label === 'venue' && !isSentence(line),
+  );
   const venue =
-    lines.find(line => line.label === 'venue' && !isSentence(line)) ??
+    places.find(line => !isAddress(line)) ??
+    places[0] ??
     likeliestVenue(
       names.filter(line => line !== printed),
       date,
@@ -103,6 +107,9 @@ function isCredibleAlone(
   title: PlacedLine | undefined,
   block: Line[],
 ): boolean {
+  if (SIGHT.test(title?.text ?? '')) {
+    return false;
+  }
   const isBareNote = title?.position === 0 && block.length <= 3;
   return (
     isBareNote ||

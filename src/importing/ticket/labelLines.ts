@@ -33,6 +33,9 @@ const DATE_TILE = /^(?:\p{L}{3,4}\n\d\d?|\d\d?\n\p{L}{3,4})(?:\n20\d\d)?$/gmu;
 /** Of a sentence that goes on after its date, the words that lead up to a name, and the sentences that follow. */
 const PROSE = /^(?:\p{Ll}+ )+(?=\p{Lu})|(?<=\p{Ll}{3}\.) .*/gu;
 
+/** A price or a doors time, in a row of cells that has the venue too. */
+const BEFORE_FIGURES = / \| (?=[^|]*\d)/;
+
 const SOON = /^(?:tonight|today|tomorrow|(?:this|next) \w+day)\b/i;
 
 export function labelLines(texts: string[], today: Day): Line[] {
@@ -105,13 +108,11 @@ function splitSentence(line: Line, today: Day): Line[] {
   return [
     nameLine(opening.endsWith(':') ? '' : trimMarks(opening)),
     dateLine,
-    {
-      text: trimMarks(
-        withoutTimes(after)
-          .replace(AFTER_DATE, '')
-          .replace(PROSE, '')
-          .replace(LEAD_OUT, ''),
-      ),
-    },
+    ...withoutTimes(after)
+      .replace(AFTER_DATE, '')
+      .replace(PROSE, '')
+      .replace(LEAD_OUT, '')
+      .split(BEFORE_FIGURES)
+      .map(part => ({text: trimMarks(part)})),
   ].filter(part => part.text !== '');
 }

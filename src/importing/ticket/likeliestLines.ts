@@ -58,6 +58,7 @@ export function likeliestVenue(
       pointsIf(VENUE_WORD.test(name) && line !== heading, 3) +
       pointsIf(country !== undefined || hasCity, 4) +
       pointsIf(line !== first && NAME_THEN_TOWN.test(line.text), 1) +
+      pointsIf(BUILDING.test(name) && isKnownCity(line.above?.text ?? ''), 2) +
       pointsIf(isAddress(line.below), 4) -
       distance(line, date) / 4
     );

@@ -1,5 +1,6 @@
 import {hasPostcode} from '../text/addressParts';
-import {readSupportLine} from '../text/lineUp';
+import {ANY_WEEKDAY} from '../text/dates';
+import {readSupportLine, splitActs} from '../text/lineUp';
 import {readPlace} from '../text/places';
 import {hasMoney} from '../text/prices';
 import {findDoorsTime, findTime} from '../text/times';
@@ -7,18 +8,21 @@ import {PRESENTS} from '../text/titles';
 import {leadingLabel} from '../words/labels';
 import {STREET_WORD, VENUE_WORD} from '../words/places';
 import {findSeller} from '../words/sellers';
-import {BUTTONS, GREETING, SHOP_TALK} from '../words/ticketPhrases';
+import {BUTTONS, GREETING, HELP_DESK, SHOP_TALK} from '../words/ticketPhrases';
 import type {Line} from './labelLines';
 
-const SENTENCE = /\S+ \S+ \p{Ll}\S*[.!]$|(?:(?:^| )\p{Ll}+){5}/u;
+const SENTENCE =
+  /\S+ \S+ \p{Ll}\S*[.!]$|(?: \p{Ll}+){3} \S+\.$|(?:(?:^| )\p{Ll}+){5}/u;
 
 const NOT_NAMES = Object.values({
-  serialNumber: /^[^,]*(?:\d{5}|\d-\d{3})/,
+  serialNumber: /^[^,]*(?:\d{6}|\d{5}(?! \p{Lu}\p{L})|\d-\d{3})/u,
   labelledCode: /: (?=[A-Z-]*\d)(?=[\d-]*[A-Z])[A-Z\d-]{5,}$/,
   linkOrSymbol: /[#©=<>_%]|\S@\S|www\.|^[a-z]+\.[a-z]{2}$|\.com\b(?! [A-Z])/,
   counter: /^\d+(?: ?(?:\/|of|von|sur|de|van) ?\d+)?$/,
   ageLimit: /^(?:ages? |over )?\d\d ?(?:\+|s\b|and (?:over|up))/i,
   strayLetters: /^[^\p{L}\p{N}]*[a-z]{1,2}[^\p{L}\p{N}]*$/u,
+  brokenIcons: /^(?:\S\S? )+\S\S?$|^\p{Ll}\p{Lu}$/u,
+  shortWeekday: new RegExp(`^(?=.{2,4}$)${ANY_WEEKDAY}\\.?$`, 'i'),
   aside: /^\(.*\)$/,
   unfinishedSentence: /[,:?。]$/,
   sentence: SENTENCE,
@@ -71,7 +75,11 @@ export function isSupport(line: Line | undefined): boolean {
 /** A street or a city, with no venue's name. */
 export function isAddress(line: Line | undefined): boolean {
   if (!line || line.label || line.date) {
-    return line?.label === 'address' || line?.label === 'city';
+    return (
+      line?.label === 'address' ||
+      line?.label === 'city' ||
+      (line?.label === 'venue' && !readPlace(line.text).name)
+    );
   }
   const {name, city} = readPlace(line.text);
   if (!name) {
@@ -81,4 +89,14 @@ export function isAddress(line: Line | undefined): boolean {
     /^\d+\w? /.test(name) ||
     (hasPostcode(line.text) && (/\d/.test(name) || STREET_WORD.test(name)));
   return isStreet && city !== undefined && !VENUE_WORD.test(name);
+}
+
+/** The support acts that a line names. */
+export function actsOf({label, text, date}: Line): string[] {
+  if (label === 'support') {
+    return HELP_DESK.test(text) ? [] : splitActs(text);
+  }
+  return label || date || /\p{Ll}{3}[.!]$|\d[.,]\d\d/u.test(text)
+    ? []
+    : (readSupportLine(text) ?? []);
 }

@@ -22,6 +22,8 @@ export function pairLabels(texts: string[]): Pair[] {
     if (alone) {
       waiting = isInRowOfLabels ? [...waiting, alone] : [alone];
       headings = waiting;
+    } else if (isSecondLineOfCell(waiting, lines.at(-1), text)) {
+      lines.push({text, label: 'other'});
     } else {
       const inline = inlineLabel(text);
       const fitting = inline
@@ -53,6 +55,15 @@ export function preferringArtist<Item extends {label?: string}>(
           line.label === 'artist' ? {...line, label: 'event'} : line,
         )
     : lines;
+}
+
+/** In a table, the event's cell can hold its tour too, above the date that is due next. */
+function isSecondLineOfCell(
+  [next]: Label[],
+  previous: Pair | undefined,
+  text: string,
+): boolean {
+  return next === 'date' && previous?.label === 'event' && !canHold(next, text);
 }
 
 function isAnotherShow(headings: Label[], following: string[]): boolean {

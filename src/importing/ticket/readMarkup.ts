@@ -7,6 +7,7 @@ import {z} from 'zod';
 import {countryNamed} from '../../domain/countries';
 import {isCurrency} from '../../domain/money';
 import {firstKnown, supportActs, type FoundShow} from '../found';
+import {headlinerFirst} from '../text/lineUp';
 import {readPlace, venueFrom, type Place} from '../text/places';
 import {priceFrom, shareOf} from '../text/prices';
 import {findTime} from '../text/times';
@@ -125,7 +126,10 @@ function showOf(reservation: Reservation): FoundShow {
     location: [place = {}],
   } = reservation.reservationFor;
   const title = readTitle(decodeHTML(name), place.name);
-  const [artist, ...support] = performer.map(act => decodeHTML(act));
+  const [artist, ...support] = headlinerFirst(
+    performer.map(act => decodeHTML(act)),
+    title.show.artist,
+  );
   return firstKnown(
     {
       artist,

@@ -36,6 +36,8 @@ test.each([
     'Hi Ana, glad you came with Us.\nLow\nCorn Hall\n12 March 2027',
   ],
   ['above an unknown town', 'Hi Ana,\nLow\nVega, Ludlow\n12 March 2027'],
+  ['under a weekday', 'MAR\n12\nFRI\nLow\nCorn Hall'],
+  ['under misread icons', 'Wy ZN\nLow\n12 March 2027\nCorn Hall'],
   ['in a bare note', 'Low\nVega\n12 March 2027'],
 ])('finds the artist %s', (_, text) => {
   expect(showIn(text).artist).toBe('Low');
@@ -48,6 +50,22 @@ test.each([
     'Vega',
   ],
   ['named after a seller', 'Low\n12 March 2027\nAXS Arena', 'AXS Arena'],
+  [
+    'with its postcode',
+    'Low\nSalle Vega - 1 rue Haute 57000 Metz\n12/03/2027',
+    'Salle Vega',
+  ],
+  ['before a price', 'Low | 12.03.2027 | Corn Hall | 25 €', 'Corn Hall'],
+  [
+    'in a table with a tour',
+    'Event\nDate\nVenue\nLow\nDaybreak\n12 March 2027\nVega',
+    'Vega',
+  ],
+  [
+    'after a city with the same label',
+    'Low\nOrt: Kiel\nSpielstätte: Vega',
+    'Vega',
+  ],
   ['after "at"', 'Low\n12 March 2027\nat Vega', 'Vega'],
   [
     'under an age limit',
@@ -100,6 +118,8 @@ test.each([
     'Your cinema tickets\nFilm\nVertigo\n12 March 2027\nRegent Theatre',
   ],
   ['a resale', 'You sold your tickets!\nLow\n12 March 2027\nCorn Hall'],
+  ['a restaurant', 'Osteria\n12 March 2027\n2 Guests, Garden Room'],
+  ['a museum', 'My tickets\nToy Museum\n12 March 2027'],
   ['a parking space', 'Parking for Low\nWembley Stadium\n12 March 2027'],
   ['a newsletter', 'Low\nUsher Hall\n12 March 2027\nBuy tickets\nUnsubscribe'],
 ])('%s names no artist', (_, text) => {
@@ -154,4 +174,19 @@ test('a name with a number is no count of tickets', () => {
   expect(showIn('Tickets\nOtter 45\n12 March 2027\nCorn Hall').artist).toBe(
     'Otter 45',
   );
+});
+
+test('a city can stand above its venue', () => {
+  expect(showIn('Low\nDaybreak\nKIEL\nWerfthalle\n12.03.2027')).toMatchObject({
+    venue: 'Werfthalle',
+    city: 'Kiel',
+  });
+});
+
+test('a show after the total was not bought', () => {
+  const order = 'Low\nCorn Hall\n12 March 2027\nTotal £50';
+
+  expect(
+    readTicketText(`${order}\nMoth\nCorn Hall\n19 March 2027`, IN_BRITAIN),
+  ).toHaveLength(1);
 });

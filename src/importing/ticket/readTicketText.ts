@@ -8,22 +8,29 @@ import {
   type FoundShow,
   type ReadContext,
 } from '../found';
+import {hasPostcode} from '../text/addressParts';
 import {calmCapitals} from '../text/capitals';
 import {settleDate, usualDateOrder} from '../text/dates';
-import {readSupportLine, splitActs} from '../text/lineUp';
-import {readCity, readPlace, readVenue, venueFrom} from '../text/places';
+import {splitActs} from '../text/lineUp';
+import {
+  readCity,
+  readPlace,
+  readVenue,
+  venueFrom,
+  type Place,
+} from '../text/places';
 import {cleanLines} from '../text/plainText';
 import {findTicketPrice} from '../text/ticketPrice';
-import {findDoorsTime, findTime} from '../text/times';
+import {findDoorsTime} from '../text/times';
 import {readTitle} from '../text/titles';
-import {cityEnding} from '../words/cities';
-import {ADVERTS, HELP_DESK} from '../words/ticketPhrases';
+import {cityEnding, isKnownCity} from '../words/cities';
 import {isFixture} from '../words/sport';
 import {PARKING} from '../words/topics';
 import {findBilling, type Billing} from './findBilling';
 import {labelLines, type Line} from './labelLines';
-import {isAddress, isName} from './lineKinds';
+import {actsOf, isAddress} from './lineKinds';
 import {isAboutSomethingElse} from './otherTopics';
+import {isOtherDate, splitIntoShows, withoutAdverts} from './splitIntoShows';
 import {joinVenueEnding} from './wrappedNames';
 
 /** The shows of one order or ticket, whether its text was pasted, mailed or recognised in a picture. */
@@ -68,83 +75,6 @@ export function readTicketLines(
   );
 }
 
-function withoutAdverts(lines: Line[]): Line[] {
-  const firstDate = lines.findIndex(line => line.date && !isOtherDate(line));
-  const start = lines.findIndex(
-    (line, index) => index > firstDate && ADVERTS.test(line.text),
-  );
-  return start < 0 ? lines : lines.slice(0, start);
-}
-
-function isOtherDate({label}: Line): boolean {
-  return label === 'header' || label === 'other' || label === 'otherDate';
-}
-
-/** Shows start at round times, and purchases happen at any. */
-function dateScore({text, label, date}: Line): number {
-  const time = findTime(text);
-  const timeScore = time && /[05]$/.test(time) ? 1.5 : -4;
-  return (
-    (label === 'date' ? 1 : 0) +
-    (date?.weekday === undefined ? 0 : 2) +
-    (time ? timeScore : 0)
-  );
-}
-
-/** The shows of one order are laid out alike: their dates look the same, and each starts as far above its date as the first. */
-function splitIntoShows(lines: Line[]): {block: Line[]; dateLine?: Line}[] {
-  const dated = lines.filter(line => line.date && !isOtherDate(line));
-  const best = Math.max(...dated.map(dateScore));
-  const dateLines = uniqBy(
-    dated.filter(line => dateScore(line) === best),
-    line => JSON.stringify(line.date?.readings),
-  );
-  const positions = dateLines.map(line => lines.indexOf(line));
-  const [first = 0, second] = positions;
-  if (second === undefined) {
-    return [{block: lines, dateLine: dateLines[0]}];
-  }
-
-  const {title, venue} = findBilling(
-    lines
-      .slice(0, first + 1)
-      .map((line): Line =>
-        line.label === 'mention' ? {...line, label: 'other'} : line,
-      ),
-    dateLines[0],
-  );
-  const above = lines[first - 1];
-  const lead = Math.max(
-    above && isName(above) ? 1 : 0,
-    ...[title, venue].map(line => (line ? first - line.position : 0)),
-  );
-  const starts = positions.map((position, index) => {
-    const previous = positions[index - 1];
-    return previous === undefined
-      ? 0
-      : startOfShow(lines, Math.max(previous + 1, position - lead));
-  });
-  return dateLines.map((dateLine, index) => ({
-    dateLine,
-    block: lines.slice(starts[index], starts[index + 1]),
-  }));
-}
-
-/** A show with a support act is a line taller than one without. */
-function startOfShow(lines: Line[], expected: number): number {
-  const line = lines[expected];
-  return line && actsOf(line).length > 0 ? expected - 1 : expected;
-}
-
-function actsOf({label, text, date}: Line): string[] {
-  if (label === 'support') {
-    return HELP_DESK.test(text) ? [] : splitActs(text);
-  }
-  return label || date || /\p{Ll}{3}[.!]$|\d[.,]\d\d/u.test(text)
-    ? []
-    : (readSupportLine(text) ?? []);
-}
-
 function readShow(
   block: Line[],
   billing: Billing,
@@ -157,17 +87,6 @@ function readShow(
   }
   const place = readVenue(billing.venue?.text ?? '');
   const title = readTitle(heading, place.name);
-  const venueAt = billing.venue?.position ?? Infinity;
-  const addresses = block
-    .filter(
-      (line, index) =>
-        (line.label || (index > venueAt && index <= venueAt + 2)) &&
-        isAddress(line),
-    )
-    .map(({label, text}) => ({
-      ...(label === 'city' ? readCity(text) : readPlace(text)),
-      name: undefined,
-    }));
   const support = [
     ...billing.support.flatMap(line => splitActs(line.text)),
     ...block.flatMap(actsOf),
@@ -184,11 +103,38 @@ function readShow(
       venue: venueFrom(
         {...place, name: place.name && calmCapitals(place.name)},
         title.place,
-        ...addresses,
+        ...addressesOf(block, billing),
         readPlace(cityEnding(place.name ?? '') ?? ''),
       ),
       doorsTime: findDoorsTime(labelledTexts.join('\n')),
     },
     findTicketPrice(labelledTexts, currency),
   );
+}
+
+/** An address is labelled or follows its venue. A city can also stand above the venue. */
+function addressesOf(block: Line[], {title, venue}: Billing): Place[] {
+  const isOfVenue = (line: Line, index: number): boolean => {
+    const offset = index - (venue?.position ?? Infinity);
+    if (line.label) {
+      return isAddress(line);
+    }
+    if (offset === -1) {
+      return (
+        index !== title?.position &&
+        isKnownCity(line.text) &&
+        line.text !== title?.text
+      );
+    }
+    return (
+      (offset === 1 || offset === 2) &&
+      (isAddress(line) ||
+        (hasPostcode(line.text) &&
+          isKnownCity(readPlace(line.text).city ?? '')))
+    );
+  };
+  return block.filter(isOfVenue).map(({label, text}) => ({
+    ...(label === 'city' ? readCity(text) : readPlace(text)),
+    name: undefined,
+  }));
 }

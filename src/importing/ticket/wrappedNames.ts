@@ -12,7 +12,7 @@ import {isName} from './lineKinds';
 
 // A narrow screen breaks long names over two lines. Some breaks show in the words alone, and others only beside the rest of the ticket.
 
-const ENDS_UNFINISHED = /\D (?:of|the|and|with|w\/|[&+])$/i;
+const ENDS_UNFINISHED = /\D (?:of|the|and|with|w\/|[&+])$|^the$/i;
 const STARTS_UNFINISHED =
   /^(?:& |(?:[Aa]nd|AND|\+) (?:[Tt]he|THE) |(?:of|for the) \p{Lu})/u;
 /** These also end sentences and buttons, so they count only in a line that is neither. */

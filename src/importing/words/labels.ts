@@ -2,7 +2,7 @@ import {matchKey} from '../../domain/names';
 import {anyOf, wholeText} from './patterns';
 
 export const DOORS = `doors?(?: opens?| time| opening)?, gates?(?: opens?), einlass(?:beginn|zeit)?, t[üu]r[öo]ffnung,
-  ouverture(?: des portes)?, portes, apertura(?: de)?(?: puertas)?, puertas, (?:zaal|deuren|deur) open, deuren, 開場(?:時間)?`;
+  ouverture(?: des portes)?, portes, apertura(?: de)?(?: puertas)?, puertas, (?:zaal|deuren|deur) (?:gaan |gaat )?open(?:en|t)?, deuren, 開場(?:時間)?`;
 
 /** What a ticket calls its fields, without accents. `otherDate` and `other` list the labels whose values are not the show's. */
 const LABEL_WORDS = {

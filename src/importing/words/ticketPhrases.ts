@@ -3,9 +3,9 @@ import {anyOf, wholeWord} from './patterns';
 /** What comes before the show's name in a subject line or a sentence. */
 export const LEAD_IN = new RegExp(
   `${anyOf(`you['’]?(?:re| are) (?:going|off|all set) (?:to(?: see)?|for), you['’]re seeing, on your way to see, get ready (?:for|to see), reminder that, (?:tickets?|passes) (?:to see|to(?! (?:you|your|a|the (?:event|wait|show|venue|door)))|for),
-    (?:order|booking|purchase|confirmation|receipt|reservation)(?: details| confirmed)? for, (?:tickets?|karten|bestellung) für,
+    (?:order|booking|purchase|confirmation|receipt|reservation)(?: details| confirmed)? for, (?:tickets?|karten|bestellung) für(?: das konzert von)?,
     (?:billets?|places?|commande|réservation) pour(?: le concert de)?, (?:entradas?|compra) para(?: ver a| el concierto de)?, vas a ver a,
-    (?:tickets?|kaarten|bestelling)(?: gekocht)? voor, je gaat naar, veel plezier bij, viel spa(?:ß|ss) bei`)}:? (?<rest>.+)`,
+    (?:tickets?|kaarten|bestelling)(?: gekocht)? voor(?: het concert van)?, je gaat naar, veel plezier bij, viel spa(?:ß|ss) bei`)}:? (?<rest>.+)`,
   'i',
 );
 
@@ -41,7 +41,7 @@ export const SOLD_ON = wholeWord(
 /** The heading over a list of other shows. */
 export const ADVERTS =
   wholeWord(`(?:fans|customers|people) also, you (?:may|might) (?:also )?(?:like|enjoy|love), recommended(?: for you| events| shows), more (?:events|shows|gigs),
-  also (?:coming|on sale), coming (?:soon|up), upcoming (?:shows|events) (?:at|near), don['’]t miss, könnte (?:ihnen|dir|sie|dich) (?:auch )?\\S+, unsere (?:tipps|empfehlungen),
+  also (?:coming|on sale), coming (?:soon|up), upcoming (?:shows|events) (?:at|near), don['’]t miss, hot tickets, just announced, similar (?:events|shows), könnte (?:ihnen|dir|sie|dich) (?:auch )?\\S+, unsere (?:tipps|empfehlungen),
   vous aimerez, [àa] découvrir, te (?:puede|podría) (?:interesar|gustar), ook (?:leuk|interessant), おすすめ`);
 
 /** Words of the shop, the app or the phone, which a show's name hardly ever holds. */

@@ -11,6 +11,7 @@ export const PREFIX = new RegExp(
   `^(?:${[
     `${anyOf(`${SHOW_WORDS}, (?:your )?(?:show|event|booking), confirmed, booked, going, tonight, reminder, live, music, (?:the )?line-?up, tickets?, tix, screening, fwd?, re`)} ?(?::| [-–|] )`,
     `[*!]*${anyOf(SALE_STATUS)} ?[*!:|/–-][ *!:|/–-]*`,
+    String.raw`\d ?[x×](?= )|\d\d?[./]\d\d?(?:[./]\d{2,4}|\.)(?: [-–]|:)?(?= )`,
     `${SERIES}: (?!.*\\btour\\b)`,
     `${anyOf(`an? (?:\\w+ ){0,2}(?:evening|night|afternoon) with, (?:your )?(?:tickets?|tix) (?:for|to), (?:going to )?see(?:ing)?(?! you), concert d[eu], concierto(?: de)?,
       konzert(?: von)?, concert(?: van)?, optreden(?: van)?, naar, entradas(?: para)?, karten(?: für)?, kaartjes(?: voor)?, (?:billets|places) pour`)} `,
@@ -35,7 +36,7 @@ export const SUBTITLE = new RegExp(
 
 /** What follows the act with no mark between them. */
 export const SUFFIX = new RegExp(
-  `(?: |の|-(?=konzert))${anyOf(`(?:live )?${anyOf(SHOW_WORDS)}, en conc(?:ert|ierto), en (?:directo|vivo), (?:one ?-?man )?live(?: in .*| 20\\d\\d.*|!)?, tickets?, \\d\\d\\+, sold out, setlist,
+  `(?: |の|-(?=konzert))${anyOf(`(?:live )?${anyOf(SHOW_WORDS)}, en conc(?:ert|ierto), en (?:directo|vivo), (?:one ?-?man )?live(?: in .*| 20\\d\\d.*|!)?, tickets?, \\d\\d\\+, sold out, setlist, (?:night|day) [1-9],
     \\d\\d?(?:[:.]\\d\\d)? ?[ap]m, \\d\\d[:h][03]0, (?:album|record|ep|single) (?:release|launch)(?: show| party)?, dj set, ${ANNIVERSARY}.*, (?:open air )?20[2-9]\\d,
     ${PLAIN_TOUR}(?: '?\\d+.*)?, gira .*, \\S*(?:ツアー|ワンマン|単独|公演|演奏会).*`)}$`,
   'i',

@@ -28,7 +28,7 @@ export const TRAVEL = wholeWord(
 );
 
 export const OTHER_ORDER = wholeWord(
-  `table for \\d+, your appointment, has (?:been )?shipped, arriving, ship to, tracking number, out for delivery, sendungsnummer, colis, paquete, pakket`,
+  `table for \\d+, party of \\d+, \\d guests, shipping address, t-shirt, hoodie, your appointment, has (?:been )?shipped, arriving, ship to, tracking number, out for delivery, sendungsnummer, colis, paquete, pakket`,
 );
 
 /** What else the same sellers have tickets for. */
@@ -56,6 +56,10 @@ export const OTHER_CATEGORY = wholeText(
   `part(?:y|ies|ys), club ?nights?, th[eé][aâ]t(?:re|er), teatro, film, kino, sports?, talks?`,
 );
 
+export const ONLINE_MEETING = wholeWord(
+  `zoom(?=$|\\.us| meeting), microsoft teams, google meet, webex`,
+);
+
 /** A note of something to do around a show. */
 export const ERRAND =
   /^(?:meet|pick up|collect|drop off|babysit\w*|leave for|abholen)\b/i;
@@ -67,7 +71,7 @@ export const CHORE =
   /^\W*(?:buy|book|get|sell|order|transfer|print|call|check|pay|remind(?:er)?|kaufen|acheter|comprar|koop)\b.*\b(?:refund|tickets?|tix|karten|billets|entradas|kaart)|(?:tickets?|karten|kaartjes) (?:kaufen|kopen|go on|drop|release)/i;
 
 export const EVERYDAY =
-  wholeWord(`meeting, meetup, sync, 1:1, triage, interview, summit, webinar,
+  wholeWord(`meeting, planning, meetup, sync, 1:1, triage, interview, summit, webinar,
   networking, class, course, lesson, lecture, training, rehearsal, practice, yoga, gym, dentist, doctor, appointment, haircut, breakfast with,
   brunch, lunch, dinner, drinks, coffee, birthday, wedding, quiz, tasting, expo, school, ${SIGHTS},
   (?:walking|guided|city|campus|house|brewery|bike|boat|food|apartment|office|factory) tour, zahnarzt, besprechung, r[ée]union, reuni[óo]n,
