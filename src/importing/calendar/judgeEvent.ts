@@ -4,7 +4,7 @@ import type {Candidate} from '../found';
 import {findDoorsTime} from '../text/times';
 import {readTitle} from '../text/titles';
 import {wholeWord} from '../words/patterns';
-import {MUSIC_VENUE, VENUE_WORD} from '../words/places';
+import {MEETING_PLACE, MUSIC_VENUE, VENUE_WORD} from '../words/places';
 import {findSeller} from '../words/sellers';
 import {isFixture, SPORT, SPORTS_GROUND} from '../words/sport';
 import {
@@ -40,6 +40,8 @@ const CALLED_OFF =
 const NAMES_SUPPORT = wholeWord(
   `support (?:from|acts?), opening act, vorband, première partie, teloner[oa]s?, voorprogramma`,
 );
+/** Notes open with what kind of event it is. A band's story, further on, can mention anything. */
+const NOTES_OPENING = 300;
 const AFTER_NAME = / (?:at|@|w\/|with|[-–+]) |: | \(/;
 
 /** Whether an event is a show, and why. Undefined for all the rest of a calendar. */
@@ -98,7 +100,7 @@ function isOtherOuting({title, notes, organizer}: CalendarEvent): boolean {
     isListedAsOther ||
     ERRAND.test(title) ||
     HOUSE_NIGHT.test(title.split(/ (?:at|@) /, 1)[0] ?? '') ||
-    OTHER_OUTING.test(`${title}\n${notes}`)
+    OTHER_OUTING.test(`${title}\n${notes.slice(0, NOTES_OPENING)}`)
   );
 }
 
@@ -145,7 +147,10 @@ function weighSigns(
     const isMusic =
       isCalledShow ||
       isOnTour ||
-      (isNightOut && (hasDoors || isAtVenue || SHOW.test(notes)));
+      (isNightOut &&
+        (hasDoors ||
+          (isAtVenue && !MEETING_PLACE.test(location)) ||
+          SHOW.test(notes)));
     return {
       group: isMusic ? 'new' : 'maybe',
       reason: `Mentions ${seller.name}`,

@@ -96,6 +96,7 @@ test.each([
   ['new', {title: 'Late Lunch Brigade', organizer: 'Eventim'}],
   ['maybe', {title: 'Nineties Trivia', organizer: 'Eventim'}],
   ['maybe', {title: 'Meet Ana by the AXS desk'}],
+  ['maybe', {location: 'Library Hall', organizer: 'Eventbrite'}],
   ['maybe', {title: 'Lift to the concert hall', location: 'Home'}],
   ['maybe', {title: 'School concert', location: 'Main Hall'}],
   ['maybe', {title: 'Ausstellung Klimt', organizer: 'Eventim'}],
@@ -141,6 +142,12 @@ test('a category can say that an event is not music', async () => {
       ),
     ),
   ).toMatchObject([{group: 'maybe'}]);
+});
+
+test('a word deep in a blurb does not make a show something else', async () => {
+  const notes = `axs.com ${'They are loud. '.repeat(30)} They met at a workshop.`;
+
+  expect(await judge({notes})).toMatchObject({group: 'new'});
 });
 
 test('a line-up in the notes gives the support acts', async () => {

@@ -12,7 +12,7 @@ export const COLUMNS = {
   },
   support: {
     label: 'Support acts',
-    headings: `supports?, supported by, support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, (?:other|additional) (?:acts?|bands?|artists?), also (?:saw|playing|appearing), guests, warm ?up, vorgruppen?, (?:premieres?|1e?re) parties?, teloneros?, invitados?, voorprogramma, 対バン, 共演, ゲスト`,
+    headings: `supports?, supported by, who (?:opened|supported), support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, (?:other|additional) (?:acts?|bands?|artists?), also (?:saw|playing|appearing), guests, warm ?up, vorgruppen?, (?:premieres?|1e?re) parties?, teloneros?, invitados?, voorprogramma, 対バン, 共演, ゲスト`,
   },
   role: {
     label: 'Headliner or support',
@@ -27,7 +27,7 @@ export const COLUMNS = {
   day: {label: 'Day of the month', headings: `day, tag, jour, dia, dag, 日`},
   venue: {
     label: 'Venue',
-    headings: `venue(?: name)?, hall, club, halle, veranstaltungsort, spielstatte, salle, recinto, sala, zaal, podium, 会場名?`,
+    headings: `venue(?: name| location)?, hall, club, halle, veranstaltungsort, spielstatte, salle, recinto, sala, zaal, podium, 会場名?`,
   },
   city: {
     label: 'City',
@@ -95,6 +95,7 @@ const VAGUE_PLACE = wholeText(
 const VAGUE_HEADINGS: [Column, RegExp][] = [
   ['artist', wholeText(`name, nom, nombre, naam`)],
   ['artist', EVENT_HEADING],
+  ['support', wholeText(`bands, acts, line ?up`)],
   ['venue', VAGUE_PLACE],
   ['city', VAGUE_PLACE],
   ['city', wholeText(`(?:venue )?address, adresse, direccion, adres`)],
@@ -128,7 +129,7 @@ export const HEADER_SEARCH_ROWS = 30;
 export function columnsNamed(headings: string[]): (Column | null)[] {
   const keys = headings.slice(0, MAX_COLUMNS).map(heading =>
     matchKey(heading.slice(0, 60).replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'))
-      .replace(/\(.*\)|\[.*\]/g, '')
+      .replace(/\(.*\)|\[.*\]|(?<=^venue) ?[/,&].*/g, '')
       .replace(/[^\p{L}\p{N}$£€¥]+/gu, ' ')
       .trim(),
   );

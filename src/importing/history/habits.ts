@@ -39,7 +39,8 @@ export function findHabits(
   const venues = cellsOf(table, layout, 'venue').filter(Boolean);
   return {
     venuesHaveCities:
-      venues.filter(cell => /[,(]| - /.test(cell)).length > venues.length / 2,
+      venues.filter(cell => /[,(]| [-/] /.test(cell)).length >
+      venues.length / 2,
     actSeparator: findActSeparator(
       [...new Set(cellsOf(table, layout, 'artist'))].filter(cell =>
         /[\p{L}\p{N}]/u.test(cell),

@@ -31,7 +31,7 @@ const HEADLINE_ROLE = wholeText(
 );
 /** A cell is taken as it is written, unless it has a mark that no name holds. */
 const BILLING_MARK =
-  / @ |[ (]w\/|[ (]support:|\(with | special guests?\b|(?: [-–]|:) .{0,80}\btour\b/i;
+  / @ |[ (]w\/|[ (]support(?::|ed by )|\(with | special guests?\b|(?: [-–]|:) .{0,80}\btour\b/i;
 const NIGHT_OF_RUN = /^(?:night|day|show) \d$/i;
 /** Two single words around a plus are a duo. */
 const DUO = /^\S+ \+ \S+$/;
@@ -39,7 +39,7 @@ const DUO = /^\S+ \+ \S+$/;
 export function readBill(cells: BillCells, habits: Habits): Bill {
   const {artist: cell = '', support = '', type = ''} = cells;
   const [aside = '', remark = ''] = / \(([^()]{1,60})\)$/.exec(cell) ?? [];
-  const isMarkedSupport = SUPPORT_ROLE.test(remark);
+  const isMarkedSupport = SUPPORT_ROLE.test(remark) && !/[,/+]/.test(cell);
   const written =
     isMarkedSupport || HEADLINE_ROLE.test(remark) || NIGHT_OF_RUN.test(remark)
       ? cell.replace(aside, '')
@@ -57,7 +57,9 @@ export function readBill(cells: BillCells, habits: Habits): Bill {
     artist,
     support: [
       ...sharing,
-      ...(isFlag ? [] : splitSupport(support)),
+      ...(isFlag
+        ? []
+        : splitSupport(support).filter(name => !isSameName(name, written))),
       ...(title?.show.acts ?? []).map(act => act.name),
     ],
     place: title?.place ?? {},
@@ -110,6 +112,8 @@ function splitSupport(cell: string): string[] {
   const plain = /;| \/ |\||\n|---/;
   return splitList(
     cell,
-    plain.test(cell) ? plain : /,(?: and | & )?| \+ (?!the )/i,
+    plain.test(cell)
+      ? plain
+      : /,(?: and | & )?| \+ (?![Tt]he )|(?<=\p{Ll}{2})\/(?=\p{Lu})/u,
   ).filter(name => !NOBODY.test(name));
 }

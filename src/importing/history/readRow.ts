@@ -150,6 +150,15 @@ function readRating(
   return Math.ceil((value * 5) / scale) || null;
 }
 
+/** Beside a city's column, a venue is taken as written, unless it repeats that city. */
+function placeOf({venue = '', city}: Cells, read: CellReaders): Place {
+  if (!city) {
+    return read.venue(venue);
+  }
+  const town = read.city(city);
+  return {...town, name: venue.split(`, ${town.city}`, 1)[0]};
+}
+
 function readVenue(cells: Cells, read: CellReaders): VenueDraft | undefined {
   const venue = venueFrom(
     {
@@ -157,9 +166,7 @@ function readVenue(cells: Cells, read: CellReaders): VenueDraft | undefined {
         cells.country &&
         (countryNamed(cells.country) ?? countryOfRegion(cells.country)),
     },
-    cells.city
-      ? {...read.city(cells.city), name: cells.venue}
-      : read.venue(cells.venue ?? ''),
+    placeOf(cells, read),
   );
   const [lat = NaN, lng = NaN] = [cells.lat, cells.lng].map(cell =>
     Number(cell?.replace(',', '.').replace('−', '-')),

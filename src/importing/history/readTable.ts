@@ -9,7 +9,6 @@ import {
   type Place,
 } from '../text/places';
 import {wholeText} from '../words/patterns';
-import {isKnownCity} from '../words/cities';
 import {readDateCells} from './cellDates';
 import {groupRows} from './groupRows';
 import {findHabits, type Habits} from './habits';

@@ -8,6 +8,7 @@ import {cleanLines} from '../text/plainText';
 import {hasMoney} from '../text/prices';
 import {readTimestamp} from '../text/timestamps';
 import {labelLines, type Line} from '../ticket/labelLines';
+import {isPromoter, isSupport} from '../ticket/lineKinds';
 import {labelNamed, leadingLabel, type Label} from '../words/labels';
 import {VENUE_WORD} from '../words/places';
 import {TOTAL} from '../words/priceWords';
@@ -109,7 +110,9 @@ function linesOf(field: PassField, {today}: ReadContext): Line[] {
     return [{label, text: [...caption, ...texts].join(', ')}];
   }
   const text =
-    label === 'event' || label === 'artist' ? first : texts.join(', ');
+    label === 'event' || label === 'artist'
+      ? billingIn(texts)
+      : texts.join(', ');
   const value = {
     label,
     text,
@@ -117,4 +120,10 @@ function linesOf(field: PassField, {today}: ReadContext): Line[] {
       label === 'date' || label === 'start' ? findDate(text, today) : undefined,
   };
   return [...(text ? [value] : []), ...labelLines(captionData, today)];
+}
+
+/** Of an event's lines, the act's and the support's. The others name the promoter and the tour. */
+function billingIn(texts: string[]): string {
+  const [act, ...others] = texts.filter(text => !isPromoter({text}));
+  return joinKnown([act, others.find(text => isSupport({text}))], ' ');
 }

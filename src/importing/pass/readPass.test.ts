@@ -163,3 +163,12 @@ test('a date in the small print is not the show’s', () => {
 
   expect(showIn({eventTicket}).date).toBe('2027-03-12');
 });
+
+test('an event’s field can hold the whole bill', () => {
+  const bill = {key: 'event', value: 'Acme presents\nLow\nDaybreak\n+ Moth'};
+
+  expect(showIn({eventTicket: withFields(bill)})).toMatchObject({
+    artist: 'Low',
+    support: ['Moth'],
+  });
+});

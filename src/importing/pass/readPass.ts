@@ -12,6 +12,7 @@ import {findMoney} from '../text/prices';
 import {readTimestamp} from '../text/timestamps';
 import {readTitle} from '../text/titles';
 import type {Line} from '../ticket/labelLines';
+import {isPromoter} from '../ticket/lineKinds';
 import {isAboutSomethingElse} from '../ticket/otherTopics';
 import {preferringArtist} from '../ticket/pairLabels';
 import {readTicketLines} from '../ticket/readTicketText';
@@ -62,6 +63,7 @@ export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
     !line.label &&
     !line.date &&
     line.text === primary &&
+    !isPromoter(line) &&
     !SHOP_TALK.test(primary)
       ? {...line, label: 'event'}
       : line,

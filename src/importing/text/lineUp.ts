@@ -21,10 +21,11 @@ export const NOBODY = wholeText(
   `${UNNAMED_ACTS}, friends, band, none, no (?:openers?|support), keine?, aucune?, ninguno, geen, n/a, -+`,
 );
 
-/** After a single word, "+ The" brings in a backing band. */
+/** Two single words around a slash are one name, and after a single word "+ The" brings in a backing band. */
 export const BETWEEN_ACTS =
-  / \/\/? |(?<=\p{Ll}{2})\/ ?(?=\p{Lu})| \+ (?!(?:[Tt]he|THE) (?<=^\S+ \+ ...\s))/u;
+  / \/\/? |(?<=\p{Ll}{2})\/(?!(?<=^[^ /]+\/)[^ /]+$) ?(?=\p{Lu})| \+ (?!(?:[Tt]he|THE) (?<=^\S+ \+ ...\s))/u;
 const SURNAMES = /^(?:[^ ,]+, )+[^ ,]+,? (?:&|and) \S+$/;
+const MAX_WORDS_IN_NAME = 8;
 /** Not before a backing band, as in "& the Waves" or "& Sons". */
 const AND = new RegExp(
   ` (?:and|&) (?!${anyOf(`the, his, her, band, co, company, sons, friends`)}\\b)`,
@@ -60,7 +61,13 @@ export function splitActs(text: string): string[] {
 /** The acts of a line such as "w/ A + B", or undefined if the line is not one. */
 export function readSupportLine(line: string): string[] | undefined {
   const mark = findSupportMark(line);
-  return mark?.index === 0 ? splitActs(line.slice(mark[0].length)) : undefined;
+  if (mark?.index !== 0) {
+    return undefined;
+  }
+  const names = splitActs(line.slice(mark[0].length));
+  return names.some(name => name.split(' ').length > MAX_WORDS_IN_NAME)
+    ? undefined
+    : names;
 }
 
 /** The words that bring in the support acts. */
@@ -70,7 +77,11 @@ export function findSupportMark(text: string): RegExpExecArray | null {
 
 /** Three or more names. A band with commas in its name has only one, or is a row of surnames. */
 export function isCommaList(text: string): boolean {
-  return text.split(', ').length > 2 && !SURNAMES.test(text);
+  const [, second = '', third] = text.split(', ');
+  const hasThree =
+    third !== undefined ||
+    (AND.test(second) && !/^(?:the|jr\.?) /i.test(second));
+  return hasThree && !SURNAMES.test(text);
 }
 
 /** A list of performers can be in any order, so the one that the event is named after goes first. */

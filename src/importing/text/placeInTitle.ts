@@ -7,7 +7,7 @@ import {ASIDE, SUPPORT} from './lineUp';
 import {readLocation, readPlace, type Place} from './places';
 
 const AT =
-  / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in der|in de|in|au|à|en) |(?:plays|is playing)(?: at)? )|[@＠](?=[^ -~])/g;
+  / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in der|in de|in|au|à|en el|en) |(?:plays|is playing)(?: at)? )|[@＠](?=[^ -~])/g;
 /** The first "at" of "Artist at The Dome at Castle Park". */
 const AT_PART_OF_VENUE = / at (?=\p{Lu}[^-–—:,]+ at \p{Lu})/gu;
 
@@ -15,6 +15,9 @@ const TOWN_ENDING = new RegExp(
   ` ${anyOf(`in, à, en, ${SHOW_WORDS}`)} (?!(?:in|à|en) )([^ ]+(?: [^ ]+)?)$`,
   'i',
 );
+
+/** Each mark costs a reading of all that follows it. */
+const MAX_MARKS = 12;
 
 const ENDS_BAND_NAME = /^(?:work|last|night|dawn|sea|heart|war|the disco)\b/i;
 
@@ -28,7 +31,7 @@ export function splitOffPlace(
     ...[...title.matchAll(AT)].reverse(),
     ...title.matchAll(/ [-–—|·•] |, | \(/g),
   ];
-  for (const {0: mark, index} of marks) {
+  for (const {0: mark, index} of marks.slice(0, MAX_MARKS)) {
     const tail = title.slice(index + mark.length);
     const place = readLocation(tail.replace(ASIDE, ''));
     if (isPlaceOfShow(mark, place, knownVenue)) {

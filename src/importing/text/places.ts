@@ -19,7 +19,7 @@ function isStreet(part: string): boolean {
 /** A street with a number. A number alone is not enough, since many venues have one in their name. */
 function isStreetAddress(part: string): boolean {
   return (
-    /^\d+\w? [NSEW]\.? /.test(part) ||
+    /^\d+\w? [NSEW]\.? |^(?:C\/|Calle|Carrer|Avda\.?|Avenida) /.test(part) ||
     (/^\d+\w?[ -]|\d ?\w?$/.test(part) && STREET_WORD.test(part))
   );
 }

@@ -16,6 +16,7 @@ test.each([
   'Dinosaur Jr.',
   "Bonnie 'Prince' Billy",
   '2PM',
+  'Moth/Flame',
   'The Leaving Present',
   'Vale, Marsh, Fern & Quill',
   'Ada Vale & The Pilots',
@@ -49,6 +50,8 @@ test.each([
   'AUSVERKAUFT | Low',
   'SOLD OUT! Low',
   'Entradas Low',
+  'Low mit Ana',
+  'Low presenta "Alba"',
   '2x Low',
   '12.03. Low',
   'Low!!!',
@@ -116,7 +119,7 @@ test('a venue can have "at" in its name', () => {
   );
 });
 
-test.each(['Corn Hall: Low', 'Low at the Corny'])(
+test.each(['Corn Hall: Low', 'Low Corn Hall', 'Low at the Corny'])(
   'at the Corn Hall, the artist of "%s" is Low',
   title => {
     expect(readTitle(title, 'Corn Hall').show.artist).toBe('Low');
@@ -129,3 +132,7 @@ test.each(['Low: an hour filled with old songs', 'Low + Band'])(
     expect(readTitle(title).show.acts).toEqual([]);
   },
 );
+
+test('a list of three can have just one comma', () => {
+  expect(readTitle('Low, Moth & Paper Lions').show.acts).toHaveLength(2);
+});

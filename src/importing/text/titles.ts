@@ -1,7 +1,7 @@
 import {isSameName, tidyName} from '../../domain/names';
 import {supportActs, type FoundShow} from '../found';
 import {MAX_LINE_LENGTH} from '../limits';
-import {anyOf, trimMarks} from '../words/patterns';
+import {trimMarks} from '../words/patterns';
 import {findSeller} from '../words/sellers';
 import {PREFIX, SUBTITLE, SUFFIX} from '../words/titleWords';
 import {SCREENING, SHOW_WORD, TOUR} from '../words/topics';
@@ -49,7 +49,9 @@ export function readTitle(text: string, knownVenue?: string): Title {
   const whole = withoutHost(
     tidyName(text.slice(0, MAX_LINE_LENGTH).replace(DECORATION, ' ')),
     knownVenue,
-  ).replace(PREFIX, '');
+  )
+    .replace(PREFIX, '')
+    .replace(QUOTED, '$1');
   const {billing, place} = splitOffPlace(
     withoutPromoter(SHOW_WORD.test(text) ? whole.replace(COMPANY, '') : whole),
     knownVenue,
@@ -82,7 +84,7 @@ export function readTitle(text: string, knownVenue?: string): Title {
   };
 }
 
-/** A listing can open with its seller or its venue. */
+/** A listing can open with its seller or its venue, or end in its venue with no mark before it. */
 function withoutHost(title: string, venue: string = ''): string {
   const [, opening, rest = ''] =
     /^(.{1,40}?)(?::| [-–|]) (.+)/.exec(title) ?? [];
@@ -90,6 +92,13 @@ function withoutHost(title: string, venue: string = ''): string {
     opening &&
     (isSameName(opening, venue) ||
       (opening.split(' ').length <= 2 && findSeller(opening)));
+  const isBeforeVenue =
+    venue !== '' &&
+    title.endsWith(` ${venue}`) &&
+    !splitOffPlace(title, venue).place.name;
+  if (isBeforeVenue) {
+    return title.slice(0, -venue.length - 1);
+  }
   return isHost ? rest : title;
 }
 
@@ -99,6 +108,7 @@ function withoutPromoter(title: string): string {
     return presenter;
   }
   const presentsOwnTour =
-    /^the .* tour\b/i.test(presented) && !SUBTITLE.test(presented);
+    QUOTED.test(presented) ||
+    (/^the .* tour\b/i.test(presented) && !SUBTITLE.test(presented));
   return presentsOwnTour ? `${presenter} - ${presented}` : presented;
 }

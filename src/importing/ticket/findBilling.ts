@@ -61,7 +61,7 @@ export function findBilling(
   const fuller = stated?.label === 'mention' && venue ? printed : undefined;
   const title = fuller ?? stated ?? likeliestTitle(titles, date, venue);
 
-  if (!stated && venue && isWholeBilling(venue, title)) {
+  if (!stated && venue && isWholeBilling(venue, title, date)) {
     return {title: venue, support: []};
   }
   const heading = printed ?? title;
@@ -146,13 +146,24 @@ function isAddressOf(venue: PlacedLine | undefined, line: PlacedLine): boolean {
   );
 }
 
-/** "Artist at Venue" on one line. */
-function isWholeBilling(venue: Line, otherTitle: Line | undefined): boolean {
-  return (
-    !venue.label &&
-    readTitle(venue.text).place.name !== undefined &&
-    (!otherTitle || / (?:at|@) /.test(venue.text))
-  );
+/** "Artist at Venue" on one line. Under another name and its date, such a line is rather a venue with "at" in its name. */
+function isWholeBilling(
+  venue: PlacedLine,
+  otherTitle: PlacedLine | undefined,
+  date: PlacedLine | undefined,
+): boolean {
+  if (venue.label || readTitle(venue.text).place.name === undefined) {
+    return false;
+  }
+  if (!otherTitle) {
+    return true;
+  }
+  const isHeaded =
+    date &&
+    otherTitle.position < venue.position &&
+    date.position < venue.position &&
+    distance(otherTitle, date) === 1;
+  return / (?:at|@) /.test(venue.text) && !isHeaded;
 }
 
 function isJustUnder(heading: PlacedLine, line: PlacedLine): boolean {

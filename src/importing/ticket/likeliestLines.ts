@@ -54,12 +54,15 @@ export function likeliestVenue(
     const hasCity = city
       ? isKnownCity(city)
       : cityEnding(name) !== undefined && !IN_TOWN.test(name);
+    const isTownUnderVenue =
+      country !== undefined && !city && BUILDING.test(line.above?.text ?? '');
     return (
       pointsIf(VENUE_WORD.test(name) && line !== heading, 3) +
       pointsIf(country !== undefined || hasCity, 4) +
       pointsIf(line !== first && NAME_THEN_TOWN.test(line.text), 1) +
       pointsIf(BUILDING.test(name) && isKnownCity(line.above?.text ?? ''), 2) +
       pointsIf(isAddress(line.below), 4) -
+      pointsIf(isTownUnderVenue, 6) -
       distance(line, date) / 4
     );
   };

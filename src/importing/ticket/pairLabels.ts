@@ -83,12 +83,12 @@ function isAnotherShow(headings: Label[], following: string[]): boolean {
 }
 
 export function inlineLabel(text: string): Pair | undefined {
-  const [, venue] = /^(?:at|@) (\p{Lu}.+)/u.exec(text) ?? [];
+  const [, venue] = /^(?:at|@|[Ii]m:) (\p{Lu}.+)/u.exec(text) ?? [];
   if (venue) {
     return {label: 'venue', text: venue};
   }
   const [, name, value] =
-    /^(.{1,30}?) ?: ?(.+)/.exec(text) ??
+    /^(.{1,30}?) ?[:?] ?(.+)/.exec(text) ??
     /^(\p{Lu}{4,}(?= .*\p{Ll})|[一-龠]{2,4}) (.+)/u.exec(text) ??
     [];
   const label = name && labelNamed(name);

@@ -66,6 +66,17 @@ test.each([
     'Low\nOrt: Kiel\nSpielstätte: Vega',
     'Vega',
   ],
+  [
+    'with "at" in its name',
+    'Low\n12 March 2027\nThe Dome at Castle Park',
+    'The Dome at Castle Park',
+  ],
+  ['after a question', 'Low\nOù ? Vega', 'Vega'],
+  [
+    'above a town that sounds like one',
+    'Low\nCorn Hall\nMenlo Park, CA\n12 March 2027',
+    'Corn Hall',
+  ],
   ['after "at"', 'Low\n12 March 2027\nat Vega', 'Vega'],
   [
     'under an age limit',
@@ -189,4 +200,8 @@ test('a show after the total was not bought', () => {
   expect(
     readTicketText(`${order}\nMoth\nCorn Hall\n19 March 2027`, IN_BRITAIN),
   ).toHaveLength(1);
+});
+
+test('a Japanese hour needs no minutes', () => {
+  expect(showIn('16時開場 18時開演').doorsTime).toBe('16:00');
 });

@@ -117,7 +117,7 @@ function addressesOf(block: Line[], {title, venue}: Billing): Place[] {
   const isOfVenue = (line: Line, index: number): boolean => {
     const offset = index - (venue?.position ?? Infinity);
     if (line.label) {
-      return isAddress(line);
+      return isAddress(line) || line.label === 'venue';
     }
     if (offset === -1) {
       return (

@@ -1,5 +1,4 @@
 import {findSupportMark} from '../text/lineUp';
-import {readPlace} from '../text/places';
 import {isKnownCity} from '../words/cities';
 import {leadingLabel} from '../words/labels';
 import {anyOf} from '../words/patterns';
@@ -66,7 +65,7 @@ export function joinVenueEnding(lines: Line[]): Line[] {
     line =>
       !line.label &&
       !line.date &&
-      VENUE_ENDING.test(readPlace(line.text).name ?? ''),
+      VENUE_ENDING.test(line.text.split(/,| [-–—·•+] /, 1)[0] ?? ''),
   );
   const [start, ending] = [lines[position - 1], lines[position]];
   if (!start || !ending) {

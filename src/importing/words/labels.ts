@@ -11,17 +11,17 @@ const LABEL_WORDS = {
     veranstaltung, konzert, evenement, spectacle, manifestation, evento, actuacion, concierto, espectaculo, voorstelling, 公演名?, (?:公演)?タイトル,
     イベント名?`,
   venue: `venue(?: name)?, (?:event )?location, where, place, ort, veranstaltungsort, spielstatte, spielort, wo, salle, lieu, ou,
-    recinto, lugar, sala, donde, locatie, zaal, waar, 会場名?, 場所`,
+    recinto, inmueble, ubicacion, lugar, sala, donde, locatie, zaal, waar, 会場名?, 場所`,
   address: `(?:venue )?address, adresse, anschrift, direccion, adres, 住所`,
   city: `city, town, stadt, ville, ciudad, stad`,
   date: `(?:event |show |concert |performance |start |new |rescheduled )?date(?: ?(?:&|and|/) ?time)?, when, (?:neuer )?termin, nouvelle date, nueva fecha, nieuwe datum, wann, (?:veranstaltungs)?datum(?: ?(?:&|und|en|/) ?(?:uhrzeit|zeit|tijd))?,
-    date et heure, quand, seance, fecha(?: y hora| del evento)?, cuando, wanneer, 公演日時?, 開催日時?, 日時, 日程`,
+    date et heure, quand, seance, sesion, funcion, fecha(?: y hora| del evento)?, cuando, wanneer, 公演日時?, 開催日時?, 日時, 日程`,
   doors: `${DOORS}, open`,
   start: `(?:start |show ?)?time, starts?, show, beginn, uhrzeit, debut, heure, inicio, hora, aanvang, tijd, 開演`,
   support: `support(?:ing)?(?: acts?)?, openers?, opening act, special guests?, vorband, vorgruppe, (?:premiere|1ere) partie,
     teloner[oa]s?, artista invitad[oa], voorprogramma, ゲスト`,
   price: `(?:ticket |unit )?price, face value, cost, (?:einzel|ticket)?preis, prix(?: unitaire)?, precio, prijs, (?:チケット)?[料代]金`,
-  quantity: `qty, quantity, admits?, nombre de (?:places|billets), (?:number of )?tickets, anzahl, menge, quantite, cantidad, entradas, aantal, 枚数`,
+  quantity: `qty, quantity, admits?, nombre de (?:places|billets), (?:number of )?tickets, anzahl, menge, quantite, cantidad, (?:(?:no|numero) de )?entradas, aantal, 枚数`,
   subject: `subject, betreff, objet, asunto, onderwerp, 件名`,
   header: `from, to, cc, sent, reply-to, von, an, gesendet, de, a, envoye, para, enviado, van, aan, verzonden`,
   otherDate: `(?:original|old|previous|sale|ship|issue|print|invoice) date, (?:estimated|expected) (?:\\S+ )?(?:date|delivery|arrival),
@@ -45,7 +45,7 @@ const ANY_LABEL = anyOf(Object.values(LABEL_WORDS).join(', '));
 const MORE_LABELS = new RegExp(`^(?:(?: ?/ ?| )${ANY_LABEL}){1,4}$`);
 
 export function labelNamed(text: string): Label | undefined {
-  const key = matchKey(text).replace(/ ?:$/, '');
+  const key = matchKey(text).replace(/^¿| ?[:?]$/g, '');
   return LABELS.find(({pattern}) => pattern.test(key))?.label;
 }
 

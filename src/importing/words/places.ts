@@ -13,6 +13,10 @@ export const BUILDING = wholeWord(
   `\\w*arena, \\w*stadi(?:um|on), \\w*halle?, (?:amphi)?th[eé][aâ]t(?:re|er), teatro, auditori(?:um|o), ballroom, academy, cent(?:er|re), pavilion, forum, salle, sala`,
 );
 
+export const MEETING_PLACE = wholeWord(
+  `library, community, school, college, campus, office, conference, convention, co-?working`,
+);
+
 export const MUSIC_VENUE = wholeWord(
   `(?:music|concert) (?:hall|club|venue), jazz ?(?:club|caf[eé]), konzert(?:haus|halle|saal), salle de concerts?, poppodium, ライブハウス`,
 );

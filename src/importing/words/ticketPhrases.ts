@@ -5,7 +5,7 @@ export const LEAD_IN = new RegExp(
   `${anyOf(`you['’]?(?:re| are) (?:going|off|all set) (?:to(?: see)?|for), you['’]re seeing, on your way to see, get ready (?:for|to see), reminder that, (?:tickets?|passes) (?:to see|to(?! (?:you|your|a|the (?:event|wait|show|venue|door)))|for),
     (?:order|booking|purchase|confirmation|receipt|reservation)(?: details| confirmed)? for, (?:tickets?|karten|bestellung) für(?: das konzert von)?,
     (?:billets?|places?|commande|réservation) pour(?: le concert de)?, (?:entradas?|compra) para(?: ver a| el concierto de)?, vas a ver a,
-    (?:tickets?|kaarten|bestelling)(?: gekocht)? voor(?: het concert van)?, je gaat naar, veel plezier bij, viel spa(?:ß|ss) bei`)}:? (?<rest>.+)`,
+    (?:tickets?|kaarten|bestelling)(?: gekocht)? voor(?: het concert van)?, je gaat naar, veel plezier bij, viel spa(?:ß|ss) bei`)}(?: ${anyOf(`the (?:following )?event, die veranstaltung, l['’][ée]v[ée]nement, el evento, het evenement`)})?:? (?<rest>.+)`,
   'i',
 );
 
@@ -47,7 +47,7 @@ export const ADVERTS =
 /** Words of the shop, the app or the phone, which a show's name hardly ever holds. */
 export const SHOP_TALK =
   wholeWord(`\\w*tickets?\\w*, orders?, booking, confirm\\w*, receipt, purchase, payment, reference, ref, account, (?:sub)?total, fees?, admission, admit,
-  standing, seated, stalls, seats?, row, section, ga, barcode, qr, wallet, thanks?, thank you, your, you['’](?:re|ve|ll), details, information, summary, übersicht, overzicht, guarantee, followers, sign in, log in, privacy, terms, unsubscribe,
+  standing, seated, stalls, seats?, row, section, ga, barcode, qr, wallet, thanks?, thank you, join us, your, you['’](?:re|ve|ll), details, information, summary, übersicht, overzicht, guarantee, followers, sign in, log in, privacy, terms, unsubscribe,
   refunds?, all ages, (?:view|add to|get|open in|send to|show) (?:a |the )?(?:map|calendar|directions|app|friend|code|in browser|online), lte, [45]g, inbox, events, veranstaltungen, [ée]v[ée]nement(?:s|en), eventos, visa, mastercard, paypal,
   ihre?, deine?, bestell\\w*, \\w*bestätigung, danke?, \\w*platz(?!,? \\d), platzwahl, innenraum, \\w*karten?, meine, votre, vos, merci, commande, (?:e-)?billet\\w*, mes, fosse, placement, tarif, cat[ée]gorie, récapitulatif,
   tus?, mis, gracias, compra, pedido, orden, boletos?, entradas?, resumen, je, jouw, uw, mijn, bedankt, bestel\\w*, \\w+plaats, チケ, 購入, ありがとう, 様, 番号`);

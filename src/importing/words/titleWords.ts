@@ -30,13 +30,13 @@ const PLAIN_TOUR = `(?:${TOUR_REACH} ){0,6}(?:en )?${TOUR_WORD}`;
 
 /** What parts the act from the name of its tour or album. */
 export const SUBTITLE = new RegExp(
-  ` [-–—|·•~] |(?<=\\p{L}{3})[-–] |: | [“"„«<~〜]|[「『]| (?:plays|perform(?:s|ing)|sings|celebrat(?:es|ing)|spielt|singt|chante) | ['‘](?=[^'’]+['’](?: ${PLAIN_TOUR}|$))`,
+  ` [-–—|·•~] |(?<=\\p{L}{3})[-–] |: | [“"„«<~〜]|[「『]| (?:plays|perform(?:s|ing)|sings|celebrat(?:es|ing)|spielt|singt|chante|joue) | ['‘](?=[^'’]+['’](?: ${PLAIN_TOUR}|$))`,
   'iu',
 );
 
 /** What follows the act with no mark between them. */
 export const SUFFIX = new RegExp(
-  `(?: |の|-(?=konzert))${anyOf(`(?:live )?${anyOf(SHOW_WORDS)}, en conc(?:ert|ierto), en (?:directo|vivo), (?:one ?-?man )?live(?: in .*| 20\\d\\d.*|!)?, tickets?, \\d\\d\\+, sold out, setlist, (?:night|day) [1-9],
+  `(?: |の|-(?=konzert))${anyOf(`(?:live )?${anyOf(SHOW_WORDS)}, en conc(?:ert|ierto), en (?:directo|vivo), (?:one ?-?man )?live(?: in .*| 20\\d\\d.*|!)?, tickets?, \\d\\d\\+, sold out, setlist, mit \\S+(?: und \\S+)?, (?:night|day) [1-9],
     \\d\\d?(?:[:.]\\d\\d)? ?[ap]m, \\d\\d[:h][03]0, (?:album|record|ep|single) (?:release|launch)(?: show| party)?, dj set, ${ANNIVERSARY}.*, (?:open air )?20[2-9]\\d,
     ${PLAIN_TOUR}(?: '?\\d+.*)?, gira .*, \\S*(?:ツアー|ワンマン|単独|公演|演奏会).*`)}$`,
   'i',

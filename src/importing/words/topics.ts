@@ -34,7 +34,7 @@ export const OTHER_ORDER = wholeWord(
 /** What else the same sellers have tickets for. */
 export const OTHER_OUTING = wholeWord(
   `comedy, comedian, stand-?up, (?:the|a|new) musical, ^musical, broadway show, ballet, circus, cirque, pantomime, on ice,
-  podcast, in conversation, workshop, seminar, conference, \\w+conf, convention, hackathon, keynote, (?<=\\()touring(?=\\)), matinee, cast members?, running time, (?:a|new) play, exhibition, kabarett, cabaretier, humoriste`,
+  podcast, in conversation, workshop, seminar, conference, \\w+conf, convention cent(?:er|re), hackathon, keynote, (?<=\\()touring(?=\\)), cast members?, running time, (?:a|new) play, exhibition, kabarett, cabaretier, humoriste`,
   'im',
 );
 
