@@ -125,8 +125,10 @@ function weighSigns(
   const {title, notes, location, organizer} = event;
   const seller = findSeller(textOf(event));
   if (seller && !seller.sellsAnything) {
-    // A morning entry with no place is more often about buying the tickets.
-    const isReminder = location === '' && isMorning(event);
+    // With no place, an entry in the morning or about the seller itself is more often a reminder.
+    const isReminder =
+      location === '' &&
+      (isMorning(event) || findSeller(readTitle(title).show.artist ?? ''));
     return {
       group: isReminder ? 'maybe' : 'new',
       reason: `Mentions ${seller.name}`,

@@ -26,8 +26,7 @@ export function venueLikeness(cells: string[]): number {
     shareOf(
       cells,
       cell => VENUE_WORD.test(cell) || isCity(readPlace(cell).city ?? ''),
-    ) +
-    repeats / 2
+    ) + repeats
   );
 }
 

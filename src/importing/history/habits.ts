@@ -66,8 +66,12 @@ function findActSeparator(
   {columns}: Layout,
 ): string | undefined {
   const isCommon = (separator: string): boolean =>
-    cells.filter(cell => cell.includes(separator) && !ONE_NAME.test(cell))
-      .length >= Math.max(2, cells.length * LINE_UP_SHARE);
+    cells.filter(
+      cell =>
+        cell.includes(separator) &&
+        !cell.startsWith('[') &&
+        !ONE_NAME.test(cell),
+    ).length >= Math.max(2, cells.length * LINE_UP_SHARE);
   return (
     PLAIN_SEPARATORS.find(separator =>
       cells.some(cell =>

@@ -151,3 +151,16 @@ test('a venue does not repeat its city', async () => {
       .venue,
   ).toBe('Vega');
 });
+
+test('with no header, the names that come round again are the venues', async () => {
+  expect(
+    (await lastShowIn('Vega,Ash,2018-02-12\nVega,Low,2018-02-13')).artist,
+  ).toBe('Low');
+});
+
+test('a script’s list is a line-up', async () => {
+  expect(await lastShowIn(`Date,Lineup\n2018,"['Low', 'Ash']"`)).toMatchObject({
+    artist: 'Low',
+    support: ['Ash'],
+  });
+});

@@ -89,6 +89,9 @@ function splitLineUp(cell: string, {actSeparator}: Habits): string[] {
 
 /** In a file of single acts, a cell has to be a list beyond doubt. */
 function plainSeparatorIn(cell: string): RegExp | undefined {
+  if (cell.includes('\n')) {
+    return /\n/;
+  }
   if (isCommaList(cell)) {
     return /, (?:and |& )?/;
   }

@@ -1,4 +1,6 @@
 import {decodeHTMLStrict} from 'entities';
+import {attempt} from 'es-toolkit/util';
+import JSON5 from 'json5';
 import {wholeText} from '../words/patterns';
 import {canRepeat} from './columns';
 import type {Layout} from './layout';
@@ -32,7 +34,7 @@ function cellsByColumn(texts: string[], {columns}: Layout): Cells {
     const text = texts[index]?.trim();
     if (column && text && !BLANK.test(text)) {
       const cell = decodeHTMLStrict(
-        column === 'notes' ? text : withoutLinks(text),
+        column === 'notes' ? text : withoutLinks(withoutListSyntax(text)),
       ).replaceAll('\u00A0', ' ');
       const earlier = cells[column];
       cells[column] =
@@ -48,5 +50,15 @@ function cellsByColumn(texts: string[], {columns}: Layout): Cells {
 function withoutLinks(text: string): string {
   return text.includes('(http')
     ? text.replace(/[\] ]\(https?:[^()]*\)|\[/g, '')
+    : text;
+}
+
+/** A script exports a list as "['A', 'B']". */
+function withoutListSyntax(text: string): string {
+  const [, list] = /^\[['"\]]/.test(text)
+    ? attempt(() => JSON5.parse<unknown>(text))
+    : [];
+  return Array.isArray(list)
+    ? list.filter(item => typeof item === 'string').join('\n')
     : text;
 }

@@ -61,6 +61,12 @@ const RANGE_END = new RegExp(
   'iu',
 );
 
+/** Short for Tuesday in French and Spanish, which the English parser would take for March. */
+const TUESDAY = new RegExp(
+  String.raw`\bmar(?=[.,]{0,2} \d\d?(?:er)? (?:de )?(?:${MONTH_STEM.source}))`,
+  'i',
+);
+
 export function usualDateOrder(locale: string): DateOrder {
   return /^(?:en|.*-(?:US|PH))$/.test(locale) ? 'monthFirst' : 'dayFirst';
 }
@@ -119,6 +125,7 @@ function findWordedDate(line: string, today: Day): WrittenDate | undefined {
   }
   const text = withoutTimes(line)
     .replace(DASHED, '$1 $2 ')
+    .replace(TUESDAY, '   ')
     .replace(RANGE_END, end => ' '.repeat(end.length));
   const asWritten = (matched: string, index: number): string =>
     withoutTimes(line)

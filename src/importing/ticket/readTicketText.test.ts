@@ -77,6 +77,11 @@ test.each([
     'Low\nCorn Hall\nMenlo Park, CA\n12 March 2027',
     'Corn Hall',
   ],
+  [
+    'above a street with no telling word',
+    'Low\nVega\nAm Hang 35\n24103 Kiel\n12.03.2027',
+    'Vega',
+  ],
   ['after "at"', 'Low\n12 March 2027\nat Vega', 'Vega'],
   [
     'under an age limit',
@@ -204,4 +209,8 @@ test('a show after the total was not bought', () => {
 
 test('a Japanese hour needs no minutes', () => {
   expect(showIn('16時開場 18時開演').doorsTime).toBe('16:00');
+});
+
+test('"mar." before a day and month is a Tuesday', () => {
+  expect(showIn('mar. 12 oct. 2027').date).toBe('2027-10-12');
 });

@@ -19,16 +19,20 @@ const MAY_END_UNFINISHED = new RegExp(
   String.raw`(?<![\d,]) ${anyOf(`at, for, from, to, feat\\., del?, los, las, y, du, des, et, und, der, von, van, auditorio, teatro, estadio, palacio, palais, stade`)}$|\p{L},$`,
   'iu',
 );
+const STREET_AND_NUMBER = /^[^\d:]+ \d{1,3}[a-z]?$/;
+const POSTCODE_AND_TOWN = /^\d{5} \p{Lu}\D+$/u;
 /** The rest of a tour's name: "World Tour 2027". */
 const TOUR_ENDING = /^(?:world )?tour(?: 20\d\d)?$/i;
 /** A title wraps only once it has filled its line. */
 const FULL_LINE = {words: 3, characters: 13};
 const LONG_BILLING = 24;
+const LONG_NAME = 33;
 const MAX_WRAPPED_LENGTH = 80;
 
 function runsOn(text: string, next: string): boolean {
   if (
     ENDS_UNFINISHED.test(text) ||
+    (STREET_AND_NUMBER.test(text) && POSTCODE_AND_TOWN.test(next)) ||
     STARTS_UNFINISHED.test(next) ||
     (TOUR_ENDING.test(next) && SUBTITLE.test(text))
   ) {
@@ -99,7 +103,7 @@ export function isRestOfTitle(
   ) {
     return true;
   }
-  if (findSupportMark(title) && title.length >= LONG_BILLING) {
+  if (title.length >= (findSupportMark(title) ? LONG_BILLING : LONG_NAME)) {
     return !TOUR.test(next);
   }
   const isShouted = (text: string): boolean => text === text.toUpperCase();

@@ -7,7 +7,7 @@ export const DOORS = `doors?(?: opens?| time| opening)?, gates?(?: opens?), einl
 /** What a ticket calls its fields, without accents. `otherDate` and `other` list the labels whose values are not the show's. */
 const LABEL_WORDS = {
   artist: `artists?, headliner, performer, act, band, kunstler, artiste, artista, artiest, アーティスト名?, 出演者?`,
-  event: `event(?: name| title)?, performance, production, show (?:name|title), title, what, concert,
+  event: `event(?: name| title)?, performance, production, show (?:name|title), title, what, was, quoi, que, wat, concert,
     veranstaltung, konzert, evenement, spectacle, manifestation, evento, actuacion, concierto, espectaculo, voorstelling, 公演名?, (?:公演)?タイトル,
     イベント名?`,
   venue: `venue(?: name)?, (?:event )?location, where, place, ort, veranstaltungsort, spielstatte, spielort, wo, salle, lieu, ou,
