@@ -49,6 +49,7 @@ const NO_YEAR = new RegExp(
   String.raw`(?<=\b${ANY_WEEKDAY}\.?,? )(\d\d?)([/.])(\d\d?)(?![\d.]\d| ?[ap]m)`,
   'i',
 );
+const JAPANESE_NO_YEAR = /(?<![\d/])(\d\d?)\/(\d\d?)(?= ?\([日月火水木金土])/;
 const MAX_MONTHS_IN_LINE = 8;
 const MONTH_STEM =
   /(?<![a-z])(?:j[aä]n|ene|f[eé][bv]|m[aä]+r|mrt|a[pbv]r|ma[iy]|mei|ju[nli]|a[uo][gûu]|ago|sep|o[ck]t|nov|d[eéi][cz])|月/i;
@@ -93,6 +94,13 @@ export function findNumericDate(
       year: Number(iso[1]),
       month: Number(iso[3]),
       day: Number(iso[4]),
+    });
+  }
+  const japanese = JAPANESE_NO_YEAR.exec(line);
+  if (japanese) {
+    return unambiguous(japanese[0], {
+      month: Number(japanese[1]),
+      day: Number(japanese[2]),
     });
   }
   const match = YEAR_LAST.exec(line) ?? NO_YEAR.exec(line);

@@ -3,8 +3,8 @@ import {DOORS} from '../words/labels';
 import {anyOf, WORD_EDGE} from '../words/patterns';
 
 const TWELVE_HOUR = String.raw`\d{1,2}(?:[:.]\d\d){0,2} ?[ap]\.?m\b\.?`;
-const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hrs|h|u)\b`;
-const TWENTY_FOUR_HOUR = String.raw`\d{1,2}[:hu時]\d\d(?::\d\d)?(?!\d)|\d{1,2}時(?![間半])`;
+const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hrs|h(?! \d\d\b)|u)\b`;
+const TWENTY_FOUR_HOUR = String.raw`\d{1,2}(?:[:hu時]| h )\d\d(?::\d\d)?(?!\d)|\d{1,2}時(?![間半])`;
 const TIME = String.raw`(?<!\d:?)(?:${TWELVE_HOUR}|${WITH_UNIT}|${TWENTY_FOUR_HOUR})`;
 const NUMERIC_DATE = String.raw`\d\d?[./-]\d\d?[./-]\d{2,4}\b`;
 const ZONE = String.raw`(?: ?\b(?:GMT|UTC|BST|CES?T|[ECMP][SD]?T|AE[SD]T|JST)\b)?`;

@@ -102,15 +102,18 @@ test.each([
   expect(showIn(text).venue).toBe(venue);
 });
 
-test.each(['MAR\n12', '12\nMar\n2027', 'Fri 12 Mar - Sat 13 Mar 2027'])(
-  '%j is 12 March',
-  date => {
-    expect(showIn(`${date}\nLow\nUsher Hall`).date).toBe('2027-03-12');
-  },
-);
+test.each([
+  '3/12(金)',
+  'MAR\n12',
+  '12\nMar\n2027',
+  'Fri 12 Mar - Sat 13 Mar 2027',
+])('%j is 12 March', date => {
+  expect(showIn(`${date}\nLow\nUsher Hall`).date).toBe('2027-03-12');
+});
 
 test.each([
   'Doors:18:30',
+  'Portes : 18 h 30',
   '6:30 PM – Doors 8 PM – Show',
   'Doors: 12/03/2027 18:30',
   'Einlass 12.03.2027, 18:30',
