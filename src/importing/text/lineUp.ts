@@ -9,9 +9,14 @@ export const SUPPORT = new RegExp(
     (?:with|plus|\\+) (?:support|guests?), w/, feat\\.?(?= ), ft\\.(?= ), featuring`)} ?`,
   'i',
 );
+/** After a single word, "+ The" brings in a backing band. */
+const PLUS = String.raw`\+ (?!(?<=^\S+ \+ )(?:[Tt]he|THE) )`;
+/** Two single words around a slash are one name. */
+const TIGHT_SLASH = String.raw`(?<=\p{Ll}{2})/(?!(?<=^[^ /]+/)[^ /]+$) ?(?=\p{Lu})`;
 /** In lower case only: in "Sleeping With Sirens" the word belongs to the name. */
-const PLAIN_SUPPORT =
-  /^(?:With|WITH|Plus|PLUS|Avec|Mit|Met) |(?:^|[ (])(?:with|plus|avec) |(?:^|[ (])\+ (?!(?:[Tt]he|THE) (?<=^\S+ \+ ...\s))/;
+const PLAIN_SUPPORT = new RegExp(
+  `^(?:With|WITH|Plus|PLUS|Avec|Mit|Met) |(?:^|[ (])(?:with |plus |avec |${PLUS})`,
+);
 export const ASIDE = / ?[([【].*?(?:[)\]】]|$)/g;
 export const UNNAMED_ACTS = anyOf(
   `(?:very )?(?:special )?guests?(?: tb[acd])?, (?:local )?supports?(?: acts?)?(?: tb[acd])?, more, tb[acd], gäste, vorband, invit[ée]s?, (?:première|1[èe]re) partie,
@@ -21,9 +26,7 @@ export const NOBODY = wholeText(
   `${UNNAMED_ACTS}, friends, band, none, no (?:openers?|support), keine?, aucune?, ninguno, geen, n/a, -+`,
 );
 
-/** Two single words around a slash are one name, and after a single word "+ The" brings in a backing band. */
-export const BETWEEN_ACTS =
-  / \/\/? |(?<=\p{Ll}{2})\/(?!(?<=^[^ /]+\/)[^ /]+$) ?(?=\p{Lu})| \+ (?!(?:[Tt]he|THE) (?<=^\S+ \+ ...\s))/u;
+export const BETWEEN_ACTS = new RegExp(` //? |${TIGHT_SLASH}| ${PLUS}`, 'u');
 const SURNAMES = /^(?:[^ ,]+, )+[^ ,]+,? (?:&|and) \S+$/;
 const MAX_WORDS_IN_NAME = 8;
 /** Not before a backing band, as in "& the Waves" or "& Sons". */

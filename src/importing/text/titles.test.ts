@@ -50,6 +50,7 @@ test.each([
   'AUSVERKAUFT | Low',
   'SOLD OUT! Low',
   'Entradas Low',
+  'Low Tour: Kiel',
   'Low mit Ana',
   'Low presenta "Alba"',
   '2x Low',

@@ -1,3 +1,4 @@
+import {isKnownCity} from '../words/cities';
 import {trimMarks} from '../words/patterns';
 import {SUBTITLE, SUFFIX, TOUR_REACH, TOUR_WORD} from '../words/titleWords';
 import {TOUR} from '../words/topics';
@@ -35,6 +36,7 @@ export function withoutTourName(headline: string): string {
   if (
     second &&
     !TOUR.test(second) &&
+    !isKnownCity(second) &&
     (isOnlyTour(first) || TOUR_THEN_ACT.test(headline))
   ) {
     return second;

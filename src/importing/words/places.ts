@@ -4,7 +4,7 @@ export const VENUE_WORD =
   wholeWord(`arena, stadium, \\w*stadion, stade, estadio, \\w*halle?, (?:amphi)?th[eé][aâ]t(?:re|er), teatro, auditori(?:um|o), ballroom, club, klub,
   academy, cent(?:er|re), pavilion, gardens?, park, bowl, \\w*dome, forum, coliseum, palace, palais, palacio, palau, palladium, rooms?, lounge, tavern, saloon, bar, pub, caf[eé],
   church, chapel, opera, institute, union, warehouse, factory, \\w*fabrik, field, grounds, house, \\w*haus, \\w*bühne, \\w*saal, salle, z[ée]nith, sala, \\w*zaal, \\w*podium,
-  stage, studios?, nightclub, hippodrome, apollo, lyceum, casino, brewery, brewing, winery, taproom, inn, cellar, cathedral, exchange, fieldhouse, fairgrounds, racecourse, upstairs, downstairs,
+  stage, studios?, nightclub, hippodrome, casino, brewery, brewing, winery, taproom, inn, cellar, cathedral, exchange, fieldhouse, fairgrounds, racecourse, upstairs, downstairs,
   \\w*zentrum, \\w*kirche, \\w+keller, \\w+park, \\w+theater, \\w+arena, philharmonie, espace, ar[èe]nes, pabell[óo]n, recinto, coliseo, foro, \\w*centrum, \\w*kerk, \\w*gebouw, \\w*schouwburg,
   ホール, アリーナ, ドーム, 館, 劇場, スタジアム, シアター, メッセ, 公会堂, 音楽堂`);
 
@@ -24,7 +24,7 @@ export const MUSIC_VENUE = wholeWord(
 /** The end of a venue's name, which is no name by itself: "Arts Center". */
 export const VENUE_ENDING = wholeText(
   `(?:${anyOf(`performing, arts, music, civic, concert, social, memorial, events?, entertainment, convention, square`)} )*${anyOf(
-    `cent(?:er|re), (?:amphi)?theat(?:re|er), auditorium, hall, ballroom, stadium, arena, gardens?, club, pavilion, bowl, empire, park`,
+    `cent(?:er|re), (?:amphi)?theat(?:re|er), auditorium, hall, ballroom, stadium, arena, gardens?, club, pavilion, bowl, park`,
   )}`,
 );
 

@@ -3,7 +3,7 @@ import {SHOW_WORDS} from './topics';
 
 const SALE_STATUS = `sold[ -]out, (?:low|last|few) tickets, (?:new|extra|2nd|second) (?:date|show)(?: added)?, rescheduled, moved(?: to [^:|–-]{1,30})?, venue change,
   ausverkauft, (?:hoch)?verlegt, zusatz(?:show|konzert|termin), complet, (?:entradas )?agotad[oa]s?, uitverkocht, verplaatst`;
-/** A run of shows, which a listing names before the act: "Patio Show", "Summer Concert Series". */
+/** A run of shows, which a listing names before the act: "Rooftop Sessions", "Summer Concert Series". */
 const SERIES = `(?:[^ :]+ ){1,3}${anyOf(`vol\\.? ?\\d+, #\\d+, show, series, sessions, recital, festival(?: 20\\d\\d)?`)}`;
 
 /** What stands before the act in an event's name. */
