@@ -26,6 +26,11 @@ test.each([
   ['a seller inside a word', {notes: 'Ask Candice'}],
   ['a game of dice', {title: 'Games night', notes: 'bring dice'}],
   ['sport', {title: 'Leeds vs Derby', organizer: 'Ticketmaster'}],
+  [
+    'a game between two cities',
+    {title: 'Denver Otters at Boston Pilots', organizer: 'AXS'},
+  ],
+  ['a call', {title: 'AXS', location: 'Zoom'}],
   ['travel', {title: 'Train to Leeds', notes: 'AXS tickets'}],
   [
     'a presale',
@@ -57,6 +62,10 @@ const ics = (lines, calendarLines = '') =>
 
 test.each([
   ['DTSTART:20270312', ''],
+  [
+    'DTSTART:20270311T200000Z',
+    'BEGIN:VTIMEZONE\nTZID:Asia/Tokyo\nEND:VTIMEZONE\n',
+  ],
   ['DTSTART;TZID=Asia/Tokyo:20270312T010000', ''],
   ['DTSTART:20270313T040000Z', ''],
   ['DTSTART:20270311T200000Z', 'X-WR-TIMEZONE:Asia/Tokyo\n'],
@@ -82,6 +91,13 @@ test.each([
   ['new', {title: 'Low gig'}],
   ['new', {title: 'Low (3 tickets) - Usher Hall'}],
   ['new', {notes: 'Their songs are in many a film. dice.fm'}],
+  ['new', {location: 'Vega', notes: 'Support from Moth'}],
+  ['new', {location: 'Harbour Music Hall'}],
+  ['new', {title: 'Late Lunch Brigade', organizer: 'Eventim'}],
+  ['maybe', {title: 'Nineties Trivia', organizer: 'Eventim'}],
+  ['maybe', {title: 'Meet Ana', location: 'AXS Arena'}],
+  ['maybe', {location: 'Library Hall', organizer: 'Eventbrite'}],
+  ['maybe', {title: 'AXS refund due'}],
   ['maybe', {title: 'Lift to the concert hall', location: 'Home'}],
   ['maybe', {title: 'School concert', location: 'Main Hall'}],
   ['maybe', {title: 'Ausstellung Klimt', organizer: 'Eventim'}],
@@ -105,3 +121,59 @@ test.each([
     ).toMatchObject([{group: 'new', reason: 'Is listed among concerts'}]);
   },
 );
+
+test('a feed’s HTML entities are decoded', async () => {
+  const {show} = await judge({title: 'Salt &amp; Ash', organizer: 'AXS'});
+
+  expect(show.artist).toBe('Salt & Ash');
+});
+
+test('a location can start with its city', async () => {
+  const {show} = await judge({location: 'Kiel, Pumpwerk', organizer: 'AXS'});
+
+  expect(show.venue).toMatchObject({name: 'Pumpwerk', city: 'Kiel'});
+});
+
+test('a category can say that an event is not music', async () => {
+  expect(
+    await candidatesIn(
+      'a.ics',
+      ics(
+        'DTSTART:20270312\nSUMMARY:Ada Vale (AXS)\nCATEGORIES:Evening,Comedy',
+      ),
+    ),
+  ).toMatchObject([{group: 'maybe'}]);
+});
+
+test('a word deep in a blurb does not make a show something else', async () => {
+  const notes = `axs.com ${'They are loud. '.repeat(30)} They met at a workshop.`;
+
+  expect(await judge({notes})).toMatchObject({group: 'new'});
+});
+
+test('a line-up in the notes gives the support acts', async () => {
+  const {show} = await judge({notes: 'Line-up: Low, Moth', organizer: 'AXS'});
+
+  expect(show.acts).toMatchObject([{name: 'Moth'}]);
+});
+
+test('a blurb that starts with "With" names no support act', async () => {
+  const {show} = await judge({
+    notes: 'With three albums out, they return',
+    organizer: 'AXS',
+  });
+
+  expect(show.acts).toBeUndefined();
+});
+
+test('a seller on a morning with no place is a maybe', async () => {
+  expect(
+    await judge({start: '2026-05-01T09:00', notes: 'axs.com'}),
+  ).toMatchObject({group: 'maybe'});
+});
+
+test('the venue can be a line of the notes', async () => {
+  const {show} = await judge({notes: 'Corn Hall, Dayton, OH\naxs.com'});
+
+  expect(show.venue).toMatchObject({name: 'Corn Hall', city: 'Dayton'});
+});

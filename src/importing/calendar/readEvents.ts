@@ -1,6 +1,7 @@
+import {decodeHTMLStrict} from 'entities';
 import {compact, uniqBy} from 'es-toolkit/array';
 import type {Day} from '../../domain/dates';
-import {isSameName} from '../../domain/names';
+import {isSameName, matchKey} from '../../domain/names';
 import type {CalendarEvent} from '../../services/calendar';
 import {
   firstKnown,
@@ -12,18 +13,22 @@ import {
 import {mapInSlices} from '../../domain/mapInSlices';
 import {MAX_LINE_LENGTH} from '../limits';
 import {readSupportLine, splitActs} from '../text/lineUp';
-import {readPlace, venueFrom, type Place} from '../text/places';
+import {readLocation, venueFrom, type Place} from '../text/places';
 import {cleanLines, isHtml, textOfHtml} from '../text/plainText';
-import {findTicketPrice} from '../text/prices';
+import {findTicketPrice} from '../text/ticketPrice';
 import {findDoorsTime} from '../text/times';
 import {readTimestamp} from '../text/timestamps';
 import {readTitle} from '../text/titles';
+import {isName} from '../ticket/lineKinds';
 import {inlineLabel} from '../ticket/pairLabels';
+import {cityEnding, isKnownCity} from '../words/cities';
 import {VENUE_WORD} from '../words/places';
 import {judgeEvent, type KnownNames} from './judgeEvent';
 
 /** A seller's details come first. Meeting invitations run on for pages. */
 const MAX_NOTES_LENGTH = 4000;
+const BLURB =
+  /^(?:With|Mit|Avec|Met|Featuring) (?!special|very|support|guest|open)\p{Ll}/u;
 
 /** Picks the shows out of a calendar. */
 export async function readEvents(
@@ -34,8 +39,8 @@ export async function readEvents(
   const candidates = await mapInSlices(events, whole => {
     const event = {
       ...whole,
-      title: whole.title.slice(0, MAX_LINE_LENGTH),
-      location: whole.location.slice(0, MAX_LINE_LENGTH),
+      title: decodeHTMLStrict(whole.title.slice(0, MAX_LINE_LENGTH)),
+      location: decodeHTMLStrict(whole.location.slice(0, MAX_LINE_LENGTH)),
       notes: whole.notes.slice(0, MAX_NOTES_LENGTH),
     };
     const verdict = judgeEvent(event, known);
@@ -66,25 +71,54 @@ function showOf(event: CalendarEvent, {currency}: ReadContext): FoundShow {
   const noted = (label: string): string =>
     labelled.find(line => line?.label === label)?.text ?? '';
 
-  const location = readPlace(event.location);
+  const location = readLocation(event.location);
   const title = readTitle(event.title, location.name);
   const support = noted('support')
     ? splitActs(noted('support'))
-    : sentences.flatMap(line => readSupportLine(line) ?? []);
+    : sentences.flatMap(line => supportIn(line, title.show.artist));
   return firstKnown(
     title.show,
     {
       date: dayOfEvent(event),
       acts: supportActs(support),
       venue: venueFrom(
-        readPlace(noted('venue')),
+        readLocation(noted('venue')),
         besideVenue(location, title.place),
         title.place,
+        location.name
+          ? {city: cityEnding(location.name)}
+          : venueAmong(sentences),
       ),
       doorsTime: findDoorsTime([...sentences, event.title].join('\n')),
     },
     findTicketPrice(sentences, currency),
   );
+}
+
+/** A line of the notes that is plainly a venue and its city. */
+function venueAmong(sentences: string[]): Place {
+  return (
+    sentences
+      .filter(
+        text =>
+          VENUE_WORD.test(text) && isName({text}) && !/ (?:at|@) /.test(text),
+      )
+      .map(readLocation)
+      .find(
+        ({name, city = '', country}) => name && (country || isKnownCity(city)),
+      ) ?? {}
+  );
+}
+
+/** A line-up names the headliner too. A blurb can start with "With", but goes on in small letters. */
+function supportIn(sentence: string, artist: string = ''): string[] {
+  const [, lineUp] = /^(?:line-?up|artists|bands): (.+)/i.exec(sentence) ?? [];
+  if (lineUp) {
+    return splitActs(lineUp).filter(
+      name => !matchKey(artist).includes(matchKey(name)),
+    );
+  }
+  return BLURB.test(sentence) ? [] : (readSupportLine(sentence) ?? []);
 }
 
 /** When the title names the venue, a location of one other word is its town. */

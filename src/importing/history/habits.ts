@@ -1,7 +1,9 @@
 import {isCurrency} from '../../domain/money';
+import {matchKey} from '../../domain/names';
 import type {ReadContext} from '../found';
 import {currencyOfSign} from '../text/prices';
-import type {Column} from './columns';
+import {EACH, TOTAL} from '../words/priceWords';
+import {EVENT_HEADING, type Column} from './columns';
 import {cellsOf, type Layout} from './layout';
 import type {Table} from './parseTable';
 
@@ -11,6 +13,10 @@ export interface Habits {
   actSeparator?: string;
   /** Most venues are written "Venue, City". */
   venuesHaveCities: boolean;
+  /** The artist's column holds the names of events. */
+  listsEvents: boolean;
+  /** A price is for all of a row's tickets. */
+  pricesAreTotals: boolean;
   ratingScale: number;
   currency: string;
 }
@@ -33,13 +39,17 @@ export function findHabits(
   const venues = cellsOf(table, layout, 'venue').filter(Boolean);
   return {
     venuesHaveCities:
-      venues.filter(cell => cell.includes(',')).length > venues.length / 2,
+      venues.filter(cell => /[,(]| [-/] /.test(cell)).length >
+      venues.length / 2,
     actSeparator: findActSeparator(
       [...new Set(cellsOf(table, layout, 'artist'))].filter(cell =>
         /[\p{L}\p{N}]/u.test(cell),
       ),
       layout,
     ),
+    listsEvents: EVENT_HEADING.test(matchKey(headingOf('artist'))),
+    pricesAreTotals:
+      TOTAL.test(headingOf('price')) && !EACH.test(headingOf('price')),
     ratingScale: findRatingScale(
       headingOf('rating'),
       cellsOf(table, layout, 'rating'),
@@ -56,8 +66,12 @@ function findActSeparator(
   {columns}: Layout,
 ): string | undefined {
   const isCommon = (separator: string): boolean =>
-    cells.filter(cell => cell.includes(separator) && !ONE_NAME.test(cell))
-      .length >= Math.max(2, cells.length * LINE_UP_SHARE);
+    cells.filter(
+      cell =>
+        cell.includes(separator) &&
+        !cell.startsWith('[') &&
+        !ONE_NAME.test(cell),
+    ).length >= Math.max(2, cells.length * LINE_UP_SHARE);
   return (
     PLAIN_SEPARATORS.find(separator =>
       cells.some(cell =>

@@ -18,7 +18,7 @@ const semanticsSchema = z.object({
     }),
   ),
   eventStartDate: looseText,
-  eventStartDateInfo: maybe(z.object({date: looseText})),
+  eventStartDateInfo: maybe(z.object({date: looseText, timeZone: looseText})),
   venueDoorsOpenDate: looseText,
   totalPrice: maybe(z.object({amount: looseText, currencyCode: looseText})),
 });
@@ -39,6 +39,7 @@ const fieldGroups = maybe(z.record(z.string(), looseList(fieldSchema)));
 const passSchema = z.object({
   organizationName: looseText,
   description: looseText,
+  logoText: looseText,
   relevantDate: looseText,
   relevantDates: looseList(z.object({date: looseText, startDate: looseText})),
   semantics: maybe(semanticsSchema),

@@ -5,24 +5,24 @@ import {
   type FoundShow,
   type ReadContext,
 } from '../found';
-import {readCity, venueFrom} from '../text/places';
+import {headlinerFirst} from '../text/lineUp';
+import {readCity, readVenueField, venueFrom} from '../text/places';
 import {cleanLines} from '../text/plainText';
 import {findMoney} from '../text/prices';
 import {readTimestamp} from '../text/timestamps';
 import {readTitle} from '../text/titles';
 import type {Line} from '../ticket/labelLines';
+import {isPromoter} from '../ticket/lineKinds';
 import {isAboutSomethingElse} from '../ticket/otherTopics';
 import {preferringArtist} from '../ticket/pairLabels';
 import {readTicketLines} from '../ticket/readTicketText';
-import {labelNamed} from '../words/labels';
-import {findSeller} from '../words/sellers';
 import {isFixture} from '../words/sport';
 import {SHOP_TALK} from '../words/ticketPhrases';
-import {linesOf} from './fieldLines';
+import {inOrderOf, linesOfPass} from './fieldLines';
+import {describedShow, issuingVenue, withCaption} from './looseNames';
 import {openPass, type Semantics} from './openPass';
 
 const NOT_A_SHOW = /Sports|Conference|Convention|Workshop/;
-const CUT_SHORT = /\.\.\.$/;
 
 export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
   const pass = openPass(bytes, context.locale);
@@ -46,9 +46,9 @@ export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
   // A printed date wins, since the relevant date may be in UTC. That still tells the year.
   const nearShow = {...context, today: date ?? context.today};
   const lines = preferringArtist(
-    fields
-      .flatMap(field => linesOf(field, nearShow))
-      .filter(line => !CUT_SHORT.test(line.text)),
+    linesOfPass(frontFields, backFields, nearShow).map(line =>
+      inOrderOf(date, line),
+    ),
   );
   const [primary] = cleanLines(primaryFields[0]?.value ?? '');
   const hasEvent = lines.some(line => line.label === 'event');
@@ -63,6 +63,7 @@ export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
     !line.label &&
     !line.date &&
     line.text === primary &&
+    !isPromoter(line) &&
     !SHOP_TALK.test(primary)
       ? {...line, label: 'event'}
       : line,
@@ -87,28 +88,14 @@ export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
       'That pass seems to be for a match, a film or another kind of event. If it is for a show, add it by hand.',
     );
   }
-  const [printed = {}] = readTicketLines(titled, nearShow);
+  const [inFields = {}] = readTicketLines(titled, nearShow);
+  const printed = withCaption(inFields, primaryFields[0]);
   return firstKnown(
     taggedShow(semantics, printed, context),
     printed,
-    {date},
-    describedShow(pass.description, printed),
+    {date, venue: issuingVenue(pass)},
+    printed.artist ? {} : describedShow(pass, printed.venue?.name),
   );
-}
-
-/** A pass with no field for the event often names it in its description. */
-function describedShow(
-  description: string | undefined,
-  printed: FoundShow,
-): FoundShow {
-  const {show} = readTitle(description ?? '', printed.venue?.name);
-  const name = show.artist ?? '';
-  return printed.artist ||
-    SHOP_TALK.test(name) ||
-    findSeller(name) ||
-    labelNamed(name)
-    ? {}
-    : show;
 }
 
 function taggedShow(
@@ -116,9 +103,13 @@ function taggedShow(
   printed: FoundShow,
   {currency}: ReadContext,
 ): FoundShow {
-  const [artist, ...support] = tags.performerNames ?? [];
+  const [artist, ...support] = headlinerFirst(
+    tags.performerNames ?? [],
+    tags.eventName,
+  );
   const venue = venueFrom(
-    {...readCity(tags.venueRegionName ?? ''), name: tags.venueName},
+    {...readCity(tags.venueRegionName ?? ''), name: undefined},
+    readVenueField(tags.venueName ?? ''),
     {
       name: printed.venue?.name,
       city: printed.venue?.city ?? undefined,
@@ -134,7 +125,10 @@ function taggedShow(
       type: tags.eventType === 'PKEventTypeMovie' ? 'screening' : undefined,
       venue: venue && {...venue, lat, lng},
       date: tagsDate(tags, printed),
-      doorsTime: readTimestamp(tags.venueDoorsOpenDate).time,
+      doorsTime: readTimestamp(
+        tags.venueDoorsOpenDate,
+        tags.eventStartDateInfo?.timeZone,
+      ).time,
       ...findMoney(
         `${tags.totalPrice?.amount} ${tags.totalPrice?.currencyCode}`,
         currency,
@@ -148,5 +142,5 @@ function tagsDate(tags: Semantics, printed: FoundShow): string | undefined {
   const start = tags.eventStartDateInfo?.date ?? tags.eventStartDate;
   return start?.endsWith('Z') && printed.date
     ? printed.date
-    : readTimestamp(start).date;
+    : readTimestamp(start, tags.eventStartDateInfo?.timeZone).date;
 }

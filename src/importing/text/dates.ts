@@ -49,6 +49,7 @@ const NO_YEAR = new RegExp(
   String.raw`(?<=\b${ANY_WEEKDAY}\.?,? )(\d\d?)([/.])(\d\d?)(?![\d.]\d| ?[ap]m)`,
   'i',
 );
+const JAPANESE_NO_YEAR = /(?<![\d/])(\d\d?)\/(\d\d?)(?= ?\([日月火水木金土])/;
 const MAX_MONTHS_IN_LINE = 8;
 const MONTH_STEM =
   /(?<![a-z])(?:j[aä]n|ene|f[eé][bv]|m[aä]+r|mrt|a[pbv]r|ma[iy]|mei|ju[nli]|a[uo][gûu]|ago|sep|o[ck]t|nov|d[eéi][cz])|月/i;
@@ -59,6 +60,12 @@ const DASHED = /(\d)[-/](\p{L}{3,}\.?)[-/](?=\d)/u;
 const RANGE_END = new RegExp(
   String.raw`(?<=\d \p{L}{3,}) [-–] (?:${ANY_WEEKDAY},? )?\d\d? \p{L}{3,}(?= \d{4})`,
   'iu',
+);
+
+/** Short for Tuesday in French and Spanish, which the English parser would take for March. */
+const TUESDAY = new RegExp(
+  String.raw`\bmar(?=[.,]{0,2} \d\d?(?:er)? (?:de )?(?:${MONTH_STEM.source}))`,
+  'i',
 );
 
 export function usualDateOrder(locale: string): DateOrder {
@@ -87,6 +94,13 @@ export function findNumericDate(
       year: Number(iso[1]),
       month: Number(iso[3]),
       day: Number(iso[4]),
+    });
+  }
+  const japanese = JAPANESE_NO_YEAR.exec(line);
+  if (japanese) {
+    return unambiguous(japanese[0], {
+      month: Number(japanese[1]),
+      day: Number(japanese[2]),
     });
   }
   const match = YEAR_LAST.exec(line) ?? NO_YEAR.exec(line);
@@ -119,6 +133,7 @@ function findWordedDate(line: string, today: Day): WrittenDate | undefined {
   }
   const text = withoutTimes(line)
     .replace(DASHED, '$1 $2 ')
+    .replace(TUESDAY, '   ')
     .replace(RANGE_END, end => ' '.repeat(end.length));
   const asWritten = (matched: string, index: number): string =>
     withoutTimes(line)

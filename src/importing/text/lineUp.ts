@@ -1,31 +1,61 @@
-import {anyOf, trimMarks} from '../words/patterns';
+import {partition} from 'es-toolkit/array';
+import {matchKey} from '../../domain/names';
+import {anyOf, trimMarks, wholeText} from '../words/patterns';
 import {calmCapitals} from './capitals';
 
 export const SUPPORT = new RegExp(
   `(?:^|[ (])${anyOf(`(?:(?:with|w/|plus|and|[+&]) )?(?:very )?special guests?:?, (?:(?:with|plus|\\+) )?support(?: from| by|:), supported by,
+    w/? ?sg\\.?(?= ), w/ support(?: from|:), (?:with )?open(?:er|ing act)s?:?(?= ), (?:\\+ )?(?:g[aä]ste?|vorband|(?:première|1[èe]re) partie|voorprogramma|artista invitad[oa]) ?:,
     (?:with|plus|\\+) (?:support|guests?), w/, feat\\.?(?= ), ft\\.(?= ), featuring`)} ?`,
   'i',
 );
+/** After a single word, "+ The" brings in a backing band. */
+const PLUS = String.raw`\+ (?!(?<=^\S+ \+ )(?:[Tt]he|THE) )`;
+/** Two single words around a slash are one name. */
+const TIGHT_SLASH = String.raw`(?<=\p{Ll}{2})/(?!(?<=^[^ /]+/)[^ /]+$) ?(?=\p{Lu})`;
 /** In lower case only: in "Sleeping With Sirens" the word belongs to the name. */
-const PLAIN_SUPPORT =
-  /^(?:With|WITH|Plus|PLUS|Avec|Mit|Met) |(?:^|[ (])(?:with|plus|avec) |(?:^| )\+ (?![Tt]he |THE )/;
+const PLAIN_SUPPORT = new RegExp(
+  `^(?:With|WITH|Plus|PLUS|Avec|Mit|Met) |(?:^|[ (])(?:with |plus |avec |${PLUS})`,
+);
 export const ASIDE = / ?[([【].*?(?:[)\]】]|$)/g;
-export const NOBODY =
-  /^(?:(?:special |very special )?guests?|supports?|more|friends|tb[acd]|none|n\/a|-+)$/i;
+export const UNNAMED_ACTS = anyOf(
+  `(?:very )?(?:special )?guests?(?: tb[acd])?, (?:local )?supports?(?: acts?)?(?: tb[acd])?, more, tb[acd], gäste, vorband, invit[ée]s?, (?:première|1[èe]re) partie,
+  (?:artistas? )?invitad[oa]s?, voorprogramma`,
+);
+export const NOBODY = wholeText(
+  `${UNNAMED_ACTS}, friends, band, none, no (?:openers?|support), keine?, aucune?, ninguno, geen, n/a, -+`,
+);
 
-/** Splits a list of support acts. "and" splits only two longer names, since between single words it usually makes one. */
+export const BETWEEN_ACTS = new RegExp(` //? |${TIGHT_SLASH}| ${PLUS}`, 'u');
+const SURNAMES = /^(?:[^ ,]+, )+[^ ,]+,? (?:&|and) \S+$/;
+const MAX_WORDS_IN_NAME = 8;
+/** Not before a backing band, as in "& the Waves" or "& Sons". */
+const AND = new RegExp(
+  ` (?:and|&) (?!${anyOf(`the, his, her, band, co, company, sons, friends`)}\\b)`,
+  'i',
+);
+
+/** Between single words "and" usually makes one name, unless it is the "&" that closes a list. */
+function splitPair(text: string, closesList: boolean): string[] {
+  const names = text.split(AND);
+  const areTwoActs =
+    names.some(name => name.trim().includes(' ')) ||
+    (closesList && text.includes('&'));
+  return names.length === 2 && areTwoActs ? names : [text];
+}
+
+/** Splits a list of support acts. */
 export function splitActs(text: string): string[] {
-  return text
-    .split(
-      /[,;、] ?(?:and |& )?| \/ | \+ (?!the )|(?<=\w \w+) and (?!the |his |her )(?=\S+ \S)/i,
+  const list = text.replace(ASIDE, '');
+  const isClosed = /, (?:and|&) | [+/] /.test(list);
+  return list
+    .split(/[,;、] ?(?:and |& )?| \/\/? | \+ /i)
+    .flatMap((name, index, {length}) =>
+      index < length - 1 || isClosed ? name : splitPair(name, length > 1),
     )
     .map(name =>
       calmCapitals(
-        trimMarks(
-          name
-            .replace(ASIDE, '')
-            .replace(/\)$| (?:and|&) (?:more|guests)$/i, ''),
-        ),
+        trimMarks(name.replace(/\)$| (?:and|&) (?:more|guests)$/i, '')),
       ),
     )
     .filter(name => name && !NOBODY.test(name));
@@ -34,10 +64,35 @@ export function splitActs(text: string): string[] {
 /** The acts of a line such as "w/ A + B", or undefined if the line is not one. */
 export function readSupportLine(line: string): string[] | undefined {
   const mark = findSupportMark(line);
-  return mark?.index === 0 ? splitActs(line.slice(mark[0].length)) : undefined;
+  if (mark?.index !== 0) {
+    return undefined;
+  }
+  const names = splitActs(line.slice(mark[0].length));
+  return names.some(name => name.split(' ').length > MAX_WORDS_IN_NAME)
+    ? undefined
+    : names;
 }
 
 /** The words that bring in the support acts. */
 export function findSupportMark(text: string): RegExpExecArray | null {
   return SUPPORT.exec(text) ?? PLAIN_SUPPORT.exec(text);
+}
+
+/** Three or more names. A band with commas in its name has only one, or is a row of surnames. */
+export function isCommaList(text: string): boolean {
+  const [, second = '', third] = text.split(', ');
+  const hasThree =
+    third !== undefined ||
+    (AND.test(second) && !/^(?:the|jr\.?) /i.test(second));
+  return hasThree && !SURNAMES.test(text);
+}
+
+/** A list of performers can be in any order, so the one that the event is named after goes first. */
+export function headlinerFirst(
+  performers: string[],
+  eventName: string = '',
+): string[] {
+  const isNamed = (name: string): boolean =>
+    matchKey(eventName).startsWith(matchKey(name));
+  return partition(performers, isNamed).flat();
 }

@@ -1,23 +1,39 @@
 import {matchKey} from '../../domain/names';
-import {isKnownCity, VENUE_WORD} from '../words/places';
-import {TOUR} from '../words/topics';
+import {isKnownCity} from '../words/cities';
+import {anyOf} from '../words/patterns';
+import {VENUE_WORD} from '../words/places';
+import {SHOW_WORDS, TOUR} from '../words/topics';
 import {ASIDE, SUPPORT} from './lineUp';
-import {readPlace, type Place} from './places';
+import {readLocation, readPlace, type Place} from './places';
 
 const AT =
-  / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in|au|à|en) )|[@＠](?=[^ -~])/g;
+  / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in der|in de|in|au|à|en el|en) |(?:plays|is playing)(?: at)? )|[@＠](?=[^ -~])/g;
+/** The first "at" of "Artist at The Dome at Castle Park". */
+const AT_PART_OF_VENUE = / at (?=\p{Lu}[^-–—:,]+ at \p{Lu})/gu;
+
+const TOWN_ENDING = new RegExp(
+  ` ${anyOf(`in, à, en, ${SHOW_WORDS}`)} (?!(?:in|à|en) )([^ ]+(?: [^ ]+)?)$`,
+  'i',
+);
+
+/** Each mark costs a reading of all that follows it. */
+const MAX_MARKS = 12;
+
+const ENDS_BAND_NAME = /^(?:work|last|night|dawn|sea|heart|war|the disco)\b/i;
 
 /** Parts "Artist at Venue" into who plays and where. */
 export function splitOffPlace(
   title: string,
   knownVenue?: string,
 ): {billing: string; place: Place} {
-  const marks = [...title.matchAll(AT)]
-    .reverse()
-    .concat([...title.matchAll(/ [-–—|·•] |, | \(/g)]);
-  for (const {0: mark, index} of marks) {
+  const marks = [
+    ...title.matchAll(AT_PART_OF_VENUE),
+    ...[...title.matchAll(AT)].reverse(),
+    ...title.matchAll(/ [-–—|·•] |, | \(/g),
+  ];
+  for (const {0: mark, index} of marks.slice(0, MAX_MARKS)) {
     const tail = title.slice(index + mark.length);
-    const place = readPlace(tail.replace(ASIDE, ''));
+    const place = readLocation(tail.replace(ASIDE, ''));
     if (isPlaceOfShow(mark, place, knownVenue)) {
       // Support acts can follow the venue too.
       const support = SUPPORT.exec(tail);
@@ -26,13 +42,27 @@ export function splitOffPlace(
             billing: title.slice(0, index) + tail.slice(support.index),
             place: readPlace(tail.slice(0, support.index)),
           }
-        : {
-            billing: title.slice(0, index),
-            place: {...place, name: place.name?.split(' with ')[0]},
-          };
+        : splitOffTown(title.slice(0, index), {
+            ...place,
+            name: place.name?.split(/ (?:with|mit|avec|con|met) /)[0],
+          });
     }
   }
-  return {billing: title, place: {}};
+  return splitOffTown(title, {});
+}
+
+/** The town can come before the venue: "Artist in Leeds - The Mill". */
+function splitOffTown(
+  billing: string,
+  place: Place,
+): {billing: string; place: Place} {
+  const [ending = '', town = ''] = TOWN_ENDING.exec(billing) ?? [];
+  return isKnownCity(town)
+    ? {
+        billing: billing.slice(0, -ending.length),
+        place: {...place, city: place.city ?? town},
+      }
+    : {billing, place};
 }
 
 /** "at" also stands inside the names of bands and tours, so what follows it has to look like a place. */
@@ -53,16 +83,9 @@ function isPlaceOfShow(
   const [written, known] = [name, knownVenue ?? ''].map(text =>
     matchKey(text).replace(/^the /, ''),
   );
+  const isPlainAt = / (?:at|im|au|à) /.test(mark) && !ENDS_BAND_NAME.test(name);
   if (written && known) {
-    return (
-      written.includes(known) ||
-      known.includes(written) ||
-      (mark === ' at ' && VENUE_WORD.test(name))
-    );
+    return isPlainAt || written.includes(known) || known.includes(written);
   }
-  return (
-    VENUE_WORD.test(name) ||
-    isKnownCity(city ?? '') ||
-    (/ (?:at|im|au|à) /.test(mark) && !/^(?:work|the disco)\b/i.test(name))
-  );
+  return isPlainAt || VENUE_WORD.test(name) || isKnownCity(city ?? '');
 }

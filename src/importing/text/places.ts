@@ -1,9 +1,8 @@
 import {countryNamed} from '../../domain/countries';
-import {tidyName} from '../../domain/names';
 import {venueNamed, type VenueDraft} from '../../domain/venue';
-import {MAX_LINE_LENGTH} from '../limits';
-import {trimMarks} from '../words/patterns';
-import {isKnownCity, REGIONS, STREET_WORD, VENUE_WORD} from '../words/places';
+import {isKnownCity} from '../words/cities';
+import {countryOfRegion, STREET_WORD, VENUE_WORD} from '../words/places';
+import {addressParts, hasPostcode, withoutPostcode} from './addressParts';
 import {calmCapitals} from './capitals';
 
 export interface Place {
@@ -12,56 +11,17 @@ export interface Place {
   country?: string;
 }
 
-const SEPARATOR = /[,\n()]| [-–—|·•/] | (?=\d{5} \p{Lu})/u;
-/** "LEEDS: The Venue" */
-const TOWN_FIRST = /^([\p{Lu} -]{4,}): (.*\p{Ll}.*)/u;
-/** "12, rue Haute" */
-const HOUSE_NUMBER_COMMA = /(?<=(?:^|, )\d{1,4}),(?= \p{Ll})/u;
-const POSTCODE =
-  /\b(?:[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}|(?<=[Ll]ondon |LONDON )[A-Z]{1,2}\d\w?$|[A-Z]\d[A-Z] ?\d[A-Z]\d|\d{4} ?[A-Z]{2}(?= \p{Lu}\p{Ll}+$|$)|(?:D-)?\d{5}(?:-\d{4})?|(?<=[A-Z]{2} )\d{4}$)\b/u;
-const TRAILING_STATE = /(?<=\p{L}{3}) (?=[A-Z]{2,3}(?: \d{4,5})?$)/u;
-
 function isStreet(part: string): boolean {
-  const bare = part.replace(POSTCODE, '').trim();
+  const bare = withoutPostcode(part);
   return /\d/.test(bare) || (STREET_WORD.test(bare) && !/^st\b/i.test(bare));
 }
 
 /** A street with a number. A number alone is not enough, since many venues have one in their name. */
 function isStreetAddress(part: string): boolean {
   return (
-    /^\d+\w? [NSEW]\.? /.test(part) ||
+    /^\d+\w? [NSEW]\.? |^(?:C\/|Calle|Carrer|Avda\.?|Avenida) /.test(part) ||
     (/^\d+\w?[ -]|\d ?\w?$/.test(part) && STREET_WORD.test(part))
   );
-}
-
-export function countryOfRegion(part: string): string | undefined {
-  return Object.keys(REGIONS).find(country => REGIONS[country]?.test(part));
-}
-
-function partsOf(text: string): string[] {
-  return text
-    .slice(0, MAX_LINE_LENGTH)
-    .replace(TOWN_FIRST, '$2, $1')
-    .replace(HOUSE_NUMBER_COMMA, '')
-    .split(SEPARATOR)
-    .map(part => trimMarks(tidyName(part)))
-    .filter(Boolean)
-    .flatMap(part => {
-      const [city = '', state = ''] = part.split(TRAILING_STATE);
-      const [name = '', town = ''] = part.split(/-(?=[^-]+$)/);
-      if (isKnownCity(town) && VENUE_WORD.test(name)) {
-        return [name, town];
-      }
-      return countryOfRegion(withoutPostcode(state)) ? [city, state] : [part];
-    });
-}
-
-function withoutPostcode(part: string): string {
-  return part
-    .replace(POSTCODE, '')
-    .replace(/^\d{4} (?=\p{L}+$)/u, '')
-    .replace(/(?<=^(?:paris|lyon|dublin)) \d+\S*$/i, '')
-    .trim();
 }
 
 function isCityThenVenue([first = '', second = '', third]: string[]): boolean {
@@ -70,7 +30,7 @@ function isCityThenVenue([first = '', second = '', third]: string[]): boolean {
 
 /** Reads "Venue, street, postcode City, Region, Country", of which any part may be missing. */
 export function readPlace(text: string): Place {
-  const parts = partsOf(text);
+  const parts = addressParts(text);
   let country: string | undefined;
   let hasRegion = false;
   while (parts.length > 1) {
@@ -101,7 +61,9 @@ export function readPlace(text: string): Place {
   const isOnlyCity =
     parts.length === 1 &&
     (!VENUE_WORD.test(first) || (hasRegion && hasPostcode(text))) &&
-    (country !== undefined || isKnownCity(first) || hasPostcode(first));
+    (country !== undefined ||
+      isKnownCity(withoutPostcode(first)) ||
+      hasPostcode(first));
   const hasName = !isOnlyCity && !isStreetAddress(first);
   const towns = parts
     .slice(isOnlyCity ? 0 : 1)
@@ -110,6 +72,9 @@ export function readPlace(text: string): Place {
     .reverse();
   const city =
     towns.find(isKnownCity) ??
+    towns.find(town =>
+      parts.some(part => hasPostcode(part) && part.endsWith(town)),
+    ) ??
     towns.find(part => country !== undefined || !VENUE_WORD.test(part));
   return {
     name: (hasName && first) || undefined,
@@ -118,20 +83,37 @@ export function readPlace(text: string): Place {
   };
 }
 
+/** Reads text that is known to be a place, where a city that comes first can't be a band. */
+export function readLocation(text: string): Place {
+  const place = readPlace(text);
+  const {name = '', city, country} = place;
+  return city &&
+    !country &&
+    isKnownCity(name) &&
+    !isKnownCity(city) &&
+    !/\d/.test(text)
+    ? {name: city, city: calmCapitals(name, 1)}
+    : place;
+}
+
 /** Reads text that is known to name a venue: "the Town Hall in Leeds". */
 export function readVenue(written: string): Place {
   const text = written
     .replace(/^the (?=\p{Lu})/u, '')
-    .replace(/ in (?=\p{Lu}\S+(?: \p{Lu}\S+)?(?:,|$))/u, ', ');
-  const place = readPlace(text);
+    .replace(/ (?:in|te) (?=\p{Lu}\S+(?: \p{Lu}\S+)?(?:,|$))/u, ', ');
+  const place = readLocation(text);
   const {name, city = '', country} = place;
   return !name && city && text.startsWith(city) && !isKnownCity(city)
     ? {name: city, country}
     : place;
 }
 
-export function hasPostcode(text: string): boolean {
-  return POSTCODE.test(text);
+/** A venue's name may hold a comma, so a field meant for it is split only if it plainly ends in a city. */
+export function readVenueField(text: string): Place {
+  const place = readLocation(text);
+  return place.name && place.city && (place.country || isKnownCity(place.city))
+    ? place
+    : {name: text};
 }
 
 /** Reads text that is known to name a city, with or without a street, a region and a country. */

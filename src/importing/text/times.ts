@@ -3,8 +3,8 @@ import {DOORS} from '../words/labels';
 import {anyOf, WORD_EDGE} from '../words/patterns';
 
 const TWELVE_HOUR = String.raw`\d{1,2}(?:[:.]\d\d){0,2} ?[ap]\.?m\b\.?`;
-const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hrs|h)\b`;
-const TWENTY_FOUR_HOUR = String.raw`\d{1,2}[:hu時]\d\d(?::\d\d)?(?!\d)`;
+const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hrs|h(?! \d\d\b)|u)\b`;
+const TWENTY_FOUR_HOUR = String.raw`\d{1,2}(?:[:hu時]| h )\d\d(?::\d\d)?(?!\d)|\d{1,2}時(?![間半])`;
 const TIME = String.raw`(?<!\d:?)(?:${TWELVE_HOUR}|${WITH_UNIT}|${TWENTY_FOUR_HOUR})`;
 const NUMERIC_DATE = String.raw`\d\d?[./-]\d\d?[./-]\d{2,4}\b`;
 const ZONE = String.raw`(?: ?\b(?:GMT|UTC|BST|CES?T|[ECMP][SD]?T|AE[SD]T|JST)\b)?`;
@@ -22,9 +22,12 @@ const TIME_THEN_DOORS = new RegExp(
 
 /** In "7pm doors 8pm show", each word follows its time. */
 const WORDS_FOLLOW = new RegExp(
-  String.raw`(${TIME}) ?${DOORS_WORD} ${TIME} ?(?:show|start|開演)(?! ?:? ?\d)`,
+  String.raw`(${TIME})[ –-]{0,3}${DOORS_WORD}[ –-]{0,3}${TIME}[ –-]{0,3}(?:show|start|music|開演)(?! ?:? ?\d)`,
   'i',
 );
+
+/** "Door 5" is a way in. */
+const NUMBERED_DOOR = /\bdoor:? \d\d?(?![:.]?\d| ?[ap]\.?m)/gi;
 
 function clockTimeFrom(written: string): ClockTime | undefined {
   const [hour = 0, minute = 0] = written.match(/\d+/g)?.map(Number) ?? [];
@@ -46,7 +49,8 @@ export function withoutTimes(text: string): string {
 }
 
 /** Only a time that is called doors: a start time is not one. */
-export function findDoorsTime(text: string): ClockTime | undefined {
+export function findDoorsTime(lines: string): ClockTime | undefined {
+  const text = lines.replace(NUMBERED_DOOR, '');
   const written = (WORDS_FOLLOW.exec(text) ??
     DOORS_THEN_TIME.exec(text) ??
     TIME_THEN_DOORS.exec(text))?.[1];

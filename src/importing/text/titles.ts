@@ -1,13 +1,22 @@
-import {tidyName} from '../../domain/names';
+import {isSameName, tidyName} from '../../domain/names';
 import {supportActs, type FoundShow} from '../found';
 import {MAX_LINE_LENGTH} from '../limits';
-import {anyOf, trimMarks} from '../words/patterns';
+import {trimMarks} from '../words/patterns';
 import {findSeller} from '../words/sellers';
-import {SCREENING, SHOW_WORD, SHOW_WORDS, TOUR} from '../words/topics';
+import {PREFIX, SUBTITLE, SUFFIX} from '../words/titleWords';
+import {SCREENING, SHOW_WORD, TOUR} from '../words/topics';
 import {calmCapitals} from './capitals';
-import {ASIDE, findSupportMark, splitActs} from './lineUp';
+import {
+  ASIDE,
+  BETWEEN_ACTS,
+  findSupportMark,
+  isCommaList,
+  splitActs,
+  UNNAMED_ACTS,
+} from './lineUp';
 import {splitOffPlace} from './placeInTitle';
 import type {Place} from './places';
+import {withoutTourName} from './tourNames';
 
 export interface Title {
   show: FoundShow;
@@ -15,30 +24,17 @@ export interface Title {
   place: Place;
 }
 
-const EMOJI = /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D/gu;
-const PREFIX = new RegExp(
-  `^(?:${anyOf(`${SHOW_WORDS}, (?:your )?(?:show|event|booking), confirmed, booked, going, tonight, reminder, live, tickets?, tix, sold out, new date, rescheduled, screening, fwd?, re`)} ?(?::| [-–] )|${anyOf(
-    `an? (?:\\w+ )?(?:evening|night) with, (?:your )?(?:tickets?|tix) (?:for|to), (?:going to )?see(?:ing)?(?! you), concert d[eu], concierto(?: de)?, konzert(?: von)?, concert`,
-  )} ) ?`,
-  'i',
-);
+const DECORATION =
+  /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D|(?<=\p{L})!{2,}/gu;
 export const PRESENTS =
-  /(?:^| )(?:proudly )?(?:presents?|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:))(?:[:.… ]+|$)/i;
-/** A tour with no name of its own: "UK Arena Tour". */
-const PLAIN_TOUR = `(?:${anyOf(`the, on, world, uk, us, eu, europe(?:an)?, north american?, australian?, asian?, japan, arena, hall, dome, stadium, live,
-  farewell, reunion, summer, winter, spring, fall, autumn, 20\\d\\d`)} )*(?:tour|tourn[ée]e|gira)`;
-const SUBTITLE = new RegExp(
-  ` [-–—|·•] |: | [“"„«「]|「| ['‘](?=[^'’]+['’] ${PLAIN_TOUR})`,
-  'i',
-);
+  /(?:^| )(?:proudly )?(?:presents|(?<!^the \S+ )present|welcomes|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:)|(?<=\| )an evening with)(?:[:.… ]+|$)/i;
+/** The "with" of a subtitle such as "an hour filled with songs and stories" brings in no act. */
+const PROSE = /^\p{Ll}+ \p{Ll}/u;
 const QUOTED = /^["“„«] ?([^"“”«»]+?) ?["“”»]$/;
-const SUFFIX = new RegExp(
-  `(?: |の|-(?=konzert))${anyOf(`${SHOW_WORDS}, en conc(?:ert|ierto), (?:one ?-?man )?live(?: in .*| 20\\d\\d)?, tickets?, \\d\\d\\+, sold out, setlist, \\d\\d?(?:[:.]\\d\\d)? ?[ap]m, \\d\\d[:h][03]0,
-    ${PLAIN_TOUR}(?: '?\\d+.*)?, \\S*(?:ツアー|ワンマン).*`)}$`,
-  'i',
-);
-/** In a note to oneself such as "Low gig with Ana", a lone name is company and not a support act. */
-const COMPANY = / (?:with|w\/|mit|avec|con|met) \p{Lu}\p{Ll}+$/u;
+const AND_OTHERS = new RegExp(` (?:&|and|und|et|y) ${UNNAMED_ACTS}$`, 'i');
+/** In a note to oneself such as "Low gig with Ana", a first name is company and not a support act. */
+const COMPANY =
+  / (?:with|w\/|mit|avec|con|met) \p{Lu}\p{Ll}+(?: (?:and|&|und|et|y|en) \p{Lu}\p{Ll}+)?$/u;
 
 export function looksLikeBilling(text: string): boolean {
   return (
@@ -50,9 +46,12 @@ export function looksLikeBilling(text: string): boolean {
 
 /** Takes the artist and the support acts out of an event's name, leaving the promoter, the tour and the small print. */
 export function readTitle(text: string, knownVenue?: string): Title {
-  const whole = withoutSeller(
-    tidyName(text.slice(0, MAX_LINE_LENGTH).replace(EMOJI, ' ')),
-  ).replace(PREFIX, '');
+  const whole = withoutHost(
+    tidyName(text.slice(0, MAX_LINE_LENGTH).replace(DECORATION, ' ')),
+    knownVenue,
+  )
+    .replace(PREFIX, '')
+    .replace(QUOTED, '$1');
   const {billing, place} = splitOffPlace(
     withoutPromoter(SHOW_WORD.test(text) ? whole.replace(COMPANY, '') : whole),
     knownVenue,
@@ -60,11 +59,15 @@ export function readTitle(text: string, knownVenue?: string): Title {
 
   const mark = findSupportMark(billing);
   const headline = mark?.index ? billing.slice(0, mark.index) : billing;
-  const support = mark?.index ? billing.slice(mark.index + mark[0].length) : '';
-  const [name = ''] = trimMarks(headline.replace(ASIDE, '')).split(SUBTITLE);
-  const [artist = '', ...sharing] = name.split(
-    isCommaList(name) ? /, / : / \/\/? | \+ (?!the )/i,
+  const rest = mark?.index ? billing.slice(mark.index + mark[0].length) : '';
+  const support = SUBTITLE.test(headline) && PROSE.test(rest) ? '' : rest;
+  const name = withoutTourName(trimMarks(headline.replace(ASIDE, ''))).replace(
+    AND_OTHERS,
+    '',
   );
+  const [artist = '', ...sharing] = isCommaList(name)
+    ? splitActs(name)
+    : name.split(BETWEEN_ACTS);
 
   return {
     show: {
@@ -81,15 +84,22 @@ export function readTitle(text: string, knownVenue?: string): Title {
   };
 }
 
-/** Three or more names. A band with commas in its name has only one, or an "&" before its last word. */
-function isCommaList(name: string): boolean {
-  return name.split(', ').length > 2 && !/(?:&|and) \S+$/.test(name);
-}
-
-function withoutSeller(title: string): string {
-  const [, opening = '', rest = ''] =
-    /^(\S+(?: \S+)?)(?::| [-–|]) (.+)/.exec(title) ?? [];
-  return findSeller(opening) ? rest : title;
+/** A listing can open with its seller or its venue, or end in its venue with no mark before it. */
+function withoutHost(title: string, venue: string = ''): string {
+  const [, opening, rest = ''] =
+    /^(.{1,40}?)(?::| [-–|]) (.+)/.exec(title) ?? [];
+  const isHost =
+    opening &&
+    (isSameName(opening, venue) ||
+      (opening.split(' ').length <= 2 && findSeller(opening)));
+  const isBeforeVenue =
+    venue !== '' &&
+    title.endsWith(` ${venue}`) &&
+    !splitOffPlace(title, venue).place.name;
+  if (isBeforeVenue) {
+    return title.slice(0, -venue.length - 1);
+  }
+  return isHost ? rest : title;
 }
 
 function withoutPromoter(title: string): string {
@@ -98,6 +108,7 @@ function withoutPromoter(title: string): string {
     return presenter;
   }
   const presentsOwnTour =
-    /^the .* tour\b/i.test(presented) && !SUBTITLE.test(presented);
+    QUOTED.test(presented) ||
+    (/^the .* tour\b/i.test(presented) && !SUBTITLE.test(presented));
   return presentsOwnTour ? `${presenter} - ${presented}` : presented;
 }

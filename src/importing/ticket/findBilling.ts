@@ -1,7 +1,7 @@
 import {minBy} from 'es-toolkit/array';
 import {matchKey} from '../../domain/names';
 import {looksLikeBilling, readTitle} from '../text/titles';
-import {TOUR} from '../words/topics';
+import {SIGHT, TOUR} from '../words/topics';
 import type {Line} from './labelLines';
 import {
   distance,
@@ -9,8 +9,9 @@ import {
   likeliestVenue,
   type PlacedLine,
 } from './likeliestLines';
-import {isAddress, isName, isPromoter} from './lineKinds';
+import {isAddress, isName, isPromoter, isSentence} from './lineKinds';
 import {couldBeTicket} from './otherTopics';
+import {isRestOfTitle} from './wrappedNames';
 
 /** The lines that name a show and its venue. */
 export interface Billing {
@@ -41,8 +42,12 @@ export function findBilling(
 
   const stated = statedTitle(lines, date);
   const printed = stated && names.find(line => repeats(line, stated));
+  const places = lines.filter(
+    line => line.label === 'venue' && !isSentence(line),
+  );
   const venue =
-    lines.find(line => line.label === 'venue') ??
+    places.find(line => !isAddress(line)) ??
+    places[0] ??
     likeliestVenue(
       names.filter(line => line !== printed),
       date,
@@ -56,7 +61,7 @@ export function findBilling(
   const fuller = stated?.label === 'mention' && venue ? printed : undefined;
   const title = fuller ?? stated ?? likeliestTitle(titles, date, venue);
 
-  if (!stated && venue && isWholeBilling(venue, title)) {
+  if (!stated && venue && isWholeBilling(venue, title, date)) {
     return {title: venue, support: []};
   }
   const heading = printed ?? title;
@@ -64,21 +69,37 @@ export function findBilling(
   if (!venue && !stated && !isCredibleAlone(title, block)) {
     return {support: []};
   }
-  if (!venue) {
-    return {
-      title,
-      venue: readTitle(title?.text ?? '').place.name ? undefined : under[0],
-      support: [],
-    };
-  }
-  const billEnd = Math.min(venue.position, date?.position ?? Infinity);
+  const place =
+    venue ??
+    (readTitle(title?.text ?? '').place.name
+      ? undefined
+      : venueByPosition(under, date));
+  const rest = under.find(
+    line =>
+      title &&
+      line !== place &&
+      line.position === title.position + 1 &&
+      isRestOfTitle(title.text, line.text, block),
+  );
+  const billEnd = Math.min(venue?.position ?? 0, date?.position ?? Infinity);
   return {
-    title,
-    venue,
+    title:
+      title && rest ? {...title, text: `${title.text} ${rest.text}`} : title,
+    venue: place,
     support: isPromoter(heading?.above)
-      ? under.filter(line => line.position < billEnd)
+      ? under.filter(line => line !== rest && line.position < billEnd)
       : [],
   };
+}
+
+/** A name between the title and the date may be a tour's, so one just after the date comes first. */
+function venueByPosition(
+  under: PlacedLine[],
+  date: PlacedLine | undefined,
+): PlacedLine | undefined {
+  return (
+    under.find(line => date && line.position === date.position + 1) ?? under[0]
+  );
 }
 
 /** With no label and no venue to go by, any text that has a date would have a title. */
@@ -86,6 +107,9 @@ function isCredibleAlone(
   title: PlacedLine | undefined,
   block: Line[],
 ): boolean {
+  if (SIGHT.test(title?.text ?? '')) {
+    return false;
+  }
   const isBareNote = title?.position === 0 && block.length <= 3;
   return (
     isBareNote ||
@@ -122,13 +146,24 @@ function isAddressOf(venue: PlacedLine | undefined, line: PlacedLine): boolean {
   );
 }
 
-/** "Artist at Venue" on one line. */
-function isWholeBilling(venue: Line, otherTitle: Line | undefined): boolean {
-  return (
-    !venue.label &&
-    readTitle(venue.text).place.name !== undefined &&
-    (!otherTitle || / (?:at|@) /.test(venue.text))
-  );
+/** "Artist at Venue" on one line. Under another name and its date, such a line is rather a venue with "at" in its name. */
+function isWholeBilling(
+  venue: PlacedLine,
+  otherTitle: PlacedLine | undefined,
+  date: PlacedLine | undefined,
+): boolean {
+  if (venue.label || readTitle(venue.text).place.name === undefined) {
+    return false;
+  }
+  if (!otherTitle) {
+    return true;
+  }
+  const isHeaded =
+    date &&
+    otherTitle.position < venue.position &&
+    date.position < venue.position &&
+    distance(otherTitle, date) === 1;
+  return / (?:at|@) /.test(venue.text) && !isHeaded;
 }
 
 function isJustUnder(heading: PlacedLine, line: PlacedLine): boolean {

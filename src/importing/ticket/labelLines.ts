@@ -10,6 +10,7 @@ import {
   SUBJECT_LEAD_IN,
 } from '../words/ticketPhrases';
 import {pairLabels} from './pairLabels';
+import {joinUnfinished} from './wrappedNames';
 
 /** A line of a ticket, with the label that stood before or above it. */
 export interface Line {
@@ -20,15 +21,11 @@ export interface Line {
 }
 
 const BEFORE_DATE = new RegExp(
-  String.raw`(?:(?:^|[ ,.·•|-]+)(?:${ANY_WEEKDAY}|scheduled|valid|gültig|valable|válid[oa]|geldig|on|the|am|den|le|el|op))*[ ,.·•|-]*$`,
+  String.raw`(?:(?:^|[ ,.·•|-]+)(?:${ANY_WEEKDAY}|scheduled|valid|gültig|valable|válid[oa]|geldig|on|the|this|next|am|den|le|el|op))*[ ,.·•|-]*$`,
   'i',
 );
 const AFTER_DATE =
   /^(?:\(.{1,3}\)|[ ,.·•|+@«–—-]|(?:at|in der|im|in|um|au|à|a las|en|om|from|to)(?= |$))*/i;
-
-/** A line break in the middle of a name. */
-const WRAP =
-  /(?<=[^\n\d] (?:of|the|and|with|w\/|[&+]))\n|\n(?=& |(?:and|\+) the )/gi;
 
 /** A date drawn as a calendar's leaf, with the month above or below the day. */
 const DATE_TILE = /^(?:\p{L}{3,4}\n\d\d?|\d\d?\n\p{L}{3,4})(?:\n20\d\d)?$/gmu;
@@ -36,12 +33,14 @@ const DATE_TILE = /^(?:\p{L}{3,4}\n\d\d?|\d\d?\n\p{L}{3,4})(?:\n20\d\d)?$/gmu;
 /** Of a sentence that goes on after its date, the words that lead up to a name, and the sentences that follow. */
 const PROSE = /^(?:\p{Ll}+ )+(?=\p{Lu})|(?<=\p{Ll}{3}\.) .*/gu;
 
+/** A price or a doors time, in a row of cells that has the venue too. */
+const BEFORE_FIGURES = / \| (?=[^|]*\d)/;
+
 const SOON = /^(?:tonight|today|tomorrow|(?:this|next) \w+day)\b/i;
 
 export function labelLines(texts: string[], today: Day): Line[] {
-  const unwrapped = texts
+  const unwrapped = joinUnfinished(texts)
     .join('\n')
-    .replace(WRAP, ' ')
     .replace(
       DATE_TILE,
       tile => findDate(tile.replaceAll('\n', ' '), today)?.text ?? tile,
@@ -62,7 +61,7 @@ export function labelLines(texts: string[], today: Day): Line[] {
 /** Gives a date, and the show's name in "Your tickets for X on 5 March", lines of their own. */
 function splitSentence(line: Line, today: Day): Line[] {
   const {label} = line;
-  if (label === 'header' || label === 'other') {
+  if (label === 'header' || label === 'other' || label === 'otherDate') {
     return [{...line, date: findDate(line.text, today)}];
   }
   if (
@@ -95,7 +94,7 @@ function splitSentence(line: Line, today: Day): Line[] {
     ? text.split(date.text)
     : [];
   if (OTHER_DATE.test(isMention || after.length > 60 ? before : text)) {
-    return [{text, date, label: 'other'}];
+    return [{text, date, label: 'otherDate'}];
   }
   const dateLine: Line = {
     text,
@@ -109,13 +108,11 @@ function splitSentence(line: Line, today: Day): Line[] {
   return [
     nameLine(opening.endsWith(':') ? '' : trimMarks(opening)),
     dateLine,
-    {
-      text: trimMarks(
-        withoutTimes(after)
-          .replace(AFTER_DATE, '')
-          .replace(PROSE, '')
-          .replace(LEAD_OUT, ''),
-      ),
-    },
+    ...withoutTimes(after)
+      .replace(AFTER_DATE, '')
+      .replace(PROSE, '')
+      .replace(LEAD_OUT, '')
+      .split(BEFORE_FIGURES)
+      .map(part => ({text: trimMarks(part)})),
   ].filter(part => part.text !== '');
 }

@@ -1,7 +1,10 @@
 import {maxBy} from 'es-toolkit/array';
+import {matchKey} from '../../domain/names';
 import {readPlace} from '../text/places';
 import {looksLikeBilling} from '../text/titles';
-import {isKnownCity, VENUE_WORD} from '../words/places';
+import {isNamedTour} from '../text/tourNames';
+import {cityEnding, isKnownCity} from '../words/cities';
+import {BUILDING, VENUE_WORD} from '../words/places';
 import {TOUR} from '../words/topics';
 import type {Line} from './labelLines';
 import {isAddress, isPromoter, isSupport} from './lineKinds';
@@ -19,6 +22,10 @@ export function distance(
   return other ? Math.abs(line.position - other.position) : 0;
 }
 
+/** "Artist in Leeds" */
+const IN_TOWN = / (?:in|en|à) \S+$/i;
+const NAME_THEN_TOWN = /^[^,]+, \p{Lu}[\p{L}-]+$/u;
+
 const pointsIf = (isTrue: boolean, points: number): number =>
   isTrue ? points : 0;
 
@@ -26,6 +33,14 @@ export function likeliestVenue(
   names: PlacedLine[],
   date: PlacedLine | undefined,
 ): PlacedLine | undefined {
+  // The only name above the date is the act's, however it sounds, when another name follows the date.
+  const [first, second] = names;
+  const heading =
+    date &&
+    second?.position === date.position + 1 &&
+    !BUILDING.test(first?.text ?? '')
+      ? first
+      : undefined;
   const score = (line: PlacedLine): number => {
     const {name, city, country} = readPlace(line.text);
     if (
@@ -36,18 +51,25 @@ export function likeliestVenue(
     ) {
       return 0;
     }
-    const lastWord = name.split(' ').slice(1).at(-1) ?? '';
+    const hasCity = city
+      ? isKnownCity(city)
+      : cityEnding(name) !== undefined && !IN_TOWN.test(name);
+    const isTownUnderVenue =
+      country !== undefined && !city && BUILDING.test(line.above?.text ?? '');
     return (
-      pointsIf(VENUE_WORD.test(name), 3) +
-      pointsIf(country !== undefined || isKnownCity(city ?? lastWord), 4) +
+      pointsIf(VENUE_WORD.test(name) && line !== heading, 3) +
+      pointsIf(country !== undefined || hasCity, 4) +
+      pointsIf(line !== first && NAME_THEN_TOWN.test(line.text), 1) +
+      pointsIf(BUILDING.test(name) && isKnownCity(line.above?.text ?? ''), 2) +
       pointsIf(isAddress(line.below), 4) -
+      pointsIf(isTownUnderVenue, 6) -
       distance(line, date) / 4
     );
   };
   // Many a band sounds like a venue, but it is named first.
   return maxBy(
     names.filter(line => score(line) > 0),
-    line => score(line) + pointsIf(line !== names[0], 1),
+    line => score(line) + pointsIf(line !== first, 1),
   );
 }
 
@@ -61,15 +83,24 @@ export function likeliestTitle(
     return titles.find(line => looksLikeBilling(line.text));
   }
   const isCheer = (line: Line): boolean => line.text.endsWith('!');
+  const isRepeated = (line: Line): boolean =>
+    titles.some(
+      other =>
+        other !== line && matchKey(other.text).startsWith(matchKey(line.text)),
+    );
   return maxBy(titles, line => {
     const isBilling = looksLikeBilling(line.text);
     const isSubtitle =
       !isBilling &&
       titles.some(
-        other => other.position === line.position - 1 && !isCheer(other),
+        other =>
+          other.position === line.position - 1 &&
+          !isCheer(other) &&
+          !isNamedTour(other.text),
       );
     return (
       pointsIf(isPromoter(line.above), 5) +
+      pointsIf(isRepeated(line), 3) +
       pointsIf(
         isBilling || (isSupport(line.below) && !TOUR.test(line.text)),
         3,
@@ -79,6 +110,7 @@ export function likeliestTitle(
         3,
       ) -
       pointsIf(isSubtitle, 2.5) -
+      pointsIf(isNamedTour(line.text), 1) -
       Math.min(...anchors.map(anchor => distance(line, anchor)))
     );
   });

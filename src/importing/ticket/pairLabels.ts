@@ -1,11 +1,15 @@
+import {ANY_WEEKDAY} from '../text/dates';
 import {hasMoney} from '../text/prices';
 import {findTime} from '../text/times';
 import {labelNamed, leadingLabel, type Label} from '../words/labels';
+import {SHOP_TALK} from '../words/ticketPhrases';
 
 interface Pair {
   label?: Label;
   text: string;
 }
+
+const STARTS_WITH_WEEKDAY = new RegExp(`^${ANY_WEEKDAY}[., ]`, 'i');
 
 /** Labels stand before their value, above it, or in a row above one or more rows of values. */
 export function pairLabels(texts: string[]): Pair[] {
@@ -18,6 +22,8 @@ export function pairLabels(texts: string[]): Pair[] {
     if (alone) {
       waiting = isInRowOfLabels ? [...waiting, alone] : [alone];
       headings = waiting;
+    } else if (isSecondLineOfCell(waiting, lines.at(-1), text)) {
+      lines.push({text, label: 'other'});
     } else {
       const inline = inlineLabel(text);
       const fitting = inline
@@ -51,6 +57,15 @@ export function preferringArtist<Item extends {label?: string}>(
     : lines;
 }
 
+/** In a table, the event's cell can hold its tour too, above the date that is due next. */
+function isSecondLineOfCell(
+  [next]: Label[],
+  previous: Pair | undefined,
+  text: string,
+): boolean {
+  return next === 'date' && previous?.label === 'event' && !canHold(next, text);
+}
+
 function isAnotherShow(headings: Label[], following: string[]): boolean {
   return (
     headings.length > 2 &&
@@ -68,12 +83,12 @@ function isAnotherShow(headings: Label[], following: string[]): boolean {
 }
 
 export function inlineLabel(text: string): Pair | undefined {
-  const [, venue] = /^(?:at|@) (\p{Lu}.+)/u.exec(text) ?? [];
+  const [, venue] = /^(?:at|@|[Ii]m:) (\p{Lu}.+)/u.exec(text) ?? [];
   if (venue) {
     return {label: 'venue', text: venue};
   }
   const [, name, value] =
-    /^(.{1,30}?) ?: ?(.+)/.exec(text) ??
+    /^(.{1,30}?) ?[:?] ?(.+)/.exec(text) ??
     /^(\p{Lu}{4,}(?= .*\p{Ll})|[一-龠]{2,4}) (.+)/u.exec(text) ??
     [];
   const label = name && labelNamed(name);
@@ -96,10 +111,17 @@ function canHold(label: Label, text: string): boolean {
     case 'price':
       return hasMoney(text);
     case 'date':
-    case 'quantity':
+    case 'otherDate':
       return /\d/.test(text);
+    case 'quantity':
+      return (
+        /^\d\d?$/.test(text) ||
+        (/\d/.test(text) && (SHOP_TALK.test(text) || hasMoney(text)))
+      );
     case 'other':
-      return text.split(' ').length <= 3 || /\d/.test(text);
+      return /\d/.test(text)
+        ? !STARTS_WITH_WEEKDAY.test(text)
+        : text.split(' ').length <= 3;
     case 'header':
       return text.includes('@');
     default:

@@ -1,4 +1,4 @@
-import {wholeWord} from './patterns';
+import {wholeText, wholeWord} from './patterns';
 
 export const SHOW_WORDS = `concerts?, gigs?, live music, in concert, konzerte?, conciertos?, concerten, optredens?, ライブ, コンサート`;
 export const SHOW_WORD = wholeWord(SHOW_WORDS);
@@ -21,26 +21,48 @@ export const PARKING = wholeWord(
 
 export const TRAVEL = wholeWord(
   `flights? (?:to|from|number|no|data|[a-z]{2} ?\\d+), your flight, flight(?=:|$), boarding(?: pass)?, airlines?, airways,
-  airport, passengers?, departure, departs, arrives, outbound, inbound, platform \\d+, gleis, (?:train|bus|coach|ferry|drive|taxi|trip|travel) (?:to|from|home), hbf, stay at, hotel(?= for|:| booking| reservation),
+  airport, passengers?, departure, departs, arrives, outbound, inbound, platform \\d+, gleis, (?:train|bus|coach|ferry|drive|taxi|trip|travel) (?:to|from|home), hbf, [12]\\. klasse, (?:ice|tgv) \\d+, \\w*sparpreis, fahrkarte, railcard, off-peak, (?:anytime|day) (?:return|single), voiture \\d+, aller-retour, ida y vuelta, enkele reis,
+  stay at, hotel(?= for|:| booking| reservation),
   check-?out, \\d+ nights?, \\d rooms?, airbnb, car (?:hire|rental), flug, abflug, abfahrt, bordkarte, vol (?:pour|vers), embarquement, vuelo, embarque, vlucht, 搭乗`,
   'im',
 );
 
 export const OTHER_ORDER = wholeWord(
-  `table for \\d+, your appointment, has (?:been )?shipped, arriving, ship to, tracking number, out for delivery, sendungsnummer, colis, paquete, pakket`,
+  `table for \\d+, party of \\d+, \\d guests, shipping address, t-shirt, hoodie, your appointment, has (?:been )?shipped, arriving, ship to, tracking number, out for delivery, sendungsnummer, colis, paquete, pakket`,
 );
 
 /** What else the same sellers have tickets for. */
 export const OTHER_OUTING = wholeWord(
   `comedy, comedian, stand-?up, (?:the|a|new) musical, ^musical, broadway show, ballet, circus, cirque, pantomime, on ice,
-  podcast, in conversation, workshop, seminar, conference, exhibition, kabarett, cabaretier, humoriste`,
+  podcast, in conversation, workshop, seminar, conference, \\w+conf, convention cent(?:er|re), hackathon, keynote, (?<=\\()touring(?=\\)), cast members?, running time, (?:a|new) play, exhibition, kabarett, cabaretier, humoriste`,
   'im',
 );
 
 /** What people have tickets to go and look at. A show's blurb uses these words too, so they count only in a title or on a ticket. */
 const SIGHTS = `exhibition, ausstellung, exposition, exposici[óo]n, tentoonstelling, 展覧会, \\w*museum, mus[ée]e, museo, 美術館, 博物館,
-  zoo, aquarium, cin[ée]mas?, kino, cines?, bioscoop, movie, film, pg-13, fsk \\d+, pel[íi]cula, 映画`;
+  zoo, aquarium, cin[ée]mas?, kino, cines?, bioscoop, movie, film, screen(?=\\s\\d), pg-13, fsk \\d+, pel[íi]cula, 映画`;
 export const SIGHT = wholeWord(SIGHTS);
+
+/** What a music venue puts on between its shows. Blurbs use these words too, so they count only in a title. */
+export const HOUSE_NIGHT = wholeWord(
+  `trivia, \\w*quiz, bingo, karaoke, open[ -]mic, improv, burlesque, drag (?:show|brunch), magic show, (?:art|craft|flea|night|holiday|makers|farmers) market, (?:record|craft|book) fair,
+  (?:dance|watch|listening|office|christmas|birthday|halloween|\\d0(?:['’]?s|er)|20[01]0(?:s|er)|ü\\d0)[ -]party, silent disco, book (?:launch|tour|signing), poetry slam, private (?:event|hire|party), lesung, vortrag, \\w*markt, lezing, mon[óo]logos?`,
+);
+
+/** How a venue's calendar files its events. */
+export const MUSIC_CATEGORY =
+  /(?:^|, )(?:music|musik|musique|m[úu]sica|muziek|音楽)(?:,|$)/im;
+export const OTHER_CATEGORY = wholeText(
+  `part(?:y|ies|ys), club ?nights?, th[eé][aâ]t(?:re|er), teatro, film, kino, sports?, talks?`,
+);
+
+export const ONLINE_MEETING = wholeWord(
+  `zoom(?=$|\\.us| meeting), microsoft teams, google meet, webex`,
+);
+
+/** A note of something to do around a show. */
+export const ERRAND =
+  /^(?:meet|pick up|collect|drop off|babysit\w*|leave for|abholen)\b/i;
 
 export const SALE =
   wholeWord(`pre-?sales?, on-? ?sale, general sale, just announced, ballot, vorverkauf, pr[ée]vente, mise en vente,
@@ -49,7 +71,7 @@ export const CHORE =
   /^\W*(?:buy|book|get|sell|order|transfer|print|call|check|pay|remind(?:er)?|kaufen|acheter|comprar|koop)\b.*\b(?:refund|tickets?|tix|karten|billets|entradas|kaart)|(?:tickets?|karten|kaartjes) (?:kaufen|kopen|go on|drop|release)/i;
 
 export const EVERYDAY =
-  wholeWord(`meeting, meetup, sync, 1:1, triage, interview, summit, webinar,
+  wholeWord(`meeting, planning, meetup, sync, 1:1, triage, interview, summit, webinar,
   networking, class, course, lesson, lecture, training, rehearsal, practice, yoga, gym, dentist, doctor, appointment, haircut, breakfast with,
   brunch, lunch, dinner, drinks, coffee, birthday, wedding, quiz, tasting, expo, school, ${SIGHTS},
   (?:walking|guided|city|campus|house|brewery|bike|boat|food|apartment|office|factory) tour, zahnarzt, besprechung, r[ée]union, reuni[óo]n,
