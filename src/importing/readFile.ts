@@ -1,6 +1,6 @@
 import {Refusal} from '../domain/Refusal';
 import {readShowsCsv} from './backup/readShowsCsv';
-import type {KnownNames} from './calendar/judgeEvent';
+import type {KnownNames} from './calendar/weighSigns';
 import {readIcs} from './calendar/readIcs';
 import {decodeText} from './decodeText';
 import type {Candidate, FoundShow, ReadContext} from './found';

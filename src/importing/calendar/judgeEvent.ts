@@ -24,8 +24,6 @@ import {
   type Verdict,
 } from './weighSigns';
 
-export type {KnownNames};
-
 const UNDECIDED =
   /you might go|you['’]re tracking|you(?:['’]re| are) interested|\?$/im;
 const CALLED_OFF =

@@ -23,7 +23,8 @@ import {isName} from '../ticket/lineKinds';
 import {inlineLabel} from '../ticket/pairLabels';
 import {cityEnding, isKnownCity} from '../words/cities';
 import {VENUE_WORD} from '../words/places';
-import {judgeEvent, type KnownNames} from './judgeEvent';
+import {judgeEvent} from './judgeEvent';
+import type {KnownNames} from './weighSigns';
 
 /** A seller's details come first. Meeting invitations run on for pages. */
 const MAX_NOTES_LENGTH = 4000;

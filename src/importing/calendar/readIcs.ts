@@ -3,7 +3,7 @@ import {mapInSlices} from '../../domain/mapInSlices';
 import type {CalendarEvent} from '../../services/calendar';
 import {firstKnown, type Candidate, type ReadContext} from '../found';
 import {checkRowCount} from '../limits';
-import type {KnownNames} from './judgeEvent';
+import type {KnownNames} from './weighSigns';
 import {parseIcs} from './parseIcs';
 import {dayOfEvent, keyOfEvent, readEvents} from './readEvents';
 

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import {matchKeyInId} from '../../domain/ids';
 import {matchKey} from '../../domain/names';
-import type {KnownNames} from '../../importing/calendar/judgeEvent';
+import type {KnownNames} from '../../importing/calendar/weighSigns';
 import type {Database} from '../../services/database';
 
 export async function readKnownNames(db: Database): Promise<KnownNames> {

@@ -66,6 +66,8 @@
                 <data android:mimeType="text/calendar" />
                 <data android:mimeType="text/csv" />
                 <data android:mimeType="text/comma-separated-values" />
+                <data android:mimeType="text/html" />
+                <data android:mimeType="text/plain" />
                 <data android:mimeType="text/tab-separated-values" />
             </intent-filter>
             <intent-filter>
