@@ -25,13 +25,6 @@ export function isUnlocked(tier: Tier): boolean {
   return tier !== 'free';
 }
 
-/** How many more shows a diary of `concertCount` may take. */
-export function roomForConcerts(tier: Tier, concertCount: number): number {
-  return isUnlocked(tier)
-    ? Infinity
-    : Math.max(0, FREE_CONCERT_LIMIT - concertCount);
-}
-
 export function trialEndFrom(now: Date): string {
   return new Date(now.getTime() + TRIAL_DAYS * millisecondsInDay).toISOString();
 }

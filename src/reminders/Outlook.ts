@@ -18,7 +18,7 @@ export interface PlannedSet {
 }
 
 export interface Anniversary {
-  show: ConcertSummary;
+  show: Pick<ConcertSummary, 'id' | 'type' | 'date' | 'artist'>;
   years: number;
 }
 

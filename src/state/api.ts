@@ -14,8 +14,8 @@ export interface EndpointContext {
 }
 
 /**
- * Each area injects its endpoints into this. A query is tagged with the kinds of record that it reads, and the store
- * invalidates a kind whenever a write changes one, so a mutation lists only the tags of local tables.
+ * Each area injects its endpoints into this. A query is tagged with the kinds of record, or the settings, that it reads.
+ * The store invalidates those whenever a write changes them, so a mutation lists only the tags of other local tables.
  */
 export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),

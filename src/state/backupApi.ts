@@ -19,7 +19,6 @@ export const backupApi = api.injectEndpoints({
       queryFn: run(({diary, services}, request) =>
         exportDiary(diary, services.transferFiles, request),
       ),
-      invalidatesTags: ['settings'],
     }),
     /** Null if the user picks no file. */
     pickBackup: build.mutation<OpenBackup | null, Watcher>({
@@ -33,7 +32,6 @@ export const backupApi = api.injectEndpoints({
       Watcher & {backup: OpenBackup}
     >({
       queryFn: run((_, {backup, ...watcher}) => backup.restore(watcher)),
-      invalidatesTags: ['settings'],
     }),
   }),
 });

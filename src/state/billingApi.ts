@@ -11,16 +11,14 @@ function storeUnreachable(): never {
   );
 }
 
-/** Keeps the store's answer for use offline. Says whether it was news. */
+/** Keeps the store's answer for use offline. */
 export async function keepEntitlement(
   diary: Diary,
   {isSubscriber}: Entitlement,
-): Promise<boolean> {
-  const isNews = (await readSettings(diary)).isSubscriber !== isSubscriber;
-  if (isNews) {
+): Promise<void> {
+  if ((await readSettings(diary)).isSubscriber !== isSubscriber) {
     await saveSettings(diary, {isSubscriber, hasSubscribed: true});
   }
-  return isNews;
 }
 
 export const billingApi = api.injectEndpoints({
@@ -32,7 +30,6 @@ export const billingApi = api.injectEndpoints({
     }),
     startTrial: build.mutation<void, void>({
       queryFn: run(({diary}) => startTrial(diary)),
-      invalidatesTags: ['settings'],
     }),
     purchase: build.mutation<PurchaseOutcome, void>({
       queryFn: run(async ({diary, services}) => {
@@ -44,7 +41,6 @@ export const billingApi = api.injectEndpoints({
         }
         return outcome;
       }),
-      invalidatesTags: ['settings'],
     }),
     restorePurchase: build.mutation<Entitlement, void>({
       queryFn: run(async ({diary, services}) => {
@@ -54,7 +50,6 @@ export const billingApi = api.injectEndpoints({
         await keepEntitlement(diary, entitlement);
         return entitlement;
       }),
-      invalidatesTags: ['settings'],
     }),
   }),
 });

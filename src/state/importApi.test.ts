@@ -5,6 +5,7 @@ import {openDiary} from '../../test/diary';
 import {read} from '../../test/importing';
 import {shiftDay} from '../domain/dates';
 import {countJoinedRows} from '../importing/review';
+import {defaultSettings} from '../domain/settings';
 import {importApi} from './importApi';
 import {createStore} from './store';
 
@@ -44,7 +45,7 @@ const numbersOfFilled = lines =>
 
 async function preview(phone, lines) {
   const sheet = await read('a.csv', [HEADER, ...lines].join('\n'));
-  const {candidates} = await createStore(phone)
+  const {candidates} = await createStore(phone, defaultSettings('GBP'))
     .dispatch(importApi.endpoints.previewSpreadsheet.initiate(sheet))
     .unwrap();
   return candidates;

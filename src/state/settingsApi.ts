@@ -1,8 +1,10 @@
 import {noop} from 'es-toolkit/function';
+import {useSelector} from 'react-redux';
 import type {Settings} from '../domain/settings';
-import {readSettings, saveSettings} from '../storage/settings';
+import {saveSettings} from '../storage/settings';
 import {api, run} from './api';
 import {deleteAllData, type Reach} from './deleteAllData';
+import {settingsSlice} from './settingsSlice';
 
 /** The settings that a screen may simply set. */
 type Preferences = Pick<
@@ -12,13 +14,8 @@ type Preferences = Pick<
 
 export const settingsApi = api.injectEndpoints({
   endpoints: build => ({
-    getSettings: build.query<Settings, void>({
-      queryFn: run(({diary}) => readSettings(diary)),
-      providesTags: ['settings'],
-    }),
     savePreferences: build.mutation<void, Partial<Preferences>>({
       queryFn: run(({diary}, preferences) => saveSettings(diary, preferences)),
-      invalidatesTags: ['settings'],
     }),
     deleteAllData: build.mutation<void, Reach>({
       queryFn: run(deleteAllData),
@@ -37,11 +34,6 @@ export const settingsApi = api.injectEndpoints({
 export const {useSavePreferencesMutation, useDeleteAllDataMutation} =
   settingsApi;
 
-/** The settings are read before the first screen, so they are always there. */
 export function useSettings(): Settings {
-  const {data} = settingsApi.endpoints.getSettings.useQueryState();
-  if (!data) {
-    throw new Error('The settings are read by startApp.');
-  }
-  return data;
+  return useSelector(settingsSlice.selectSlice);
 }

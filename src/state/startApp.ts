@@ -1,6 +1,7 @@
 import type {CoreServices} from '../services/Services';
 import {Diary} from '../storage/Diary';
 import {sweepLoosePhotos} from '../storage/photos';
+import {readSettings} from '../storage/settings';
 import {Sync} from '../sync/Sync';
 import type {AppContext, BackgroundTask} from './background/BackgroundTask';
 import {catchUpWithToday} from './background/catchUpWithToday';
@@ -8,11 +9,12 @@ import {keepInSync} from './background/keepInSync';
 import {keepRemindersCurrent} from './background/keepRemindersCurrent';
 import {refreshEntitlement} from './background/refreshEntitlement';
 import {refreshQueries} from './background/refreshQueries';
-import {settingsApi} from './settingsApi';
+import {refreshSettings} from './background/refreshSettings';
 import {createStore} from './store';
 
 const BACKGROUND_TASKS: BackgroundTask[] = [
   refreshQueries,
+  refreshSettings,
   refreshEntitlement,
   catchUpWithToday,
   keepRemindersCurrent,
@@ -27,9 +29,7 @@ export interface RunningApp extends AppContext {
 export async function startApp(services: CoreServices): Promise<RunningApp> {
   const diary = await Diary.open(services);
   const sync = new Sync(diary, services.sync);
-  const store = createStore({diary, services, sync});
-  // This subscription is never ended, which keeps the settings in the store.
-  await store.dispatch(settingsApi.endpoints.getSettings.initiate()).unwrap();
+  const store = createStore({diary, services, sync}, await readSettings(diary));
   await sweepLoosePhotos(diary);
 
   const context = {diary, services, store, sync};

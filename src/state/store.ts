@@ -4,9 +4,14 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import type {Settings} from '../domain/settings';
 import {api, type EndpointContext} from './api';
+import {settingsSlice} from './settingsSlice';
 
-export type RootState = {[api.reducerPath]: ReturnType<typeof api.reducer>};
+export type RootState = {
+  [api.reducerPath]: ReturnType<typeof api.reducer>;
+  settings: Settings;
+};
 export type AppDispatch = ThunkDispatch<
   RootState,
   EndpointContext,
@@ -14,13 +19,17 @@ export type AppDispatch = ThunkDispatch<
 >;
 export type AppStore = Store<RootState> & {dispatch: AppDispatch};
 
-export function createStore(context: EndpointContext): AppStore {
+export function createStore(
+  context: EndpointContext,
+  settings: Settings,
+): AppStore {
   return configureStore({
-    reducer: {[api.reducerPath]: api.reducer},
+    reducer: {[api.reducerPath]: api.reducer, settings: settingsSlice.reducer},
+    preloadedState: {settings},
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: context},
-        // Only RTK Query writes this state, and both checks would walk every cached page on each action.
+        // Both checks would walk every cached page on each action.
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware),

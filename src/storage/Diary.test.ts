@@ -1,6 +1,7 @@
 import {openDiary} from '../../test/diary';
 import {momentOf} from '../domain/dates';
 import {readRecords} from './records/readRecords';
+import {saveSettings} from './settings';
 
 async function diaryWithVenue() {
   const {diary, services} = await openDiary();
@@ -97,4 +98,14 @@ test('a write that changes nothing tells no listener', async () => {
   await diary.write(change => change.set('venue', 'v', {capacity: 1500}));
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+test('saving a setting is announced', async () => {
+  const {diary} = await openDiary();
+  const listener = jest.fn();
+  diary.onSettingsChange(listener);
+
+  await saveSettings(diary, {theme: 'dark'});
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });

@@ -26,6 +26,7 @@ export class Diary {
   readonly services: DiaryServices;
   private readonly writeLock = new Mutex();
   private readonly listeners = new Set<ChangeListener>();
+  private readonly settingsListeners = new Set<() => void>();
 
   static async open(services: DiaryServices): Promise<Diary> {
     const db = await services.databaseFile.open();
@@ -72,6 +73,9 @@ export class Diary {
       if (kinds.length > 0) {
         this.listeners.forEach(listener => listener(kinds));
       }
+      if (change.touchesSettings) {
+        this.settingsListeners.forEach(listener => listener());
+      }
       return result;
     });
   }
@@ -83,6 +87,7 @@ export class Diary {
         await eraseDatabase(this.db);
       } finally {
         this.listeners.forEach(listener => listener([...RECORD_KINDS]));
+        this.settingsListeners.forEach(listener => listener());
       }
     });
   }
@@ -91,5 +96,11 @@ export class Diary {
   onChange(listener: ChangeListener): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  /** Calls back after each commit that wrote a setting, and after `erase`. */
+  onSettingsChange(listener: () => void): Unsubscribe {
+    this.settingsListeners.add(listener);
+    return () => this.settingsListeners.delete(listener);
   }
 }

@@ -2,7 +2,6 @@ import sql from 'sql-template-tag';
 import {tierAt, trialEndFrom, type Tier} from '../domain/access';
 import {Refusal} from '../domain/Refusal';
 import {defaultSettings, type Settings} from '../domain/settings';
-import type {Statement} from '../services/database';
 import type {Diary} from './Diary';
 import type {Change} from './records/Change';
 import {putRows} from './sql';
@@ -26,14 +25,20 @@ export function stageSettings(
     value: JSON.stringify(value),
   }));
   change.runLocally(putRows('settings', rows));
+  change.touchesSettings = true;
 }
 
 /** Sets only those that have not been chosen on this device. */
-export function fillSettings(settings: Partial<Settings>): Statement[] {
-  return Object.entries(settings).map(
+export function fillSettings(
+  change: Change,
+  settings: Partial<Settings>,
+): void {
+  const statements = Object.entries(settings).map(
     ([name, value]) =>
       sql`INSERT OR IGNORE INTO settings (name, value) VALUES (${name}, ${JSON.stringify(value)})`,
   );
+  change.runLocally(statements);
+  change.touchesSettings = true;
 }
 
 export function saveSettings(

@@ -22,7 +22,7 @@ export const keepInSync: BackgroundTask = ({diary, services, store, sync}) => {
     diary.onChange(refreshStatusSoon),
     sync.onEvent(event => {
       if (event === 'switchedOn' || event === 'switchedOff') {
-        store.dispatch(invalidateTags(['settings', 'syncLink', 'syncStatus']));
+        store.dispatch(invalidateTags(['syncLink', 'syncStatus']));
       } else {
         refreshStatusSoon();
       }

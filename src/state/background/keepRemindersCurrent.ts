@@ -1,10 +1,7 @@
 import {Mutex} from 'async-mutex';
 import {debounce, noop} from 'es-toolkit/function';
 import {PlanApplier} from '../../reminders/PlanApplier';
-import type {Unsubscribe} from '../../services/device';
 import {readReminderPlan, remindersApi} from '../remindersApi';
-import {settingsApi} from '../settingsApi';
-import type {AppStore} from '../store';
 import type {BackgroundTask} from './BackgroundTask';
 
 /** The database takes one call at a time, and after a launch or a save the screen's own queries should go first. */
@@ -50,7 +47,7 @@ export const keepRemindersCurrent: BackgroundTask = ({
   return [
     refreshSoon.cancel,
     diary.onChange(refreshSoon),
-    onSettingsReload(store, refreshSoon),
+    diary.onSettingsChange(refreshSoon),
     clock.onTick(refreshSoon),
     lifecycle.onForeground(() => {
       applier.renewLiveActivity();
@@ -58,15 +55,3 @@ export const keepRemindersCurrent: BackgroundTask = ({
     }),
   ];
 };
-
-function onSettingsReload(store: AppStore, listener: () => void): Unsubscribe {
-  const selectSettings = settingsApi.endpoints.getSettings.select();
-  let lastRequestId = selectSettings(store.getState()).requestId;
-  return store.subscribe(() => {
-    const {requestId} = selectSettings(store.getState());
-    if (requestId !== lastRequestId) {
-      lastRequestId = requestId;
-      listener();
-    }
-  });
-}

@@ -1,18 +1,11 @@
-import {api} from '../api';
 import {keepEntitlement} from '../billingApi';
 import type {BackgroundTask} from './BackgroundTask';
 
 /** Notices a subscription that began or ended outside the app. */
-export const refreshEntitlement: BackgroundTask = ({
-  diary,
-  services,
-  store,
-}) => {
+export const refreshEntitlement: BackgroundTask = ({diary, services}) => {
   const refresh = async (): Promise<void> => {
     try {
-      if (await keepEntitlement(diary, await services.billing.entitlement())) {
-        store.dispatch(api.util.invalidateTags(['settings']));
-      }
+      await keepEntitlement(diary, await services.billing.entitlement());
     } catch {
       // Offline, the store's last answer stands.
     }

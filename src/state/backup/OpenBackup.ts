@@ -4,7 +4,6 @@ import type {BackupPreview} from '../../storage/backup/previewBackup';
 import {stopIfCancelled} from '../../storage/backup/stopIfCancelled';
 import {stageLoosePhotos, sweepPhotos} from '../../storage/photos';
 import {catchUpTicks} from '../../storage/plans/ticks';
-import {fillSettings} from '../../storage/settings';
 import {mergeBackup} from '../../storage/sync/mergeRecords';
 import type {EndpointContext} from '../api';
 import {failureFrom} from '../failure';
@@ -53,11 +52,7 @@ export class OpenBackup {
       const unreadablePhotoCount = await this.storePhotos(watcher);
       stopIfCancelled(watcher);
       watcher.onProgress?.(1);
-      await mergeBackup(
-        diary,
-        this.backup.records,
-        fillSettings(this.backup.settings),
-      );
+      await mergeBackup(diary, this.backup.records, this.backup.settings);
       // The diary is restored by now, and a launch makes up for ticks that fail here.
       await Promise.allSettled([catchUpTicks(diary)]);
       return {unreadablePhotoCount};

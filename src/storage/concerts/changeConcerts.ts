@@ -1,6 +1,6 @@
 import {difference} from 'es-toolkit/array';
 import sql from 'sql-template-tag';
-import {FREE_CONCERT_LIMIT, roomForConcerts} from '../../domain/access';
+import {FREE_CONCERT_LIMIT, isUnlocked} from '../../domain/access';
 import {photosOf} from '../../domain/concertFields';
 import {mapInSlices} from '../../domain/mapInSlices';
 import {Refusal} from '../../domain/Refusal';
@@ -33,11 +33,14 @@ export async function changeConcerts<Result>(
 
 /** How many more shows the diary may take: Infinity on a trial or a subscription. */
 export async function readRoomForConcerts(diary: Diary): Promise<number> {
+  if (isUnlocked(await readTier(diary))) {
+    return Infinity;
+  }
   const countUpToLimit = await queryCount(
     diary.db,
     sql`SELECT count(*) AS count FROM (SELECT 1 FROM concerts ${limitTo(FREE_CONCERT_LIMIT)})`,
   );
-  return roomForConcerts(await readTier(diary), countUpToLimit);
+  return FREE_CONCERT_LIMIT - countUpToLimit;
 }
 
 async function enforceFreeLimit(

@@ -7,7 +7,7 @@ import type {Diary} from '../Diary';
 import {allOf, NO_LIMIT, queryByIds} from '../sql';
 import {readSummaries, type SortedSummary} from './readSummaries';
 
-export const PAGE_SIZE = 30;
+export const PAGE_SIZE = 20;
 const MAX_SEARCH_WORDS = 20;
 
 export interface DiaryFilter {

@@ -3,7 +3,7 @@ import type {ConcertSummary} from '../../domain/concert';
 import {statusOn} from '../../domain/status';
 import type {Diary} from '../Diary';
 import {limitTo} from '../sql';
-import {keyIn} from '../stats/namesSql';
+import {ARTIST_NAME} from '../stats/namesSql';
 
 export interface SortedSummary extends ConcertSummary {
   /** Where the show stands in date order. The next page starts after the last one. */
@@ -28,7 +28,7 @@ export async function readSummaries(
   const direction = raw(order === 'newestFirst' ? 'DESC' : 'ASC');
   const rows = await diary.db.query<SummaryRow>(sql`SELECT
       id, type, festivalId, date, doorsTime, setTime, rating, coverPhotoId, attendedAfter, sortKey,
-      coalesce((SELECT name FROM artists WHERE id = artistId), ${keyIn('artistId')}) AS artist,
+      ${ARTIST_NAME} AS artist,
       (SELECT name FROM venues WHERE id = venueId) AS venueName,
       (SELECT city FROM venues WHERE id = venueId) AS city
     FROM concerts WHERE ${where} ORDER BY sortKey ${direction} ${limitTo(limit)}`);

@@ -40,6 +40,8 @@ export interface Outcome extends RecordsOutcome {
 export class Change {
   /** For queries, which see the diary as it was before this change. */
   readonly db: Database;
+  /** Set along with any write to the settings, so that the diary can announce it. */
+  touchesSettings = false;
   private readonly edits = new Map<string, Edit>();
   private readonly stored = new Map<string, DiaryRecord | null>();
   private readonly wholeRecords = new Map<string, DiaryRecord>();

@@ -1,9 +1,9 @@
 import sql from 'sql-template-tag';
 import {yearOf, type Day} from '../../domain/dates';
 import type {Anniversary} from '../../reminders/Outlook';
-import {readSummaries} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
 import {attended, limitTo} from '../sql';
+import {ARTIST_NAME} from '../stats/namesSql';
 
 /** The nearest anniversaries of shows rated 4 or more, or with photos, from today to the end of next year. */
 export async function readAnniversaries(
@@ -29,17 +29,16 @@ async function readRestOfYear(
 ): Promise<Anniversary[]> {
   const year = yearOf(from);
   // A festival day is one group, and max() picks its best rated set. The index is in this very order.
-  const nearest = sql`SELECT id, max(coalesce(rating, 0) || sortKey) FROM concerts INDEXED BY memorableConcerts
+  const shows = await diary.db.query<
+    Anniversary['show']
+  >(sql`SELECT id, type, date, max(coalesce(rating, 0) || sortKey) AS best,
+      ${ARTIST_NAME} AS artist
+    FROM concerts INDEXED BY memorableConcerts
     WHERE (rating >= 4 OR coverPhotoId IS NOT NULL) AND substr(date, 6) >= ${from.slice('yyyy-'.length)}
       AND length(date) = length('yyyy-mm-dd') AND date < ${year} AND ${attended('concerts', diary.today())}
     GROUP BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
     ORDER BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
-    ${limitTo(limit)}`;
-  const shows = await readSummaries(diary, {
-    where: sql`id IN (SELECT id FROM (${nearest}))`,
-    order: 'newestFirst',
-    limit,
-  });
+    ${limitTo(limit)}`);
   return shows.map(show => ({
     show,
     years: Number(year) - Number(yearOf(show.date)),

@@ -11,7 +11,7 @@ import type {Named} from '../../domain/scope';
 import {ordinal} from '../../domain/words';
 import type {Diary} from '../Diary';
 import {attended, limitTo, queryCount} from '../sql';
-import {keyIn, matchesSearch} from '../stats/namesSql';
+import {ARTIST_NAME, matchesSearch} from '../stats/namesSql';
 import {readDiscoveries} from '../stats/readDiscoveries';
 import {readRanking} from '../stats/readRanking';
 import {showListSql, type ShowList} from './showLists';
@@ -95,7 +95,7 @@ function readShowSubjects(
   const {where, order} = showListSql(list, diary.today());
   return diary.db
     .query(sql`SELECT id, date, (SELECT name FROM venues WHERE id = venueId) AS detail,
-      coalesce((SELECT name FROM artists WHERE id = artistId), ${keyIn('artistId')}) AS name
+      ${ARTIST_NAME} AS name
     FROM concerts WHERE id IN (SELECT id FROM concerts WHERE ${where}
       AND ${matchesSearch(sql`(SELECT words FROM concertWords WHERE sortKey = concerts.sortKey)`, search)}
       ORDER BY ${order} ${limitTo(SUBJECTS_LISTED)})

@@ -17,6 +17,9 @@ export function keyIn(idColumn: string): Sql {
   return raw(`substr(${idColumn}, instr(${idColumn}, ':') + 1)`);
 }
 
+/** For a row that has an `artistId`. */
+export const ARTIST_NAME = sql`coalesce((SELECT name FROM artists WHERE id = artistId), ${keyIn('artistId')})`;
+
 const MAX_SEARCH_WORDS = 20;
 
 /** True where `key` holds every word typed. */

@@ -2,13 +2,14 @@ import {difference} from 'es-toolkit/array';
 import {pick, pickBy} from 'es-toolkit/object';
 import {isEmptyObject, isEqual} from 'es-toolkit/predicate';
 import {membersOf, type DiaryRecord, type Fields} from '../../domain/records';
+import type {Settings} from '../../domain/settings';
 import {isClearedStamp} from '../../domain/stamps';
-import type {Statement} from '../../services/database';
 import type {Diary} from '../Diary';
 import {stageLoosePhotos, sweepPhotos} from '../photos';
 import type {Change} from '../records/Change';
 import {readRecordsAndTombstones} from '../records/readRecords';
 import {isTombstone} from '../records/tombstones';
+import {fillSettings} from '../settings';
 import {deleteRows} from '../sql';
 import {stageCursor} from './link';
 import {mergeRecord, type MergeSource} from './mergeRecord';
@@ -41,11 +42,11 @@ export function mergePulled(
 export function mergeBackup(
   diary: Diary,
   records: DiaryRecord[],
-  localStatements: Statement[] = [],
+  settings: Partial<Settings> = {},
 ): Promise<void> {
   const held = records.filter(record => !isTombstone(record));
   return mergeRecords(diary, held, 'backup', (change, merges) => {
-    change.runLocally(localStatements);
+    fillSettings(change, settings);
     for (const {ours, theirs, merged} of merges) {
       if (ours && isTombstone(ours)) {
         const clearedValues = pickBy(theirs.fields, (_, name) =>

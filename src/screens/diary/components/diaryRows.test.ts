@@ -1,7 +1,10 @@
 import {addShows, manyShows, openDiary} from '../../../../test/diary';
 import {addFestival} from '../../../../test/plans';
 import {formatterFor} from '../../../domain/format';
-import {readDiaryPage} from '../../../storage/concerts/readDiaryPage';
+import {
+  PAGE_SIZE,
+  readDiaryPage,
+} from '../../../storage/concerts/readDiaryPage';
 import {diaryRows} from './diaryRows';
 
 /** A page ends among the festival's 40 sets, and a club show falls between them. */
@@ -10,7 +13,7 @@ async function pagesAroundFestival(search = '') {
     shows: [
       ...manyShows(35, '2019-01-01'),
       {date: '2020-01-03'},
-      ...manyShows(25, '2021-01-01'),
+      ...manyShows(PAGE_SIZE - 5, '2021-01-01'),
     ],
   });
   const {festivalId} = await addFestival(diary);
@@ -45,7 +48,7 @@ test('later pages repeat no festival and drop no other show', async () => {
   const pages = await pagesAroundFestival();
 
   expect(rowsOf(pages, 'festival')).toHaveLength(1);
-  expect(rowsOf(pages, 'concert')).toHaveLength(61);
+  expect(rowsOf(pages, 'concert')).toHaveLength(35 + 1 + PAGE_SIZE - 5);
 });
 
 test('search finds a set by its festival’s name and its act', async () => {
