@@ -14,3 +14,9 @@ test.each([
 ])('reads %s', (_, bytes) => {
   expect(decodeText(new Uint8Array(bytes))).toBe('Björk, Café');
 });
+
+test('reads ISO-2022-JP', () => {
+  expect(decodeText(new Uint8Array(Buffer.from('\x1B$BEl5~\x1B(B')))).toBe(
+    '東京',
+  );
+});
