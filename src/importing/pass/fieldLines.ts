@@ -3,6 +3,7 @@ import type {Day} from '../../domain/dates';
 import {joinKnown} from '../../domain/words';
 import type {ReadContext} from '../found';
 import {dayFrom, findDate, WEEKDAY} from '../text/dates';
+import {findSupportMark} from '../text/lineUp';
 import {readPlace} from '../text/places';
 import {cleanLines} from '../text/plainText';
 import {hasMoney} from '../text/prices';
@@ -38,6 +39,9 @@ function labelOf({
     .reverse()
     .find(found => found && found !== 'header');
   const isShowName = fromKey === 'start' && !/\d/.test(value);
+  if (findSupportMark(`${label} `)?.[0].trim() === label) {
+    return 'support';
+  }
   return leadingLabel(label) ?? (isShowName ? 'event' : fromKey);
 }
 
@@ -89,7 +93,7 @@ function linesOf(field: PassField, {today}: ReadContext): Line[] {
   const caption = labelNamed(field.label ?? '')
     ? []
     : cleanLines(field.label ?? '');
-  if (WEEKDAY.test(field.label ?? '')) {
+  if (WEEKDAY.test(field.label ?? '') && findDate(first, today)) {
     return labelLines([`${field.label} ${first}`], today);
   }
   const captionData = caption.filter(

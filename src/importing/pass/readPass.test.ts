@@ -172,3 +172,21 @@ test('an event’s field can hold the whole bill', () => {
     support: ['Moth'],
   });
 });
+
+const withBeside = field => ({eventTicket: withFields({value: 'Low'}, field)});
+
+test('a field labelled "With" is the support', () => {
+  expect(showIn(withBeside({label: 'WITH', value: 'Moth'})).support).toEqual([
+    'Moth',
+  ]);
+});
+
+test('"Wo" over a name is a question, and not a Wednesday', () => {
+  expect(showIn(withBeside({label: 'Wo', value: 'Vega'})).venue).toBe('Vega');
+});
+
+test('a presale pass is no newsletter', () => {
+  expect(showIn(withBeside({label: 'Type', value: 'Presale'})).artist).toBe(
+    'Low',
+  );
+});

@@ -13,7 +13,7 @@ import {readTimestamp} from '../text/timestamps';
 import {readTitle} from '../text/titles';
 import type {Line} from '../ticket/labelLines';
 import {isPromoter} from '../ticket/lineKinds';
-import {isAboutSomethingElse} from '../ticket/otherTopics';
+import {isPassForSomethingElse} from '../ticket/otherTopics';
 import {preferringArtist} from '../ticket/pairLabels';
 import {readTicketLines} from '../ticket/readTicketText';
 import {isFixture} from '../words/sport';
@@ -75,7 +75,7 @@ export function readPass(bytes: Uint8Array, context: ReadContext): FoundShow {
   ];
   const isOtherEvent = semantics.eventType
     ? NOT_A_SHOW.test(semantics.eventType)
-    : isAboutSomethingElse(
+    : isPassForSomethingElse(
         cleanLines(wording.join('\n')).join('\n'),
         pass.organizationName,
       );

@@ -42,7 +42,14 @@ const WEEKDAYS = WEEKDAY_WORDS.map(words => wholeWord(words));
 export const ANY_WEEKDAY = anyOf(WEEKDAY_WORDS.join(', '));
 export const WEEKDAY = wholeText(`${ANY_WEEKDAY}\\.?`);
 
+export const STARTS_WITH_WEEKDAY = new RegExp(`^${ANY_WEEKDAY}[., ]`, 'i');
+export const SHORT_MONTH = anyOf(
+  `janv?, ene, f[eé](?:b|vr?), m[aä]rs?, märz, mrt, a[pbv]r, ma[iy], mei, jui?n, juil, jul, aug, ao[uû]t?, ago, sept?, o[ck]t, nov, d[eéi][cz]`,
+);
+
 const YEAR_FIRST = /(?<![\d-])((?:19|20)\d\d)([-/.])(\d\d?)\2(\d\d?)(?!\d)/;
+/** "2027 3.12" */
+const YEAR_APART = /^(20\d\d)( )(1[0-2]|0?\d)[./](\d\d?)(?![\d.])/;
 const YEAR_LAST =
   /(?<![\d/-]|\d\.)(\d\d?)([-/.]) ?(\d\d?)\2 ?((?:19|20)?\d\d)(?![\d/]|[-.]\d)/;
 const NO_YEAR = new RegExp(
@@ -52,7 +59,7 @@ const NO_YEAR = new RegExp(
 const JAPANESE_NO_YEAR = /(?<![\d/])(\d\d?)\/(\d\d?)(?= ?\([日月火水木金土])/;
 const MAX_MONTHS_IN_LINE = 8;
 const MONTH_STEM =
-  /(?<![a-z])(?:j[aä]n|ene|f[eé][bv]|m[aä]+r|mrt|a[pbv]r|ma[iy]|mei|ju[nli]|a[uo][gûu]|ago|sep|o[ck]t|nov|d[eéi][cz])|月/i;
+  /(?<![a-z])(?:j[aä]n|ene|f[eé][bv]|m[aä]+r|mrt|a[pbv]r|ma[iy]|mei|ju[nli]|a[uo][gûu]|(?<![sy] )ago|sep|o[ck]t|nov|d[eéi][cz])|月/i;
 
 /** "12-abr-19", which only the English parser would know. */
 const DASHED = /(\d)[-/](\p{L}{3,}\.?)[-/](?=\d)/u;
@@ -61,6 +68,10 @@ const RANGE_END = new RegExp(
   String.raw`(?<=\d \p{L}{3,}) [-–] (?:${ANY_WEEKDAY},? )?\d\d? \p{L}{3,}(?= \d{4})`,
   'iu',
 );
+
+/** "8 okt 22". Not every language's parser takes two digits for a year. */
+const WITH_SHORT_YEAR =
+  /^\D{0,12}\d\d?\.? \p{L}{3,10}\.? ['’]?(\d\d)(?= *$| +[|·•])/u;
 
 /** Short for Tuesday in French and Spanish, which the English parser would take for March. */
 const TUESDAY = new RegExp(
@@ -74,12 +85,12 @@ export function usualDateOrder(locale: string): DateOrder {
 
 export function findDate(line: string, today: Day): WrittenDate | undefined {
   const date = findNumericDate(line, today) ?? findWordedDate(line, today);
-  if (!date || date.text === line) {
+  if (!date || (date.text === line && !line.endsWith(')'))) {
     return date;
   }
   const start = Math.max(0, line.indexOf(date.text));
   const end = start + date.text.length;
-  const around = `${line.slice(Math.max(0, start - 16), start)} ${line.slice(end).match(/^ ?\(.+?\)/) ?? ''}`;
+  const around = `${line.slice(Math.max(0, start - 16), start)} ${line.slice(start, end + 14).match(/\(.+?\)/) ?? ''}`;
   const weekday = WEEKDAYS.findIndex(pattern => pattern.test(around));
   return weekday < 0 ? date : {...date, weekday};
 }
@@ -88,7 +99,7 @@ export function findNumericDate(
   line: string,
   today: Day,
 ): WrittenDate | undefined {
-  const iso = YEAR_FIRST.exec(line);
+  const iso = YEAR_FIRST.exec(line) ?? YEAR_APART.exec(line);
   if (iso) {
     return unambiguous(iso[0], {
       year: Number(iso[1]),
@@ -133,6 +144,7 @@ function findWordedDate(line: string, today: Day): WrittenDate | undefined {
   }
   const text = withoutTimes(line)
     .replace(DASHED, '$1 $2 ')
+    .replace(/jänner/i, 'Januar')
     .replace(TUESDAY, '   ')
     .replace(RANGE_END, end => ' '.repeat(end.length));
   const asWritten = (matched: string, index: number): string =>
@@ -152,8 +164,11 @@ function findWordedDate(line: string, today: Day): WrittenDate | undefined {
       ) {
         continue;
       }
-      const date = unambiguous(asWritten(matched, index), {
-        year: start.isCertain('year') ? Number(start.get('year')) : undefined,
+      const [written = matched, shortYear] =
+        WITH_SHORT_YEAR.exec(text.slice(index)) ?? [];
+      const year = start.isCertain('year') ? start.get('year') : shortYear;
+      const date = unambiguous(asWritten(written, index), {
+        year: year ? fullYear(Number(year), today) : undefined,
         month: Number(start.get('month')),
         day: Number(start.get('day')),
       });

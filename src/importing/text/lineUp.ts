@@ -5,7 +5,8 @@ import {calmCapitals} from './capitals';
 
 export const SUPPORT = new RegExp(
   `(?:^|[ (])${anyOf(`(?:(?:with|w/|plus|and|[+&]) )?(?:very )?special guests?:?, (?:(?:with|plus|\\+) )?support(?: from| by|:), supported by,
-    w/? ?sg\\.?(?= ), w/ support(?: from|:), (?:with )?open(?:er|ing act)s?:?(?= ), (?:\\+ )?(?:g[aä]ste?|vorband|(?:première|1[èe]re) partie|voorprogramma|artista invitad[oa]) ?:,
+    w/? ?sg\\.?(?= ), w/ support(?: from|:), (?:with )?open(?:er|ing act)s?:?(?= ), (?:\\+ )?(?:g[aä]ste?|vorband|(?:première|1[èe]re) partie|voorprogramma|vorgruppe|teloner[oa]s?|(?:artistas?|grupos?|bandas?) invitad[oa]s?) ?:,
+    (?<=^)abren?:?(?= (?!(?:las )?puertas|a las)), en (?:première|1[èe]re) partie ?:, (?:met )?in het voorprogramma:?(?= ),
     (?:with|plus|\\+) (?:support|guests?), w/, feat\\.?(?= ), ft\\.(?= ), featuring`)} ?`,
   'i',
 );
@@ -17,13 +18,16 @@ const TIGHT_SLASH = String.raw`(?<=\p{Ll}{2})/(?!(?<=^[^ /]+/)[^ /]+$) ?(?=\p{Lu
 const PLAIN_SUPPORT = new RegExp(
   `^(?:With|WITH|Plus|PLUS|Avec|Mit|Met) |(?:^|[ (])(?:with |plus |avec |${PLUS})`,
 );
+/** A blurb can start with "With", but goes on in small letters. */
+const BLURB =
+  /^(?:With|Plus|Mit|Avec|Met|Featuring) (?!special|very|support|guest|open|in het|en prem)\p{Ll}/u;
 export const ASIDE = / ?[([【].*?(?:[)\]】]|$)/g;
 export const UNNAMED_ACTS = anyOf(
   `(?:very )?(?:special )?guests?(?: tb[acd])?, (?:local )?supports?(?: acts?)?(?: tb[acd])?, more, tb[acd], gäste, vorband, invit[ée]s?, (?:première|1[èe]re) partie,
   (?:artistas? )?invitad[oa]s?, voorprogramma`,
 );
 export const NOBODY = wholeText(
-  `${UNNAMED_ACTS}, friends, band, none, no (?:openers?|support), keine?, aucune?, ninguno, geen, n/a, -+`,
+  `${UNNAMED_ACTS}, friends, band, (?:klavier|lieder)abend, r[eé]cital, none, no (?:openers?|support), keine?, aucune?, ninguno, geen, n/a, -+`,
 );
 
 export const BETWEEN_ACTS = new RegExp(` //? |${TIGHT_SLASH}| ${PLUS}`, 'u');
@@ -35,8 +39,18 @@ const AND = new RegExp(
   'i',
 );
 
+/** These also stand inside names, so they count only at the end of a list. */
+const AND_ABROAD = / (?:und|et|en|y(?! (?:l[oa]s?|sus?|el) )) (?=\p{Lu})/u;
+const AFTER_LAST_ACT = new RegExp(
+  `(?:\\)| ${anyOf(`(?:and|&) (?:more|guests), (?:as|in) support, als (?:support|vorband), en (?:première|1[èe]re) partie, (?:de|como) teloner[oa]s?, (?:in het|als) voorprogramma`)})$`,
+  'i',
+);
+
 /** Between single words "and" usually makes one name, unless it is the "&" that closes a list. */
 function splitPair(text: string, closesList: boolean): string[] {
+  if (closesList && !AND.test(text)) {
+    return text.split(AND_ABROAD);
+  }
   const names = text.split(AND);
   const areTwoActs =
     names.some(name => name.trim().includes(' ')) ||
@@ -53,18 +67,14 @@ export function splitActs(text: string): string[] {
     .flatMap((name, index, {length}) =>
       index < length - 1 || isClosed ? name : splitPair(name, length > 1),
     )
-    .map(name =>
-      calmCapitals(
-        trimMarks(name.replace(/\)$| (?:and|&) (?:more|guests)$/i, '')),
-      ),
-    )
+    .map(name => calmCapitals(trimMarks(name.replace(AFTER_LAST_ACT, ''))))
     .filter(name => name && !NOBODY.test(name));
 }
 
 /** The acts of a line such as "w/ A + B", or undefined if the line is not one. */
 export function readSupportLine(line: string): string[] | undefined {
   const mark = findSupportMark(line);
-  if (mark?.index !== 0) {
+  if (mark?.index !== 0 || BLURB.test(line)) {
     return undefined;
   }
   const names = splitActs(line.slice(mark[0].length));
@@ -83,7 +93,8 @@ export function isCommaList(text: string): boolean {
   const [, second = '', third] = text.split(', ');
   const hasThree =
     third !== undefined ||
-    (AND.test(second) && !/^(?:the|jr\.?) /i.test(second));
+    ((AND.test(second) || AND_ABROAD.test(second)) &&
+      !/^(?:the|jr\.?) /i.test(second));
   return hasThree && !SURNAMES.test(text);
 }
 

@@ -7,18 +7,20 @@ import {ASIDE, SUPPORT} from './lineUp';
 import {readLocation, readPlace, type Place} from './places';
 
 const AT =
-  / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in der|in de|in|au|à|en el|en) |(?:plays|is playing)(?: at)? )|[@＠](?=[^ -~])/g;
+  / (?:@ ?|(?:[Ll]ive |LIVE )?(?:at|At|AT|im|in der|in de|in het|in|aux?|à|en el|en(?: la(?= [Ss]ala))?) |(?:plays|is playing)(?: at)? )|[@＠](?=[^ -~])/g;
 /** The first "at" of "Artist at The Dome at Castle Park". */
 const AT_PART_OF_VENUE = / at (?=\p{Lu}[^-–—:,]+ at \p{Lu})/gu;
 
 const TOWN_ENDING = new RegExp(
-  ` ${anyOf(`in, à, en, ${SHOW_WORDS}`)} (?!(?:in|à|en) )([^ ]+(?: [^ ]+)?)$`,
+  ` ${anyOf(`in, à, en, ${SHOW_WORDS}`)} (?!(?:in|à|en) )([^ ]+(?: [^ ]+)??)(?=$| [-–|] )`,
   'i',
 );
 
 /** Each mark costs a reading of all that follows it. */
 const MAX_MARKS = 12;
 
+const ENSEMBLE =
+  / (?:orchestra|band|trio|quartet|quintet|ensemble|choir)(?:$| with )/i;
 const ENDS_BAND_NAME = /^(?:work|last|night|dawn|sea|heart|war|the disco)\b/i;
 
 /** Parts "Artist at Venue" into who plays and where. */
@@ -29,7 +31,7 @@ export function splitOffPlace(
   const marks = [
     ...title.matchAll(AT_PART_OF_VENUE),
     ...[...title.matchAll(AT)].reverse(),
-    ...title.matchAll(/ [-–—|·•] |, | \(/g),
+    ...title.matchAll(/ [-–—|·•] |, | \(| \/ (?=[^/]+ [Ss]tage$)/g),
   ];
   for (const {0: mark, index} of marks.slice(0, MAX_MARKS)) {
     const tail = title.slice(index + mark.length);
@@ -59,7 +61,7 @@ function splitOffTown(
   const [ending = '', town = ''] = TOWN_ENDING.exec(billing) ?? [];
   return isKnownCity(town)
     ? {
-        billing: billing.slice(0, -ending.length),
+        billing: billing.replace(ending, ''),
         place: {...place, city: place.city ?? town},
       }
     : {billing, place};
@@ -77,7 +79,7 @@ function isPlaceOfShow(
   if (/[@＠]|live/i.test(mark)) {
     return true;
   }
-  if (TOUR.test(name)) {
+  if (TOUR.test(name) || ENSEMBLE.test(name)) {
     return false;
   }
   const [written, known] = [name, knownVenue ?? ''].map(text =>

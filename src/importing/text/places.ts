@@ -1,7 +1,12 @@
 import {countryNamed} from '../../domain/countries';
 import {venueNamed, type VenueDraft} from '../../domain/venue';
 import {isKnownCity} from '../words/cities';
-import {countryOfRegion, STREET_WORD, VENUE_WORD} from '../words/places';
+import {
+  countryOfRegion,
+  NOT_A_TOWN,
+  STREET_WORD,
+  VENUE_WORD,
+} from '../words/places';
 import {addressParts, hasPostcode, withoutPostcode} from './addressParts';
 import {calmCapitals} from './capitals';
 
@@ -19,8 +24,24 @@ function isStreet(part: string): boolean {
 /** A street with a number. A number alone is not enough, since many venues have one in their name. */
 function isStreetAddress(part: string): boolean {
   return (
-    /^\d+\w? [NSEW]\.? |^(?:C\/|Calle|Carrer|Avda\.?|Avenida) /.test(part) ||
+    /^\d+\w? [NSEW]\.? |^(?:C\/|Calle|Carrer|Av(?:da)?\.?|Avenida|Paseo|Rue|(?:Boulevard|Bd|Avenue|Quai|Allée|Chemin|Route) d\S+) /.test(
+      part,
+    ) ||
     (/^\d+\w?[ -]|\d ?\w?$/.test(part) && STREET_WORD.test(part))
+  );
+}
+
+function couldBeTown(part: string): boolean {
+  return (
+    isKnownCity(part) ||
+    (part !== '' && !isStreet(part) && !NOT_A_TOWN.test(part))
+  );
+}
+
+function followsStreet(town: string, parts: string[]): boolean {
+  const index = parts.indexOf(town);
+  return (
+    index > 1 && isStreet(parts[index - 1] ?? '') && !VENUE_WORD.test(town)
   );
 }
 
@@ -68,13 +89,15 @@ export function readPlace(text: string): Place {
   const towns = parts
     .slice(isOnlyCity ? 0 : 1)
     .map(withoutPostcode)
-    .filter(part => part && !isStreet(part))
+    .filter(couldBeTown)
     .reverse();
   const city =
     towns.find(isKnownCity) ??
     towns.find(town =>
       parts.some(part => hasPostcode(part) && part.endsWith(town)),
     ) ??
+    // What follows an unknown town is more often its region than the city that it lies in.
+    towns.find(town => followsStreet(town, parts)) ??
     towns.find(part => country !== undefined || !VENUE_WORD.test(part));
   return {
     name: (hasName && first) || undefined,
@@ -99,7 +122,8 @@ export function readLocation(text: string): Place {
 /** Reads text that is known to name a venue: "the Town Hall in Leeds". */
 export function readVenue(written: string): Place {
   const text = written
-    .replace(/^the (?=\p{Lu})/u, '')
+    .replace(/^(?:the|In|Im|Au) (?=\p{Lu})/u, '')
+    .replace(/^([一-龠]{2,4})・(.+)/, '$2, $1')
     .replace(/ (?:in|te) (?=\p{Lu}\S+(?: \p{Lu}\S+)?(?:,|$))/u, ', ');
   const place = readLocation(text);
   const {name, city = '', country} = place;

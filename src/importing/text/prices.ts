@@ -15,8 +15,23 @@ const SIGNS: Record<string, string[]> = {
   A$: ['AUD'],
   NZ$: ['NZD'],
   MX$: ['MXN'],
+  $U: ['UYU'],
+  RD$: ['DOP'],
   R$: ['BRL'],
-  $: ['USD', 'CAD', 'AUD', 'NZD', 'MXN', 'SGD', 'HKD', 'ARS', 'CLP', 'COP'],
+  $: [
+    'USD',
+    'CAD',
+    'AUD',
+    'NZD',
+    'MXN',
+    'SGD',
+    'HKD',
+    'ARS',
+    'CLP',
+    'COP',
+    'UYU',
+  ],
+  'S/': ['PEN'],
   '£': ['GBP'],
   '€': ['EUR'],
   EUROS: ['EUR'],
@@ -25,15 +40,30 @@ const SIGNS: Record<string, string[]> = {
   円: ['JPY'],
   '₩': ['KRW'],
   '₹': ['INR'],
+  '₡': ['CRC'],
+  '₱': ['PHP'],
+  FCFA: ['XOF', 'XAF'],
+  'F CFA': ['XOF', 'XAF'],
   ZŁ: ['PLN'],
   KČ: ['CZK'],
   KR: ['SEK', 'NOK', 'DKK', 'ISK'],
 };
 const CODES = [
-  ...new Set([...Object.values(SIGNS).flat(), 'CHF', 'HUF', 'ZAR']),
+  ...new Set([
+    ...Object.values(SIGNS).flat(),
+    'CHF',
+    'HUF',
+    'MAD',
+    'SRD',
+    'TND',
+    'GTQ',
+    'PYG',
+    'AED',
+    'ZAR',
+  ]),
 ].join('|');
 export const UNIT = `${CODES}|${Object.keys(SIGNS).join('|').replaceAll('$', '\\$')}`;
-const AMOUNT = String.raw`\d+(?:[.,']\d+)*`;
+const AMOUNT = String.raw`\d+(?:[.,']\d+| [05]00(?![.,]?\d))*`;
 const MONEY = new RegExp(
   String.raw`(?<![a-z])(?<before>${UNIT}) ?(?<first>${AMOUNT})(?: ?(?<code>${CODES})\b)?` +
     String.raw`|(?<![\d.,])(?<second>${AMOUNT})(?:[.,]-+)? ?(?<after>${UNIT})(?![a-z]|(?<=[$£€])\d| ?\d+(?:[.,][\d-]+)?(?![\d.,]| ?(?:${UNIT}|[x×枚])))`,

@@ -12,6 +12,19 @@ test.each([
   ['a price before its row’s sum', '2 Standing £25.00 £50.00'],
   ['a column of amounts', '2 tickets\nSubtotal\nFees\nTotal\n£45\n£5\n£50'],
   ['a seat’s number before it', 'GA 114 £25.00 £3.00'],
+  [
+    'a saving of half as much',
+    'Quantity 2\nPrice £25\nTotal £50\nYou saved £12.50',
+  ],
+  ['fees in its row’s sum', '2 Standing £25.00 £2.00 £54.00'],
+  ['a bracketed count in its row', 'Standing (2) £50\nTotal £55'],
+  ['a seat’s digit before it', 'Stalls K 7 £25.00'],
+  [
+    'a bag’s size in the small print',
+    `Standing £25\nTotal £28\n${'Mind the rules. '.repeat(7)}Bags up to 8" x 5".`,
+  ],
+  ['a note that tax is included', '£25 VAT included'],
+  ['a lone amount', 'Amount £25'],
   ['a numbered tier', 'Tier 2 £25.00'],
 ])('one ticket costs £25 with %s', (_, text) => {
   expect(priceIn(text)).toBe(2500);

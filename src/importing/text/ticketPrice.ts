@@ -1,7 +1,16 @@
 import {maxBy, takeWhile} from 'es-toolkit/array';
 import type {FoundShow} from '../found';
 import {anyOf, wholeWord} from '../words/patterns';
-import {EACH, FEE, NUMBER_WORDS, TICKETS, TOTAL} from '../words/priceWords';
+import {
+  EACH,
+  FEE,
+  MERE_AMOUNT,
+  NUMBER_WORDS,
+  NUMBERED,
+  TICKETS,
+  TOTAL,
+} from '../words/priceWords';
+import {LEAD_IN} from '../words/ticketPhrases';
 import {
   findAmounts,
   hasMoney,
@@ -18,7 +27,7 @@ interface Charge {
 }
 
 const FEES_INCLUDED =
-  /\(.*?\)|(?<=. )(?:in[ck]l|inc\b|dont|plus\b|zzgl).*|\+.*/gi;
+  /\(.*?\)|(?<=. )(?:in[ck]l|inc\b|dont|plus\b|zzgl).*|\+.*|\S+ (?:inclu[ids]|inbegrepen|compris).*/gi;
 const QUANTITIES = [
   /(?:qty|quantity|anzahl|quantité|cantidad|aantal|admits?):? ?(\d\d?)(?![.,]?\d)/i,
   /(?<![\d.,])(\d\d?) ?[x×](?![a-z])/i,
@@ -42,6 +51,7 @@ const MULTIPLIED = new RegExp(
   'i',
 );
 const MAX_COLUMN_HEIGHT = 8;
+const LONGEST_BILL_LINE = 100;
 
 /** What one ticket cost: its face value, or else its share of the total. A total for an unknown number gives nothing. */
 export function findTicketPrice(
@@ -57,18 +67,25 @@ export function findTicketPrice(
     ({price}) => price.priceMinor,
   )?.price;
   const ticket = charges.find(
-    ({words}) =>
-      !FEE.test(words.replace(FEES_INCLUDED, '')) &&
-      (EACH.test(words) || !TOTAL.test(words)),
+    ({words}) => !isFee(words) && (EACH.test(words) || !TOTAL.test(words)),
   );
   const ownQuantity = ticket && quantityInRow(ticket.words);
-  const quantity = ownQuantity ?? findQuantity(lines.join('\n'));
+  const quantity =
+    ownQuantity ?? findQuantity(lines.filter(mayCountTickets).join('\n'));
 
   if (!ticket) {
-    return total && quantity ? shareOf(total, quantity) : {};
+    const isLoneAmount =
+      charges.length === 1 && MERE_AMOUNT.test(charges[0]?.words ?? '');
+    return total && (quantity || isLoneAmount)
+      ? shareOf(total, quantity ?? 1)
+      : {};
   }
   const share = shareOf(ticket.price, quantity ?? 1);
-  if (amounts.flat().some(({priceMinor}) => priceMinor === share.priceMinor)) {
+  const isSharePrinted = amounts
+    .filter((_, index) => !isFee(lines[index] ?? ''))
+    .flat()
+    .some(({priceMinor}) => priceMinor === share.priceMinor);
+  if (isSharePrinted) {
     return share;
   }
   if (!quantity || EACH.test(ticket.words) || MULTIPLIED.test(ticket.words)) {
@@ -78,8 +95,19 @@ export function findTicketPrice(
   const isForAll = total
     ? forAll > total.priceMinor
     : ownQuantity !== undefined &&
-      !amounts.flat().some(({priceMinor}) => priceMinor === forAll);
+      !amounts.flat().some(({priceMinor}) => priceMinor >= forAll);
   return isForAll ? share : ticket.price;
+}
+
+/** The small print has numbers too, such as the size of a bag or the most tickets that one can buy. */
+function mayCountTickets(line: string): boolean {
+  return (
+    line.length <= LONGEST_BILL_LINE || hasMoney(line) || LEAD_IN.test(line)
+  );
+}
+
+function isFee(words: string): boolean {
+  return FEE.test(words.replace(FEES_INCLUDED, ''));
 }
 
 /** In a table, an amount's description is above it, perhaps with a count between them. A column of amounts follows its whole column of descriptions. */
@@ -108,12 +136,10 @@ function describe(lines: string[], index: number): string {
 /** A row of a bill may give its count with no word: "2 Standing £50" or "Standing 2 £50". */
 function quantityInRow(row: string): number | undefined {
   const [count] =
-    /^[1-9](?= \p{L})|(?<=\p{L} )[1-9](?= (?:[$£€]|\d+[.,]\d))/u.exec(row) ??
-    [];
-  const isNumbered =
-    /\b(?:tier|phase|level|row|seat|cat\S*|kat\S*|pk|rang|zon[ae]) \d /i.test(
+    /^[1-9](?= \p{L})|(?<=[\p{L})]{2} )[1-9](?= (?:[$£€]|\d+[.,]\d))|(?<=\()[1-9](?=\))/u.exec(
       row,
-    );
+    ) ?? [];
+  const isNumbered = NUMBERED.test(row);
   return (
     findQuantity(row) ?? (count && !isNumbered ? Number(count) : undefined)
   );

@@ -2,8 +2,8 @@ import {isClockTime, type ClockTime} from '../../domain/dates';
 import {DOORS} from '../words/labels';
 import {anyOf, WORD_EDGE} from '../words/patterns';
 
-const TWELVE_HOUR = String.raw`\d{1,2}(?:[:.]\d\d){0,2} ?[ap]\.?m\b\.?`;
-const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hrs|h(?! \d\d\b)|u)\b`;
+const TWELVE_HOUR = String.raw`\d{1,2}(?:[:.]\d\d){0,2} ?[ap](?:\. ?)?m\b\.?`;
+const WITH_UNIT = String.raw`\d{1,2}(?:[:.]\d\d)? ?(?:uhr|uur|hr?s|h(?! \d\d\b)|u)\b`;
 const TWENTY_FOUR_HOUR = String.raw`\d{1,2}(?:[:hu時]| h )\d\d(?::\d\d)?(?!\d)|\d{1,2}時(?![間半])`;
 const TIME = String.raw`(?<!\d:?)(?:${TWELVE_HOUR}|${WITH_UNIT}|${TWENTY_FOUR_HOUR})`;
 const NUMERIC_DATE = String.raw`\d\d?[./-]\d\d?[./-]\d{2,4}\b`;
@@ -11,12 +11,16 @@ const ZONE = String.raw`(?: ?\b(?:GMT|UTC|BST|CES?T|[ECMP][SD]?T|AE[SD]T|JST)\b)
 
 const ANY_TIME = new RegExp(TIME + ZONE, 'gi');
 const DOORS_WORD = WORD_EDGE + anyOf(`${DOORS}, open(?=.*start)`);
+const BEFORE_TIME = anyOf(
+  `at, from, are, will open, around, approx, ist, (?:[a-zäöü]+ )?ab, um, ca, gegen, erfolgt, beginnt, à(?: partir de)?, dès, vers, de la salle, ouvr(?:ent|iront),
+  a (?:partir de )?las, a, desde las, (?:se )?abr(?:en|irán), om, vanaf, rond`,
+);
 const DOORS_THEN_TIME = new RegExp(
-  String.raw`${DOORS_WORD}(?: ?/ ?(?:show|start|beginn|開演))?(?:[ :@.-]|at|from|are|ist|ab|um|à|dès|a las|om|vanaf|${NUMERIC_DATE},?){0,6}(${TIME}|\d{1,2}(?:\.\d\d)?(?!\.?\d|[/+]))`,
+  String.raw`${DOORS_WORD}(?: ?/ ?(?:show|start|beginn|開演))?(?:[ :@.|·~–-]|${BEFORE_TIME}|${NUMERIC_DATE},?){0,10}(${TIME}|\d{1,2}(?:\.\d\d)?(?!\.?\d|[/+]))`,
   'i',
 );
 const TIME_THEN_DOORS = new RegExp(
-  String.raw`(${TIME}) ?\(?${DOORS_WORD}(?! ?:? ?\d)`,
+  String.raw`(${TIME})(?: ?|[^\n:(]{0,30}\((?=[^\d)]+\)))${DOORS_WORD}(?! ?:? ?\d)`,
   'i',
 );
 
@@ -31,7 +35,7 @@ const NUMBERED_DOOR = /\bdoor:? \d\d?(?![:.]?\d| ?[ap]\.?m)/gi;
 
 function clockTimeFrom(written: string): ClockTime | undefined {
   const [hour = 0, minute = 0] = written.match(/\d+/g)?.map(Number) ?? [];
-  const half = /([ap])\.?m\b/i.exec(written)?.[1]?.toLowerCase();
+  const half = /([ap])(?:\. ?)?m\b/i.exec(written)?.[1]?.toLowerCase();
   const fullHour = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
   const time = [fullHour, minute]
     .map(part => String(part).padStart(2, '0'))
@@ -42,6 +46,10 @@ function clockTimeFrom(written: string): ClockTime | undefined {
 export function findTime(text: string): ClockTime | undefined {
   const [written] = text.match(ANY_TIME) ?? [];
   return written ? clockTimeFrom(written) : undefined;
+}
+
+export function findEarliestTime(text: string): ClockTime | undefined {
+  return text.match(ANY_TIME)?.map(clockTimeFrom).sort()[0];
 }
 
 export function withoutTimes(text: string): string {

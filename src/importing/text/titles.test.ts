@@ -5,6 +5,7 @@ test.each([
   'Earth, Wind & Fire',
   'Panic! At The Disco',
   'Men at Work',
+  'Swing at Harbour Hall Orchestra',
   'Sleeping With Sirens',
   'Alice in Chains',
   'AC/DC',
@@ -28,6 +29,17 @@ test.each([
   'Low - The Long Tour',
   'Low: Hey What Tour 2022',
   'Low (18+)',
+  'Concerts on the Lawn: Low',
+  'Ludlow Folk Club: Low',
+  'House Concert with Low',
+  'Nouvelle date : Low',
+  'Low, piano',
+  'Low Clubtour 2027',
+  'Low / Daybreak Tour',
+  'Low en Vigo - Gira 2027',
+  'Low presenta "Alba" en Vigo',
+  'Low 2nd LIVE Daybreak',
+  'Low with my sister',
   '🎸 Low',
   'Konzert: Low',
   'DHP presents Low',
@@ -136,4 +148,11 @@ test.each(['Low: an hour filled with old songs', 'Low + Band'])(
 
 test('a list of three can have just one comma', () => {
   expect(readTitle('Low, Moth & Paper Lions').show.acts).toHaveLength(2);
+});
+
+test('a list can close with another language’s "and"', () => {
+  expect(readTitle('Low, Moth und Ada Vale').show.acts).toMatchObject([
+    {name: 'Moth'},
+    {name: 'Ada Vale'},
+  ]);
 });

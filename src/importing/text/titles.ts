@@ -3,7 +3,7 @@ import {supportActs, type FoundShow} from '../found';
 import {MAX_LINE_LENGTH} from '../limits';
 import {trimMarks} from '../words/patterns';
 import {findSeller} from '../words/sellers';
-import {PREFIX, SUBTITLE, SUFFIX} from '../words/titleWords';
+import {PREFIX, SUBTITLE, SUFFIX, WITH_FAMILY} from '../words/titleWords';
 import {SCREENING, SHOW_WORD, TOUR} from '../words/topics';
 import {calmCapitals} from './capitals';
 import {
@@ -11,6 +11,7 @@ import {
   BETWEEN_ACTS,
   findSupportMark,
   isCommaList,
+  NOBODY,
   splitActs,
   UNNAMED_ACTS,
 } from './lineUp';
@@ -27,10 +28,12 @@ export interface Title {
 const DECORATION =
   /[\u{1F000}-\u{1FAFF}\u2600-\u27BF\u2B50]|\uFE0F|\u200D|(?<=\p{L})!{2,}/gu;
 export const PRESENTS =
-  /(?:^| )(?:proudly )?(?:presents|(?<!^the \S+ )present|welcomes|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:)|(?<=\| )an evening with)(?:[:.… ]+|$)/i;
+  /(?:^| )(?:proudly |(?:is|are) (?:proud|pleased) to )?(?:presents|(?<!^the \S+ )present|welcomes|(?<= )welcome$|pres\.|pr[äa]sentier(?:t|en)|pr[ée]sente(?:nt)?|presentan?|presenteert|featuring(?=:)|(?<=\| )an evening with)(?:[:.… ]+|$)/i;
 /** The "with" of a subtitle such as "an hour filled with songs and stories" brings in no act. */
 const PROSE = /^\p{Ll}+ \p{Ll}/u;
 const QUOTED = /^["“„«] ?([^"“”«»]+?) ?["“”»]$/;
+const OWN_WORK =
+  /^(?:["“„«]|(?:his|her|their|sein\w*|ihr\w*|son|leur|sus?|zijn|haar|hun) )/;
 const AND_OTHERS = new RegExp(` (?:&|and|und|et|y) ${UNNAMED_ACTS}$`, 'i');
 /** In a note to oneself such as "Low gig with Ana", a first name is company and not a support act. */
 const COMPANY =
@@ -51,6 +54,7 @@ export function readTitle(text: string, knownVenue?: string): Title {
     knownVenue,
   )
     .replace(PREFIX, '')
+    .replace(WITH_FAMILY, '')
     .replace(QUOTED, '$1');
   const {billing, place} = splitOffPlace(
     withoutPromoter(SHOW_WORD.test(text) ? whole.replace(COMPANY, '') : whole),
@@ -75,7 +79,7 @@ export function readTitle(text: string, knownVenue?: string): Title {
         trimMarks(artist.replace(SUFFIX, '')).replace(QUOTED, '$1'),
       ),
       acts: supportActs([
-        ...sharing,
+        ...sharing.filter(act => !NOBODY.test(act)),
         ...splitActs(support.split(SUBTITLE)[0] ?? ''),
       ]),
       type: SCREENING.test(text) ? 'screening' : undefined,
@@ -97,7 +101,7 @@ function withoutHost(title: string, venue: string = ''): string {
     title.endsWith(` ${venue}`) &&
     !splitOffPlace(title, venue).place.name;
   if (isBeforeVenue) {
-    return title.slice(0, -venue.length - 1);
+    return title.slice(0, -venue.length - 1).replace(/ at$/, '');
   }
   return isHost ? rest : title;
 }
@@ -108,7 +112,7 @@ function withoutPromoter(title: string): string {
     return presenter;
   }
   const presentsOwnTour =
-    QUOTED.test(presented) ||
+    OWN_WORK.test(presented) ||
     (/^the .* tour\b/i.test(presented) && !SUBTITLE.test(presented));
   return presentsOwnTour ? `${presenter} - ${presented}` : presented;
 }

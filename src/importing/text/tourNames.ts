@@ -16,6 +16,9 @@ const TOUR_THEN_ACT = new RegExp(`^[^:–-]+(?<! ${TOUR_REACH}) tour: `, 'i');
 /** In "ARTIST Long Way Tour", the capitals end where the act does. */
 const LEADING_CAPITALS = /^\P{Ll}*\p{Lu}{3}(?= \p{Lu}\p{Ll})/u;
 
+/** "ADA VALE. Long Way" */
+const STOP_AFTER_CAPITALS = /(?<= \p{Lu}{4,})\. (?=\p{Lu}\p{Ll})/u;
+
 function isOnlyTour(text: string): boolean {
   return ONLY_TOUR.test(text) && !SUBTITLE.test(text);
 }
@@ -32,7 +35,10 @@ export function isNamedTour(text: string): boolean {
 
 /** The part of a headline that names who plays. */
 export function withoutTourName(headline: string): string {
-  const [first = '', second] = headline.split(SUBTITLE).map(trimMarks);
+  const [first = '', second] = headline
+    .replace(STOP_AFTER_CAPITALS, ': ')
+    .split(SUBTITLE)
+    .map(trimMarks);
   if (
     second &&
     !TOUR.test(second) &&

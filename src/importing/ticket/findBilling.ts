@@ -1,6 +1,11 @@
 import {minBy} from 'es-toolkit/array';
 import {matchKey} from '../../domain/names';
+import {hasPostcode} from '../text/addressParts';
+import {readPlace} from '../text/places';
 import {looksLikeBilling, readTitle} from '../text/titles';
+import {ROOM, VENUE_WORD} from '../words/places';
+import {isPlainTalk} from '../words/plainWords';
+import {findSeller} from '../words/sellers';
 import {SIGHT, TOUR} from '../words/topics';
 import type {Line} from './labelLines';
 import {
@@ -46,12 +51,14 @@ export function findBilling(
     line => line.label === 'venue' && !isSentence(line),
   );
   const venue =
+    places.find(line => !isAddress(line) && !ROOM.test(line.text)) ??
     places.find(line => !isAddress(line)) ??
     places[0] ??
     likeliestVenue(
       names.filter(line => line !== printed),
       date,
-    );
+    ) ??
+    lines.find(line => isSigningVenue(line, lines[0]));
   const titles = names.filter(
     line =>
       matchKey(line.text) !== matchKey(venue?.text ?? '') &&
@@ -90,6 +97,26 @@ export function findBilling(
       ? under.filter(line => line !== rest && line.position < billEnd)
       : [],
   };
+}
+
+/** A venue that sells its own tickets may name itself only at the foot of the mail. */
+function isSigningVenue(
+  line: PlacedLine,
+  letterhead: Line | undefined,
+): boolean {
+  if (
+    line.label ||
+    ![line, line.below].some(part => part && hasPostcode(part.text))
+  ) {
+    return false;
+  }
+  const {name = '', city} = readPlace(line.text);
+  return (
+    isName({text: name}) &&
+    (VENUE_WORD.test(name) || Boolean(letterhead?.text.startsWith(name))) &&
+    !findSeller(line.text) &&
+    (city !== undefined || isAddress(line.below))
+  );
 }
 
 /** A name between the title and the date may be a tour's, so one just after the date comes first. */
@@ -170,6 +197,7 @@ function isJustUnder(heading: PlacedLine, line: PlacedLine): boolean {
   return (
     line.position > heading.position &&
     distance(line, heading) <= 4 &&
-    !TOUR.test(line.text)
+    !TOUR.test(line.text) &&
+    !isPlainTalk(line.text)
   );
 }

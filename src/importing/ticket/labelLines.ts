@@ -3,12 +3,17 @@ import {ANY_WEEKDAY, findDate, type WrittenDate} from '../text/dates';
 import {withoutTimes} from '../text/times';
 import type {Label} from '../words/labels';
 import {trimMarks} from '../words/patterns';
+import {VENUE_WORD} from '../words/places';
+import {TICKETS} from '../words/priceWords';
 import {
+  INVITATION,
   LEAD_IN,
   LEAD_OUT,
   OTHER_DATE,
   SUBJECT_LEAD_IN,
 } from '../words/ticketPhrases';
+import {markBareLabels} from './bareLabels';
+import {joinDateTiles} from './dateTiles';
 import {pairLabels} from './pairLabels';
 import {joinUnfinished} from './wrappedNames';
 
@@ -21,14 +26,11 @@ export interface Line {
 }
 
 const BEFORE_DATE = new RegExp(
-  String.raw`(?:(?:^|[ ,.·•|-]+)(?:${ANY_WEEKDAY}|scheduled|valid|gültig|valable|válid[oa]|geldig|on|the|this|next|am|den|le|el|op))*[ ,.·•|-]*$`,
+  String.raw`(?:(?:^|[ ,.·•|-]+)(?:${ANY_WEEKDAY}|scheduled|valid|gültig|valable|válid[oa]|geldig|tonight|tomorrow|morgen|demain|mañana|ce|este|on|the|this|next|am|den|le|el|op))*[ ,.·•|-]*$`,
   'i',
 );
 const AFTER_DATE =
   /^(?:\(.{1,3}\)|[ ,.·•|+@«–—-]|(?:at|in der|im|in|um|au|à|a las|en|om|from|to)(?= |$))*/i;
-
-/** A date drawn as a calendar's leaf, with the month above or below the day. */
-const DATE_TILE = /^(?:\p{L}{3,4}\n\d\d?|\d\d?\n\p{L}{3,4})(?:\n20\d\d)?$/gmu;
 
 /** Of a sentence that goes on after its date, the words that lead up to a name, and the sentences that follow. */
 const PROSE = /^(?:\p{Ll}+ )+(?=\p{Lu})|(?<=\p{Ll}{3}\.) .*/gu;
@@ -36,16 +38,16 @@ const PROSE = /^(?:\p{Ll}+ )+(?=\p{Lu})|(?<=\p{Ll}{3}\.) .*/gu;
 /** A price or a doors time, in a row of cells that has the venue too. */
 const BEFORE_FIGURES = / \| (?=[^|]*\d)/;
 
+const ITEM_ORDERED = new RegExp(`^\\d ?[x×] ${TICKETS}:? `, 'i');
+const FOR_ACT =
+  /^(?:for |to see |zum Konzert von |pour le concert d(?:e |['’])|para el concierto de |voor het concert van )(\p{Lu}[^!]+)/u;
+
 const SOON = /^(?:tonight|today|tomorrow|(?:this|next) \w+day)\b/i;
 
 export function labelLines(texts: string[], today: Day): Line[] {
-  const unwrapped = joinUnfinished(texts)
-    .join('\n')
-    .replace(
-      DATE_TILE,
-      tile => findDate(tile.replaceAll('\n', ' '), today)?.text ?? tile,
-    );
-  const lines = pairLabels(unwrapped.split('\n'));
+  const lines = pairLabels(
+    markBareLabels(joinDateTiles(joinUnfinished(texts))),
+  );
   return lines
     .map((line, index): Line => {
       const isInMailHeader = [lines[index - 1], lines[index + 1]].some(
@@ -104,15 +106,35 @@ function splitSentence(line: Line, today: Day): Line[] {
   if (dateLine.label) {
     return [dateLine];
   }
-  const opening = withoutTimes(before).replace(BEFORE_DATE, '');
+  const opening = withoutTimes(before)
+    .replace(BEFORE_DATE, '')
+    .replace(ITEM_ORDERED, '');
   return [
-    nameLine(opening.endsWith(':') ? '' : trimMarks(opening)),
+    ...(invitation(opening) ?? [
+      nameLine(opening.endsWith(':') ? '' : trimMarks(opening)),
+    ]),
     dateLine,
-    ...withoutTimes(after)
-      .replace(AFTER_DATE, '')
-      .replace(PROSE, '')
-      .replace(LEAD_OUT, '')
-      .split(BEFORE_FIGURES)
-      .map(part => ({text: trimMarks(part)})),
+    ...linesAfterDate(withoutTimes(after).replace(AFTER_DATE, '')),
   ].filter(part => part.text !== '');
+}
+
+function invitation(text: string): Line[] | undefined {
+  const {venue, act = ''} = INVITATION.exec(text)?.groups ?? {};
+  return venue && (act || VENUE_WORD.test(venue))
+    ? [
+        {label: 'mention', text: act},
+        {label: 'venue', text: venue},
+      ]
+    : undefined;
+}
+
+function linesAfterDate(text: string): Line[] {
+  const [, act] = FOR_ACT.exec(text) ?? [];
+  return act
+    ? [{label: 'mention', text: act.replace(PROSE, '').replace(LEAD_OUT, '')}]
+    : text
+        .replace(PROSE, '')
+        .replace(LEAD_OUT, '')
+        .split(BEFORE_FIGURES)
+        .map(part => ({text: trimMarks(part)}));
 }

@@ -5,6 +5,7 @@ import {looksLikeBilling} from '../text/titles';
 import {isNamedTour} from '../text/tourNames';
 import {cityEnding, isKnownCity} from '../words/cities';
 import {BUILDING, VENUE_WORD} from '../words/places';
+import {isPlainTalk} from '../words/plainWords';
 import {TOUR} from '../words/topics';
 import type {Line} from './labelLines';
 import {isAddress, isPromoter, isSupport} from './lineKinds';
@@ -25,6 +26,9 @@ export function distance(
 /** "Artist in Leeds" */
 const IN_TOWN = / (?:in|en|à) \S+$/i;
 const NAME_THEN_TOWN = /^[^,]+, \p{Lu}[\p{L}-]+$/u;
+
+const CLOCK = /^\d\d?:\d\d$/;
+const SCRAPS = /^[^\p{L}\d]|^\p{Ll}{1,3}(?: \S{1,3})*$/u;
 
 const pointsIf = (isTrue: boolean, points: number): number =>
   isTrue ? points : 0;
@@ -73,6 +77,19 @@ export function likeliestVenue(
   );
 }
 
+/** Of two names in a row the upper is the act's, unless it is a cheer, a tour, a heading or what text recognition made of icons. */
+function canHaveSubtitle({text, position, above}: PlacedLine): boolean {
+  const isInStatusBar =
+    position === 1 && CLOCK.test(above?.text ?? '') && !text.includes(' ');
+  return !(
+    text.endsWith('!') ||
+    isNamedTour(text) ||
+    isPlainTalk(text) ||
+    isInStatusBar ||
+    SCRAPS.test(text)
+  );
+}
+
 export function likeliestTitle(
   titles: PlacedLine[],
   date: PlacedLine | undefined,
@@ -82,7 +99,6 @@ export function likeliestTitle(
   if (anchors.length === 0) {
     return titles.find(line => looksLikeBilling(line.text));
   }
-  const isCheer = (line: Line): boolean => line.text.endsWith('!');
   const isRepeated = (line: Line): boolean =>
     titles.some(
       other =>
@@ -92,12 +108,11 @@ export function likeliestTitle(
     const isBilling = looksLikeBilling(line.text);
     const isSubtitle =
       !isBilling &&
-      titles.some(
-        other =>
-          other.position === line.position - 1 &&
-          !isCheer(other) &&
-          !isNamedTour(other.text),
-      );
+      (isSupport(line.above) ||
+        titles.some(
+          other =>
+            other.position === line.position - 1 && canHaveSubtitle(other),
+        ));
     return (
       pointsIf(isPromoter(line.above), 5) +
       pointsIf(isRepeated(line), 3) +
@@ -110,6 +125,7 @@ export function likeliestTitle(
         3,
       ) -
       pointsIf(isSubtitle, 2.5) -
+      pointsIf(isPlainTalk(line.text), 4) -
       pointsIf(isNamedTour(line.text), 1) -
       Math.min(...anchors.map(anchor => distance(line, anchor)))
     );

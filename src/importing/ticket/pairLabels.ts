@@ -1,15 +1,18 @@
-import {ANY_WEEKDAY} from '../text/dates';
+import {STARTS_WITH_WEEKDAY} from '../text/dates';
 import {hasMoney} from '../text/prices';
-import {findTime} from '../text/times';
-import {labelNamed, leadingLabel, type Label} from '../words/labels';
-import {SHOP_TALK} from '../words/ticketPhrases';
+import {findEarliestTime, findTime} from '../text/times';
+import {DOORS, labelNamed, leadingLabel, type Label} from '../words/labels';
+import {wholeWord} from '../words/patterns';
+import {TOTAL} from '../words/priceWords';
+import {BUTTONS, SHOP_TALK} from '../words/ticketPhrases';
 
 interface Pair {
   label?: Label;
   text: string;
 }
 
-const STARTS_WITH_WEEKDAY = new RegExp(`^${ANY_WEEKDAY}[., ]`, 'i');
+const DOORS_LABEL = wholeWord(DOORS);
+const WORD_OR_TWO = /^\p{L}+(?: \p{L}+)?$/u;
 
 /** Labels stand before their value, above it, or in a row above one or more rows of values. */
 export function pairLabels(texts: string[]): Pair[] {
@@ -18,18 +21,25 @@ export function pairLabels(texts: string[]): Pair[] {
   let headings: Label[] = [];
   let isInRowOfLabels = false;
   for (const [index, text] of texts.entries()) {
-    const alone = leadingLabel(text);
+    const alone: Label | undefined =
+      leadingLabel(text) ??
+      (isInRowOfLabels
+        ? labelByPosition(waiting, texts.slice(index, index + 4))
+        : undefined);
     if (alone) {
       waiting = isInRowOfLabels ? [...waiting, alone] : [alone];
       headings = waiting;
     } else if (isSecondLineOfCell(waiting, lines.at(-1), text)) {
       lines.push({text, label: 'other'});
     } else {
-      const inline = inlineLabel(text);
+      // Under a label, a leading "@" is a misread icon.
+      const value = isInRowOfLabels ? text.replace(/^@ /, '') : text;
+      const inline = inlineLabel(value);
       const fitting = inline
         ? -1
         : waiting.findIndex(label => canHold(label, text));
-      lines.push(inline ?? {text, label: waiting[fitting]});
+      lines.push(inline ?? {text: value, label: waiting[fitting]});
+      lines.push(...doorsInRow(isInRowOfLabels ? texts[index - 1] : '', text));
       waiting = fitting < 0 ? [] : waiting.slice(fitting + 1);
       if (
         fitting >= 0 &&
@@ -57,6 +67,34 @@ export function preferringArtist<Item extends {label?: string}>(
     : lines;
 }
 
+/** Under "Date Doors Show", the doors time is the earliest in the row. */
+function doorsInRow(labels: string = '', values: string): Pair[] {
+  const time =
+    DOORS_LABEL.test(labels) &&
+    leadingLabel(labels) !== 'doors' &&
+    findEarliestTime(values);
+  return time ? [{label: 'doors', text: time}] : [];
+}
+
+/** A word or two between a label and the figure that it calls for is a label that the tables lack. */
+function labelByPosition(
+  [first, second]: Label[],
+  [text = '', ...following]: string[],
+): Label | undefined {
+  if (!WORD_OR_TWO.test(text)) {
+    return undefined;
+  }
+  if (second && TOTAL.test(text)) {
+    return 'total';
+  }
+  const awaitsFigure =
+    first === 'doors' || first === 'start' || first === 'price';
+  return awaitsFigure &&
+    canHold(first, following.find(next => !leadingLabel(next)) ?? '')
+    ? 'other'
+    : undefined;
+}
+
 /** In a table, the event's cell can hold its tour too, above the date that is due next. */
 function isSecondLineOfCell(
   [next]: Label[],
@@ -76,7 +114,7 @@ function isAnotherShow(headings: Label[], following: string[]): boolean {
       return (
         !labelNamed(text) &&
         canHold(label, text) &&
-        (label === 'price' || !hasMoney(text))
+        (label === 'price' || label === 'total' || !hasMoney(text))
       );
     })
   );
@@ -109,6 +147,7 @@ function canHold(label: Label, text: string): boolean {
     case 'start':
       return findTime(text) !== undefined || /^\d\d?\.\d\d$/.test(text);
     case 'price':
+    case 'total':
       return hasMoney(text);
     case 'date':
     case 'otherDate':
@@ -122,6 +161,12 @@ function canHold(label: Label, text: string): boolean {
       return /\d/.test(text)
         ? !STARTS_WITH_WEEKDAY.test(text)
         : text.split(' ').length <= 3;
+    case 'artist':
+    case 'event':
+      return !BUTTONS.test(text);
+    case 'venue':
+      // In French, "Place" is a seat.
+      return !BUTTONS.test(text) && !/^[1-9]\d*$/.test(text);
     case 'header':
       return text.includes('@');
     default:

@@ -124,3 +124,10 @@ test.each([
 
   expect(showsIn(message)[0].artist).toBe('Björk');
 });
+
+test('a subject does not make a show of a page about a film', () => {
+  const mail =
+    'Subject: Your tickets: Lighthouse\nContent-Type: text/html\n\n<p>Lighthouse</p><p>IMAX, Screen 4</p>';
+
+  expect(showsIn(mail)).toEqual([]);
+});

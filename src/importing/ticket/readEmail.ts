@@ -29,10 +29,11 @@ export function readEmail(text: string, context: ReadContext): FoundShow[] {
     ],
     '\n',
   );
-  // Either part can lack the show.
+  // Either part can lack the show. A name alone, which the subject gives, does not overrule a page about something else.
   const fromHtml = readBody(mail.html ?? '', heading, context);
   const fromText = readBody(mail.text ?? '', heading, context);
-  return essentialsIn(fromText) > essentialsIn(fromHtml) || !mail.html
+  return essentialsIn(fromText) > Math.max(1, essentialsIn(fromHtml)) ||
+    !mail.html
     ? fromText
     : fromHtml;
 }

@@ -8,29 +8,24 @@ import {
   type FoundShow,
   type ReadContext,
 } from '../found';
-import {hasPostcode} from '../text/addressParts';
 import {calmCapitals} from '../text/capitals';
 import {settleDate, usualDateOrder} from '../text/dates';
 import {splitActs} from '../text/lineUp';
-import {
-  readCity,
-  readPlace,
-  readVenue,
-  venueFrom,
-  type Place,
-} from '../text/places';
+import {readPlace, readVenue, venueFrom} from '../text/places';
 import {cleanLines} from '../text/plainText';
 import {findTicketPrice} from '../text/ticketPrice';
 import {findDoorsTime} from '../text/times';
 import {readTitle} from '../text/titles';
-import {cityEnding, isKnownCity} from '../words/cities';
+import {cityEnding} from '../words/cities';
 import {isFixture} from '../words/sport';
 import {PARKING} from '../words/topics';
 import {findBilling, type Billing} from './findBilling';
 import {labelLines, type Line} from './labelLines';
-import {actsOf, isAddress} from './lineKinds';
+import {actsOf} from './lineKinds';
 import {isAboutSomethingElse} from './otherTopics';
 import {isOtherDate, splitIntoShows, withoutAdverts} from './splitIntoShows';
+import {supportInSentences} from './supportInSentences';
+import {addressesElsewhere, addressesNearby, homeTown} from './venueAddresses';
 import {joinVenueEnding} from './wrappedNames';
 
 /** The shows of one order or ticket, whether its text was pasted, mailed or recognised in a picture. */
@@ -39,17 +34,22 @@ export function readTicketText(
   context: ReadContext,
 ): FoundShow[] {
   const texts = cleanLines(text);
-  return isAboutSomethingElse(texts.join('\n'))
-    ? []
-    : readTicketLines(
-        joinVenueEnding(withoutAdverts(labelLines(texts, context.today))),
-        context,
-      );
+  if (isAboutSomethingElse(texts.join('\n'))) {
+    return [];
+  }
+  const lines = labelLines(texts, context.today);
+  return readTicketLines(
+    joinVenueEnding(withoutAdverts(lines)),
+    context,
+    lines,
+  );
 }
 
+/** `wholeText` also has what follows the order, where the venue's address may be. */
 export function readTicketLines(
   lines: Line[],
   context: ReadContext,
+  wholeText: Line[] = lines,
 ): FoundShow[] {
   const order = usualDateOrder(context.locale);
   const sent = lines.find(
@@ -60,6 +60,7 @@ export function readTicketLines(
 
   const shows = splitIntoShows(lines).map(({block, dateLine}) =>
     readShow(
+      wholeText,
       block,
       findBilling(block, dateLine),
       dateLine?.date && settleDate(dateLine.date, order, near),
@@ -76,6 +77,7 @@ export function readTicketLines(
 }
 
 function readShow(
+  wholeText: Line[],
   block: Line[],
   billing: Billing,
   date: Day | undefined,
@@ -87,10 +89,17 @@ function readShow(
   }
   const place = readVenue(billing.venue?.text ?? '');
   const title = readTitle(heading, place.name);
-  const support = [
+  const marked = [
     ...billing.support.flatMap(line => splitActs(line.text)),
     ...block.flatMap(actsOf),
   ];
+  const support =
+    marked.length > 0 || !title.show.artist
+      ? marked
+      : supportInSentences(
+          block.map(line => line.text),
+          title.show.artist,
+        );
   const labelledTexts = block.map(line =>
     joinKnown([line.label, line.text], ': '),
   );
@@ -103,38 +112,13 @@ function readShow(
       venue: venueFrom(
         {...place, name: place.name && calmCapitals(place.name)},
         title.place,
-        ...addressesOf(block, billing),
+        ...addressesNearby(block, billing),
         readPlace(cityEnding(place.name ?? '') ?? ''),
+        ...addressesElsewhere(wholeText, place.name ?? title.place.name),
+        homeTown(wholeText),
       ),
       doorsTime: findDoorsTime(labelledTexts.join('\n')),
     },
     findTicketPrice(labelledTexts, currency),
   );
-}
-
-/** An address is labelled or follows its venue. A city can also stand above the venue. */
-function addressesOf(block: Line[], {title, venue}: Billing): Place[] {
-  const isOfVenue = (line: Line, index: number): boolean => {
-    const offset = index - (venue?.position ?? Infinity);
-    if (line.label) {
-      return isAddress(line) || line.label === 'venue';
-    }
-    if (offset === -1) {
-      return (
-        index !== title?.position &&
-        isKnownCity(line.text) &&
-        line.text !== title?.text
-      );
-    }
-    return (
-      (offset === 1 || offset === 2) &&
-      (isAddress(line) ||
-        (hasPostcode(line.text) &&
-          isKnownCity(readPlace(line.text).city ?? '')))
-    );
-  };
-  return block.filter(isOfVenue).map(({label, text}) => ({
-    ...(label === 'city' ? readCity(text) : readPlace(text)),
-    name: undefined,
-  }));
 }

@@ -5,7 +5,14 @@ import {TOTAL} from '../words/priceWords';
 import {ADVERTS} from '../words/ticketPhrases';
 import {findBilling} from './findBilling';
 import type {Line} from './labelLines';
-import {actsOf, isName} from './lineKinds';
+import {actsOf, isAddress, isName, isSupport} from './lineKinds';
+
+interface ShowLines {
+  block: Line[];
+  dateLine?: Line;
+}
+
+const LONGEST_DATE_LINE = 120;
 
 export function withoutAdverts(lines: Line[]): Line[] {
   const firstDate = lines.findIndex(isShowDate);
@@ -40,21 +47,21 @@ function isShowDate(line: Line): boolean {
   return line.date !== undefined && !isOtherDate(line);
 }
 
-/** Shows start at round times, and purchases happen at any. */
+/** Shows start at round times, and purchases happen at any. A date with no year, or in a sentence, loses a tie. */
 function dateScore({text, label, date}: Line): number {
   const time = findTime(text);
   const timeScore = time && /[05]$/.test(time) ? 1.5 : -4;
   return (
     (label === 'date' ? 1 : 0) +
     (date?.weekday === undefined ? 0 : 2) +
+    (date?.readings.dayFirst.year ? 0.25 : 0) -
+    (text.length > LONGEST_DATE_LINE || text.includes('。') ? 0.5 : 0) +
     (time ? timeScore : 0)
   );
 }
 
 /** The shows of one order are laid out alike: their dates look the same, and each starts as far above its date as the first. */
-export function splitIntoShows(
-  lines: Line[],
-): {block: Line[]; dateLine?: Line}[] {
+export function splitIntoShows(lines: Line[]): ShowLines[] {
   const dated = lines.filter(isShowDate);
   const best = Math.max(...dated.map(dateScore));
   const dateLines = uniqBy(
@@ -62,9 +69,18 @@ export function splitIntoShows(
     line => JSON.stringify(line.date?.readings),
   );
   const positions = dateLines.map(line => lines.indexOf(line));
+  const blocksFrom = (starts: number[]): ShowLines[] =>
+    dateLines.map((dateLine, index) => ({
+      dateLine,
+      block: lines.slice(starts[index], starts[index + 1]),
+    }));
   const [first = 0, second] = positions;
   if (second === undefined) {
     return [{block: lines, dateLine: dateLines[0]}];
+  }
+
+  if (opensWithDate(lines, positions)) {
+    return blocksFrom(positions);
   }
 
   const {title, venue} = findBilling(
@@ -86,10 +102,22 @@ export function splitIntoShows(
       ? 0
       : startOfShow(lines, Math.max(previous + 1, position - lead));
   });
-  return dateLines.map((dateLine, index) => ({
-    dateLine,
-    block: lines.slice(starts[index], starts[index + 1]),
-  }));
+  return blocksFrom(starts);
+}
+
+/** Whether each date has its act and venue under it. What stands above the first is then only a heading. */
+function opensWithDate(lines: Line[], positions: number[]): boolean {
+  const isNameAt = (position: number): boolean => {
+    const line = lines[position];
+    return line !== undefined && isName(line) && !isAddress(line);
+  };
+  return positions.every(
+    (position, index) =>
+      isNameAt(position + 1) &&
+      isNameAt(position + 2) &&
+      (index === 0 ||
+        !(isNameAt(position - 1) || isSupport(lines[position - 1]))),
+  );
 }
 
 /** A show with a support act is a line taller than one without. */

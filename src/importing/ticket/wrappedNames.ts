@@ -1,4 +1,6 @@
+import {ANY_WEEKDAY, STARTS_WITH_WEEKDAY} from '../text/dates';
 import {findSupportMark} from '../text/lineUp';
+import {PRESENTS} from '../text/titles';
 import {isKnownCity} from '../words/cities';
 import {leadingLabel} from '../words/labels';
 import {anyOf} from '../words/patterns';
@@ -11,7 +13,8 @@ import {isName} from './lineKinds';
 
 // A narrow screen breaks long names over two lines. Some breaks show in the words alone, and others only beside the rest of the ticket.
 
-const ENDS_UNFINISHED = /\D (?:of|the|and|with|w\/|[&+])$|^the$/i;
+const ENDS_UNFINISHED =
+  /\D (?:of|the|and|with|w\/|[&+])$|^(?:the|with|w\/|plus)$/i;
 const STARTS_UNFINISHED =
   /^(?:& |(?:[Aa]nd|AND|\+) (?:[Tt]he|THE) |(?:of|for the) \p{Lu})/u;
 /** These also end sentences and buttons, so they count only in a line that is neither. */
@@ -29,11 +32,31 @@ const LONG_BILLING = 24;
 const LONG_NAME = 33;
 const MAX_WRAPPED_LENGTH = 80;
 
+const OPEN_PROSE = /^(?=.{20}).* \p{Ll}{2,} .*[\p{L}\d,]$/u;
+const ENDS_BEFORE_DATE = new RegExp(
+  ` (?:on|am|le|el|op)(?: ${ANY_WEEKDAY})?$`,
+  'i',
+);
+
+/** As in a text message. */
+function isBrokenSentence(text: string, next: string): boolean {
+  const goesOn =
+    /^\p{Ll}{2,} \S\S/u.test(next) &&
+    !STARTS_WITH_WEEKDAY.test(next) &&
+    findSupportMark(next)?.index !== 0;
+  return (
+    text.length < MAX_WRAPPED_LENGTH &&
+    OPEN_PROSE.test(text) &&
+    (goesOn || ENDS_BEFORE_DATE.test(text))
+  );
+}
+
 function runsOn(text: string, next: string): boolean {
   if (
     ENDS_UNFINISHED.test(text) ||
     (STREET_AND_NUMBER.test(text) && POSTCODE_AND_TOWN.test(next)) ||
     STARTS_UNFINISHED.test(next) ||
+    isBrokenSentence(text, next) ||
     (TOUR_ENDING.test(next) && SUBTITLE.test(text))
   ) {
     return true;
@@ -103,7 +126,8 @@ export function isRestOfTitle(
   ) {
     return true;
   }
-  if (title.length >= (findSupportMark(title) ? LONG_BILLING : LONG_NAME)) {
+  const isBilling = findSupportMark(title) || PRESENTS.test(title);
+  if (title.length >= (isBilling ? LONG_BILLING : LONG_NAME)) {
     return !TOUR.test(next);
   }
   const isShouted = (text: string): boolean => text === text.toUpperCase();

@@ -18,6 +18,16 @@ export function wholeText(table: string): RegExp {
   return new RegExp(`^${anyOf(table)}$`, 'i');
 }
 
+/** Joins tables of whole words into one pattern for `countSigns`. */
+export function signsOf(tables: RegExp[]): RegExp {
+  return new RegExp(tables.map(({source}) => source).join('|'), 'gm');
+}
+
+/** How many different words of a topic the text holds. */
+export function countSigns(topic: RegExp, text: string): number {
+  return new Set(text.toLowerCase().match(topic)).size;
+}
+
 /** Removes the punctuation that is left at the ends when a line is cut up. */
 export function trimMarks(text: string): string {
   return text.replace(

@@ -6,8 +6,8 @@ export const SPORT =
   wholeWord(`vs\\.?, versus, nba, wnba, nfl, nhl, mlb, mls, ncaa, ufc, wwe, fc, uefa, fifa, bundesliga,
   (?:premier|champions|europa) league, la ?liga, eredivisie, football, soccer, basketball, baseball, (?:ice )?hockey, rugby, cricket,
   tennis, golf, darts, snooker, boxing, wrestling, grand prix, playoffs?, regular season, kick-?off, tip-?off, fu(?:ß|ss)ball,
-  f[úu]tbol, voetbal, monster jam, (?:australian|us|french) open, six nations, world cup, match ?day, season ticket, ansto(?:ß|ss), anpfiff, (?:heim)?spiel(?:tag)?, dauerkarte,
-  coup d['’]envoi, ligue [12], partido, jornada, wedstrijd, aftrap`);
+  f[úu]tbol, voetbal, monster jam, (?:australian|us|french) open, six nations, world cup, match ?day, (?<=s )(?:game|match)$, season ticket, ansto(?:ß|ss), anpfiff, (?:heim)?spiel(?:tag)?, dauerkarte,
+  coup d['’]envoi, ligue [12], partido, jornada, wedstrijd, aftrap, handball, volleyball, eishockey, netball, afl, nrl, formula (?:1|one), motogp, top 14, baloncesto, liga mx, lucha libre, 観戦, 野球, サッカー, 大相撲, 試合開始, プロレス`);
 
 export const SPORTS_GROUND = wholeWord(
   `arena, \\w*stadi(?:um|on), stade, estadio, field, park, ground, cent(?:er|re), garden, court, circuit, club, \\w*dome`,
