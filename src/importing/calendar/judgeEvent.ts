@@ -1,21 +1,20 @@
 import {matchKey} from '../../domain/names';
 import type {CalendarEvent} from '../../services/calendar';
 import {findDoorsTime} from '../text/times';
+import {countSigns} from '../words/patterns';
 import {isFixture, SPORT, SPORTS_GROUND} from '../words/sport';
 import {
   CHORE,
-  ERRAND,
   EVERYDAY,
-  HOUSE_NIGHT,
   ONLINE_MEETING,
-  OTHER_CATEGORY,
-  OTHER_OUTING,
   PARKING,
   SALE,
   SHOW,
   TOUR,
   TRAVEL,
 } from '../words/topics';
+import {MUSIC} from '../words/topicSigns';
+import {isOtherOuting} from './otherOutings';
 import {
   isDaytime,
   nameIn,
@@ -28,8 +27,8 @@ const UNDECIDED =
   /you might go|you['’]re tracking|you(?:['’]re| are) interested|\?$/im;
 const CALLED_OFF =
   /\b(?:cancell?ed|postponed|abgesagt|annulé|cancelado|afgelast)/i;
-/** Notes open with what kind of event it is. A band's story, further on, can mention anything. */
-const NOTES_OPENING = 300;
+/** Notes with this many words of music outweigh an everyday name. */
+const SIGNS_IN_BAND_STORY = 4;
 
 /** Whether an event is a show, and why. Undefined for all the rest of a calendar. */
 export function judgeEvent(
@@ -40,7 +39,10 @@ export function judgeEvent(
   if (!verdict || isSomethingElse(event, known)) {
     return undefined;
   }
-  if (soundsEveryday(nameIn(event.title), verdict) || isOtherOuting(event)) {
+  const isEveryday =
+    soundsEveryday(nameIn(event.title), verdict) &&
+    countSigns(MUSIC, event.notes) < SIGNS_IN_BAND_STORY;
+  if (isEveryday || isOtherOuting(event)) {
     // Bands are named after everyday things too, so one with every other sign is still offered.
     return verdict.group === 'new'
       ? {group: 'maybe', reason: 'May not be music'}
@@ -63,24 +65,6 @@ function soundsEveryday(name: string, {group}: Verdict): boolean {
   const isWithinName =
     Boolean(before && after) && /^(?:\p{Lu}\p{L}*(?: |$))+$/u.test(name);
   return after !== undefined && !(group === 'new' && isWithinName);
-}
-
-function isOtherOuting({title, notes, organizer}: CalendarEvent): boolean {
-  const isListedAsOther = organizer
-    .split('\n')
-    .some(
-      line =>
-        (OTHER_OUTING.test(line) ||
-          HOUSE_NIGHT.test(line) ||
-          OTHER_CATEGORY.test(line)) &&
-        !SHOW.test(line),
-    );
-  return (
-    isListedAsOther ||
-    ERRAND.test(title) ||
-    HOUSE_NIGHT.test(title.split(/ (?:at|@) /, 1)[0] ?? '') ||
-    OTHER_OUTING.test(`${title}\n${notes.slice(0, NOTES_OPENING)}`)
-  );
 }
 
 function isSomethingElse(event: CalendarEvent, known: KnownNames): boolean {

@@ -94,6 +94,26 @@ test.each([
   ['new', {location: 'Vega', notes: 'Support from Moth'}],
   ['new', {location: 'Harbour Music Hall'}],
   ['new', {title: 'Late Lunch Brigade', organizer: 'Eventim'}],
+  ['new', {location: 'Vega, Kiel', notes: 'Indie aus Duluth'}],
+  ['new', {location: 'Vega, Kiel', notes: 'Reihe 4'}],
+  ['new', {title: 'Low 🎸'}],
+  ['new', {title: 'Ada Vale', location: 'Corn Arena'}],
+  [
+    'new',
+    {
+      title: 'Toy Museum',
+      notes: 'The rock band play songs from their album. axs.com',
+    },
+  ],
+  ['maybe', {title: 'Help with chairs', location: 'Village Hall'}],
+  ['maybe', {title: 'Blood donation', location: 'Corn Arena'}],
+  ['maybe', {title: 'Chorprobe', location: 'Aula', notes: 'Einlass 19:00'}],
+  ['maybe', {title: 'Oper: Der Turm', organizer: 'Eventim'}],
+  ['maybe', {location: 'Corn Playhouse, Leeds', notes: '2 tickets'}],
+  [
+    'maybe',
+    {location: 'Salle Vega', notes: '2 billets. Mise en scène : A. Val'},
+  ],
   ['maybe', {title: 'Nineties Trivia', organizer: 'Eventim'}],
   ['maybe', {title: 'Meet Ana', location: 'AXS Arena'}],
   ['maybe', {location: 'Library Hall', organizer: 'Eventbrite'}],
@@ -176,4 +196,19 @@ test('the venue can be a line of the notes', async () => {
   const {show} = await judge({notes: 'Corn Hall, Dayton, OH\naxs.com'});
 
   expect(show.venue).toMatchObject({name: 'Corn Hall', city: 'Dayton'});
+});
+
+test('a name under the headliner’s in the notes is a support act', async () => {
+  const {show} = await judge({notes: 'Low\nMoth\naxs.com'});
+
+  expect(show.acts).toMatchObject([{name: 'Moth'}]);
+});
+
+test('an artist that the notes label wins over the title', async () => {
+  const {show} = await judge({
+    title: 'Daybreak',
+    notes: 'Artist: Low\naxs.com',
+  });
+
+  expect(show.artist).toBe('Low');
 });

@@ -1,7 +1,7 @@
 import {decodeHTMLStrict} from 'entities';
 import {compact, uniqBy} from 'es-toolkit/array';
 import type {Day} from '../../domain/dates';
-import {isSameName, matchKey} from '../../domain/names';
+import {isSameName} from '../../domain/names';
 import type {CalendarEvent} from '../../services/calendar';
 import {
   firstKnown,
@@ -12,7 +12,7 @@ import {
 } from '../found';
 import {mapInSlices} from '../../domain/mapInSlices';
 import {MAX_LINE_LENGTH} from '../limits';
-import {readSupportLine, splitActs} from '../text/lineUp';
+import {splitActs} from '../text/lineUp';
 import {readLocation, venueFrom, type Place} from '../text/places';
 import {cleanLines, isHtml, textOfHtml} from '../text/plainText';
 import {findTicketPrice} from '../text/ticketPrice';
@@ -24,12 +24,11 @@ import {inlineLabel} from '../ticket/pairLabels';
 import {cityEnding, isKnownCity} from '../words/cities';
 import {VENUE_WORD} from '../words/places';
 import {judgeEvent} from './judgeEvent';
+import {supportInNotes} from './supportInNotes';
 import type {KnownNames} from './weighSigns';
 
 /** A seller's details come first. Meeting invitations run on for pages. */
 const MAX_NOTES_LENGTH = 4000;
-const BLURB =
-  /^(?:With|Mit|Avec|Met|Featuring) (?!special|very|support|guest|open)\p{Ll}/u;
 
 /** Picks the shows out of a calendar. */
 export async function readEvents(
@@ -74,10 +73,13 @@ function showOf(event: CalendarEvent, {currency}: ReadContext): FoundShow {
 
   const location = readLocation(event.location);
   const title = readTitle(event.title, location.name);
-  const support = noted('support')
-    ? splitActs(noted('support'))
-    : sentences.flatMap(line => supportIn(line, title.show.artist));
+  const performers = splitActs(noted('artist'));
+  const artist = performers.length === 1 ? performers[0] : title.show.artist;
+  const support = supportInNotes(sentences, artist ?? '').filter(
+    name => !isSameName(name, location.name ?? ''),
+  );
   return firstKnown(
+    {artist},
     title.show,
     {
       date: dayOfEvent(event),
@@ -89,6 +91,7 @@ function showOf(event: CalendarEvent, {currency}: ReadContext): FoundShow {
         location.name
           ? {city: cityEnding(location.name)}
           : venueAmong(sentences),
+        {city: cityEnding(title.place.name ?? '')},
       ),
       doorsTime: findDoorsTime([...sentences, event.title].join('\n')),
     },
@@ -109,17 +112,6 @@ function venueAmong(sentences: string[]): Place {
         ({name, city = '', country}) => name && (country || isKnownCity(city)),
       ) ?? {}
   );
-}
-
-/** A line-up names the headliner too. A blurb can start with "With", but goes on in small letters. */
-function supportIn(sentence: string, artist: string = ''): string[] {
-  const [, lineUp] = /^(?:line-?up|artists|bands): (.+)/i.exec(sentence) ?? [];
-  if (lineUp) {
-    return splitActs(lineUp).filter(
-      name => !matchKey(artist).includes(matchKey(name)),
-    );
-  }
-  return BLURB.test(sentence) ? [] : (readSupportLine(sentence) ?? []);
 }
 
 /** When the title names the venue, a location of one other word is its town. */

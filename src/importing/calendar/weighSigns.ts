@@ -1,12 +1,28 @@
+import {findKey} from 'es-toolkit/object';
 import {matchKey} from '../../domain/names';
 import type {CalendarEvent} from '../../services/calendar';
 import type {Candidate} from '../found';
+import {readLocation} from '../text/places';
 import {findDoorsTime} from '../text/times';
 import {readTitle} from '../text/titles';
-import {wholeWord} from '../words/patterns';
-import {MEETING_PLACE, MUSIC_VENUE, VENUE_WORD} from '../words/places';
+import {countSigns, wholeWord} from '../words/patterns';
+import {
+  MEETING_PLACE,
+  MUSIC_VENUE,
+  SHOW_HALL,
+  VENUE_WORD,
+} from '../words/places';
 import {findSeller} from '../words/sellers';
-import {MUSIC_CATEGORY, SHOW, SHOW_WORD, TICKET, TOUR} from '../words/topics';
+import {
+  CALLED_LIVE,
+  MUSIC_CATEGORY,
+  SEAT,
+  SHOW,
+  SHOW_WORD,
+  TICKET,
+  TOUR,
+} from '../words/topics';
+import {MUSIC} from '../words/topicSigns';
 
 /** The matching keys of the names in the diary. */
 export interface KnownNames {
@@ -17,9 +33,12 @@ export interface KnownNames {
 export type Verdict = Pick<Candidate, 'group' | 'reason'>;
 
 const NAMES_SUPPORT = wholeWord(
-  `support (?:from|acts?), opening act, vorband, première partie, teloner[oa]s?, voorprogramma`,
+  `support (?:from|acts?), support(?=: ), opener, opening act, vorband, première partie, teloner[oa]s?, voorprogramma`,
 );
-const AFTER_NAME = / (?:at|@|w\/|with|[-–+]) |: | \(/;
+const SMALL_WORD = /(?:^| )\p{Ll}{4}/u;
+const AT_NAMED_PLACE = /(?:[@＠] ?| at (?:the )?| im | au )[\p{Lu}\p{Lo}]/u;
+const AFTER_NAME =
+  / (?:at|w\/|with|im|in der?|au|à|en el|[-–+]) |: | \(| ?[@＠]/;
 
 /** The best reason to take an event for a show, whatever may speak against it. */
 export function weighSigns(
@@ -44,7 +63,7 @@ export function weighSigns(
 
   const name = nameIn(title);
   const isAtVenue = VENUE_WORD.test(`${location} ${title.slice(name.length)}`);
-  const isCalledShow = SHOW.test(title);
+  const isCalledShow = SHOW.test(title) || CALLED_LIVE.test(title);
   const isOnTour = TOUR.test(title.slice(name.length));
   const hasDoors = findDoorsTime(notes) !== undefined;
   const isNightOut = !isDaytime(event) && (location !== '' || name !== title);
@@ -64,27 +83,16 @@ export function weighSigns(
   }
   if (
     (isNightOut && isOnTour) ||
-    (isCalledShow && !isDaytime(event) && namesItsAct(title))
+    (isCalledShow && (!isDaytime(event) || isAtVenue) && namesItsAct(title))
   ) {
     return {
       group: 'new',
       reason: isOnTour ? 'Names a tour' : 'Is called a concert',
     };
   }
-  if (
-    isNightOut &&
-    (hasDoors || (isAtVenue && TICKET.test(`${title} ${notes}`)))
-  ) {
-    return {
-      group: 'new',
-      reason: hasDoors ? 'Has a doors time' : 'Has tickets for a venue',
-    };
-  }
-  if (isNightOut && NAMES_SUPPORT.test(`${title}\n${notes}`)) {
-    return {group: 'new', reason: 'Names a support act'};
-  }
-  if (isNightOut && MUSIC_VENUE.test(location)) {
-    return {group: 'new', reason: 'Is at a music venue'};
+  const reason = isNightOut && signOfNightOut(event, isAtVenue);
+  if (reason) {
+    return {group: 'new', reason};
   }
   if (known.artists.has(matchKey(name))) {
     return {group: 'maybe', reason: 'Names an artist from your diary'};
@@ -101,6 +109,44 @@ export function weighSigns(
   return isCalledShow || (isNightOut && isAtVenue)
     ? {group: 'maybe', reason: 'Looks like a show'}
     : undefined;
+}
+
+/** What marks an evening out as a show, if anything does. */
+function signOfNightOut(
+  event: CalendarEvent,
+  isAtVenue: boolean,
+): string | undefined {
+  const {title, notes, location} = event;
+  const text = `${title}\n${notes}`;
+  const isPlaced =
+    isAtVenue || isNamedPlace(location) || AT_NAMED_PLACE.test(title);
+  const signs = {
+    'Has a doors time': findDoorsTime(notes) !== undefined,
+    'Has tickets for a venue':
+      isPlaced && (TICKET.test(text) || SEAT.test(notes)),
+    'Names a support act': NAMES_SUPPORT.test(text),
+    'Is at a music venue': MUSIC_VENUE.test(location),
+    'Speaks of live music': countSigns(MUSIC, text) >= (isPlaced ? 1 : 2),
+    'Names an act at a large venue': isBilledAtHall(event),
+  };
+  return findKey(signs, Boolean);
+}
+
+/** Many a venue has no telling word in its name, but it has a name and a town. */
+function isNamedPlace(location: string): boolean {
+  const {name, city} = readLocation(location);
+  return Boolean(name && city) && !MEETING_PLACE.test(name ?? '');
+}
+
+/** People write a name with capitals, and an errand without. */
+function isBilledAtHall({title, location}: CalendarEvent): boolean {
+  const name = nameIn(title);
+  const place = `${location} ${title.slice(name.length)}`;
+  return (
+    SHOW_HALL.test(place) &&
+    !MEETING_PLACE.test(place) &&
+    !SMALL_WORD.test(name)
+  );
 }
 
 function textOf({title, notes, location, organizer}: CalendarEvent): string {
