@@ -5,6 +5,7 @@ import type {Table} from './parseTable';
 
 /** A smaller lead is not worth going against the headings or the usual order. */
 const CLEAR_LEAD = 0.2;
+const FEWEST_IN_OWN_LIST = 6;
 
 function shareOf(cells: string[], fits: (cell: string) => boolean): number {
   return cells.filter(fits).length / cells.length;
@@ -19,9 +20,11 @@ export function cityLikeness(cells: string[]): number {
   return shareOf(cells, isCity);
 }
 
-/** Venues have telling words or a city in their names, and come round again more often than acts do. */
+/** Venues have telling words or a city in their names, and come round again more often than acts do. One name in every row is a band's own list. */
 export function venueLikeness(cells: string[]): number {
-  const repeats = 1 - new Set(cells).size / cells.length;
+  const names = new Set(cells).size;
+  const isOwnList = names === 1 && cells.length >= FEWEST_IN_OWN_LIST;
+  const repeats = isOwnList ? -0.5 : 1 - names / cells.length;
   return (
     shareOf(
       cells,

@@ -8,30 +8,30 @@ import {wholeText} from '../words/patterns';
 export const COLUMNS = {
   artist: {
     label: 'Artist',
-    headings: `(?:main )?(?:artists?|bands?|acts?)(?: name| seen)?, headliners?, performers?, line ?up, who(?: did you see| played)?, wer, qui, quien, wie, kunstler(?:in)?, interpret(?:en)?, haupt(?:act|band), tete d affiche, cabeza de cartel, hoofdact, artistes?, groupes?, artistas?, grupos?, bandas?, groups?, musicians?, singers?, artiest(?:en)?, アーティスト名?, 出演者?`,
+    headings: `(?:main )?(?:artists?|bands?|acts?)(?: name| seen)?, headliners?, performers?, line ?up, who(?: did you see| played)?, wer, qui, quien, wie, kunstler(?:in)?, interpret(?:en)?, haupt(?:act|band), tete d affiche, cabeza de cartel, hoofdact, artistes?, groupes?, artistas?, grupos?, bandas?, groups?, musicians?, singers?, artiest(?:en)?, アーティスト名?, 出演者?, (?:バンド|グループ|歌手)名?`,
   },
   support: {
     label: 'Support acts',
-    headings: `supports?, supported by, who (?:opened|supported), support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, (?:other|additional) (?:acts?|bands?|artists?), also (?:saw|playing|appearing), guests, warm ?up, vorgruppen?, (?:premieres?|1e?re) parties?, teloneros?, invitados?, voorprogramma, 対バン, 共演, ゲスト`,
+    headings: `supports?, supported by, who (?:opened|supported), support(?:ing)? (?:acts?|bands?|artists?), openers?, opening(?: acts?| bands?)?, special guests?, vorbands?, (?:other|additional) (?:acts?|bands?|artists?), also (?:saw|playing|appearing), guests, warm ?up, vorgruppen?, (?:premieres?|1e?re) parties?, teloneros?, invitados?, (?:banda )?soporte, (?:artistas?|grupos?|bandas?) invitad[oa]s?, vorprogramm, voorprogramma, 対バン, 共演, ゲスト`,
   },
   role: {
     label: 'Headliner or support',
-    headings: `billing, role, slot, (?:is )?headlin(?:er?|ing), headliner (?:or )?(?:support|opener), (?:act|set|artist) type, rolle, rol`,
+    headings: `billing, role(?: name)?, slot, (?:is )?headlin(?:er?|ing), headliner (?:or )?(?:support|opener), (?:act|set|artist) type, rolle, rol`,
   },
   date: {
     label: 'Date',
-    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when(?: was .+)?, datum, wann, termin, quand, fecha, cuando, wanneer, 日付, 年月日, 日にち, 開催日, 公演日, 日程, 日時`,
+    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when(?: was .+)?, datum, wann, termin, quand, fecha, cuando, wanneer, 日付, 年月日, 日にち, 開催日, 公演日, 参[戦加]日, 日程, 日時`,
   },
   year: {label: 'Year', headings: `year, yr, jahr, annee, ano, jaar, 年`},
   month: {label: 'Month', headings: `month, monat, mois, mes, maand, 月`},
   day: {label: 'Day of the month', headings: `day, tag, jour, dia, dag, 日`},
   venue: {
     label: 'Venue',
-    headings: `venue(?: name| location)?, hall, club, halle, veranstaltungsort, spielstatte, salle, recinto, sala, zaal, podium, 会場名?`,
+    headings: `venue(?: name| location)?, hall, club, halle, veranstaltungsort, spielstatte, spielort, lokal, lokalitat, buhne, saal, arena, theat(?:re|er), salle(?: de concert)?, local, foro, escenario, poppodium, ライブハウス, ハコ, recinto, sala, zaal, podium, 会場名?`,
   },
   city: {
     label: 'City',
-    headings: `(?:venue )?(?:city|town)(?: name| state| country| town)?, stadt, ville, commune, ciudad, municipio, localidad, stad, plaats, 都市`,
+    headings: `(?:venue )?(?:city|town)(?: name| state| country| town)?, suburb, locality, metro, stadt, ville, commune, ciudad, municipio, localidad, stad, plaats, gemeente, localite, poblacion, 都市, 開催地, 都道府県, 地域`,
   },
   country: {
     label: 'Country',
@@ -40,7 +40,7 @@ export const COLUMNS = {
   festival: {label: 'Festival', headings: `festival(?: name)?, フェス`},
   type: {
     label: 'Kind of show',
-    headings: `(?:nonstandard concert |event |show )?type, kind, typ, tipo, soort`,
+    headings: `(?:nonstandard concert |event |show )?type, kind, category, typ, art, kategorie, categorie, tipo, categoria, soort, 種別, 種類`,
   },
   status: {label: 'Status', headings: `status, statut, estado`},
   doors: {
@@ -65,7 +65,7 @@ export const COLUMNS = {
   },
   companions: {
     label: 'Companions',
-    headings: `companions?, (?:went |who |seen |attended |who i went )?with(?: whom?)?, friends?, company, begleitung, mit(?: wem)?, avec(?: qui)?, con(?: quien)?, acompanantes?, met(?: wie)?, 同行者`,
+    headings: `companions?, (?:went |who |seen |attended |who i went )?with(?: whom?)?, friends?, company, begleitung, mit(?: wem)?, avec(?: qui)?, accompagnee? de, con(?: quien(?: fui)?)?, acompanantes?, met(?: wie)?, 同行者`,
   },
   notes: {
     label: 'Notes',
@@ -90,15 +90,19 @@ export const EVENT_HEADING = wholeText(
 
 /** Headings that mean a column only when no plainer heading does, in order of preference. */
 const VAGUE_PLACE = wholeText(
-  `location, place, where(?: was .+)?, ort, wo, lieu, ou, lugar, donde, locatie, waar, 場所`,
+  `location, place, where(?: was .+)?, ort, wo, lieu, ou, endroit, sitio, ubicacion, spot, plek, lugar, donde, locatie, waar, 場所`,
 );
 const VAGUE_HEADINGS: [Column, RegExp][] = [
-  ['artist', wholeText(`name, nom, nombre, naam`)],
+  ['artist', wholeText(`name, nom, nombre, naam, what, was, quoi, que, wat`)],
   ['artist', EVENT_HEADING],
   ['support', wholeText(`bands, acts, line ?up`)],
   ['venue', VAGUE_PLACE],
   ['city', VAGUE_PLACE],
   ['city', wholeText(`(?:venue )?address, adresse, direccion, adres`)],
+  [
+    'price',
+    wholeText(`ticket, karte, billett?, entrada, boleto, kaartje, チケット`),
+  ],
   [
     'price',
     wholeText(`(?:order )?tota+l, amount, gesamt(?:preis)?, montant, importe`),
@@ -133,7 +137,9 @@ export function columnsNamed(headings: string[]): (Column | null)[] {
       .replace(/[^\p{L}\p{N}$£€¥]+/gu, ' ')
       .trim(),
   );
-  const columns: (Column | null)[] = keys.map(numberedColumn);
+  const columns: (Column | null)[] = keys.map(key =>
+    PLAIN_HEADINGS.support.test(key) ? 'support' : numberedColumn(key),
+  );
   const assign = (column: Column, isMatch: (key: string) => boolean): void => {
     const index = keys.findIndex(
       (key, position) => !columns[position] && isMatch(key),

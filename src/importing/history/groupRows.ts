@@ -15,7 +15,7 @@ export async function groupRows(rows: HistoryRow[]): Promise<Candidate[]> {
   const nights = Object.values(groupBy(rows, (_, index) => keys[index] ?? ''));
   return mapInSlices(nights, (night): Candidate => {
     const numbers = night.map(row => row.number);
-    const skipReason = night[0]?.skipReason;
+    const {skipReason, doubt} = night[0] ?? {};
     const problem = joinKnown(
       night.map(row => row.problem),
       ' ',
@@ -25,8 +25,11 @@ export async function groupRows(rows: HistoryRow[]): Promise<Candidate[]> {
       rows: numbers,
       show: showOf(night),
     };
-    return skipReason
-      ? {...entry, group: 'skipped', reason: skipReason}
+    if (skipReason) {
+      return {...entry, group: 'skipped', reason: skipReason};
+    }
+    return doubt
+      ? {...entry, group: 'maybe', reason: doubt}
       : {...entry, group: problem ? 'needsLook' : 'new', reason: problem};
   });
 }

@@ -164,3 +164,34 @@ test('a script’s list is a line-up', async () => {
     support: ['Ash'],
   });
 });
+
+test.each([
+  [
+    'venues beside a "Location" of cities',
+    'Date,Artist,Joint,Location\n2018,Low,Vega,Leeds',
+    {venue: 'Vega', city: 'Leeds'},
+  ],
+  ['prices', 'Date,Artist,Damage\n2018,Low,£25', {priceMinor: 2500}],
+  ['cities', 'Date,Artist,Venue,Area\n2018,Low,Vega,Leeds', {city: 'Leeds'}],
+])('under an unknown heading, the cells reveal %s', async (_, sheet, show) => {
+  expect(await lastShowIn(sheet)).toMatchObject(show);
+});
+
+test('with no other names, "With" holds the artist', async () => {
+  expect((await lastShowIn('Date,With,Venue\n2018,Low,Vega')).artist).toBe(
+    'Low',
+  );
+});
+
+test('with no header, the one name in every row of a long list is the artist', async () => {
+  const rows = [...'ABCDEF'].map(letter => `2018-02-13,Vega ${letter},Low`);
+
+  expect((await lastShowIn(rows.join('\n'))).artist).toBe('Low');
+});
+
+test('a column of support acts is read beside numbered ones', async () => {
+  expect(
+    (await lastShowIn('Date,Artist,Opener,Opener 2\n2018,Low,Moth,Ash'))
+      .support,
+  ).toEqual(['Moth', 'Ash']);
+});

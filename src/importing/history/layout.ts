@@ -13,6 +13,7 @@ import {
   type WrittenDate,
 } from '../text/dates';
 import {hasMoney} from '../text/prices';
+import {VENUE_WORD} from '../words/places';
 import {withYear} from './cellDates';
 import {
   cityLikeness,
@@ -32,6 +33,8 @@ export interface Layout {
 }
 
 const SAMPLE_ROWS = 50;
+/** Enough rows to show how a sheet is written. Weighing all of a long one would stall the screen. */
+export const TELLING_ROWS = 2000;
 
 export function guessLayout(table: Table, context: ReadContext): Layout {
   const headerIndex = findHeader(table)?.index ?? -1;
@@ -47,15 +50,18 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
   );
   const columns = range(width).map(index => named[index] ?? null);
 
+  const holdsMostly = (
+    index: number,
+    fits: (cell: string) => boolean,
+  ): boolean =>
+    sample.filter(row => fits(row[index] ?? '')).length > sample.length / 2;
   const guessFromCells = (
     column: Column,
     fits: (cell: string) => boolean,
   ): void => {
     const index = columns.findIndex(
       (taken, position) =>
-        (!taken || taken === 'day') &&
-        sample.filter(row => fits(row[position] ?? '')).length >
-          sample.length / 2,
+        (!taken || taken === 'day') && holdsMostly(position, fits),
     );
     if (index >= 0 && !columns.includes(column)) {
       columns[index] = column;
@@ -73,7 +79,21 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
     );
     swapIfLikelier(columns, sample, ['venue', 'artist'], venueLikeness);
   } else {
+    // A heading such as "Location" can stand over cities, beside venues under a heading that the tables lack. The two are swapped below.
+    if (
+      columns.includes('artist') &&
+      holdsMostly(columns.indexOf('venue'), isCity)
+    ) {
+      guessFromCells('city', couldBeName);
+    }
+    guessFromCells('city', isCity);
+    guessFromCells('venue', cell => VENUE_WORD.test(cell));
+    guessFromCells('price', hasMoney);
     guessFromCells('artist', couldBeName);
+    // With no other column of names, "With" is who played.
+    if (!columns.includes('artist') && columns.includes('companions')) {
+      columns[columns.indexOf('companions')] = 'artist';
+    }
     const artistAt = columns.indexOf('artist');
     columns.fill(
       'support',
@@ -148,9 +168,10 @@ export function weighDateOrder(
   today: Day,
 ): {proven?: DateOrder; unclear?: WrittenDate} {
   const proofs = new Set<DateOrder>();
-  const years = cellsOf(table, layout, 'year');
+  const rows = table.slice(0, TELLING_ROWS);
+  const years = cellsOf(rows, layout, 'year');
   let unclear: WrittenDate | undefined;
-  for (const [index, cell] of cellsOf(table, layout, 'date').entries()) {
+  for (const [index, cell] of cellsOf(rows, layout, 'date').entries()) {
     const date = findNumericDate(withYear(cell, years[index] ?? ''), today);
     const {day: first = 0, month: second = 0} = date?.readings.dayFirst ?? {};
     if (!first || !second || first === date?.readings.monthFirst.day) {

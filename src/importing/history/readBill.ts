@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit/array';
 import {isSameName} from '../../domain/names';
 import {BETWEEN_ACTS, isCommaList, NOBODY} from '../text/lineUp';
 import type {Place} from '../text/places';
@@ -55,13 +56,16 @@ export function readBill(cells: BillCells, habits: Habits): Bill {
   const isFlag = YES.test(support) || NO.test(support);
   return {
     artist,
-    support: [
+    support: uniq([
       ...sharing,
       ...(isFlag
         ? []
-        : splitSupport(support).filter(name => !isSameName(name, written))),
+        : support
+            .split('\n')
+            .flatMap(splitSupport)
+            .filter(name => !isSameName(name, written))),
       ...(title?.show.acts ?? []).map(act => act.name),
-    ],
+    ]),
     place: title?.place ?? {},
     isSupport:
       isMarkedSupport ||
@@ -112,11 +116,11 @@ export function splitList(
 
 /** Commas split a cell only when it has no plainer separator. */
 function splitSupport(cell: string): string[] {
-  const plain = /;| \/ |\||\n|---/;
+  const plain = /;| \/ |\||---/;
   return splitList(
     cell,
     plain.test(cell)
       ? plain
-      : /,(?: and | & )?| \+ (?![Tt]he )|(?<=\p{Ll}{2})\/(?=\p{Lu})/u,
+      : /、|,(?: and | & )?| \+ (?![Tt]he )|(?<=\p{Ll}{2})\/(?=\p{Lu})/u,
   ).filter(name => !NOBODY.test(name));
 }

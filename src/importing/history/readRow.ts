@@ -19,7 +19,7 @@ import {countryOfRegion} from '../words/places';
 import type {Column} from './columns';
 import type {Habits} from './habits';
 import {readBill, splitList, SUPPORT_ROLE} from './readBill';
-import {festivalNamedIn, typeOf} from './showType';
+import {festivalNamedIn, isOtherKind, typeOf} from './showType';
 
 export type Cells = Partial<Record<Column, string>>;
 
@@ -30,6 +30,8 @@ export interface HistoryRow {
   isSupport?: boolean;
   /** What could not be read. */
   problem?: string;
+  /** Why the row may not be a show. */
+  doubt?: string;
   /** Why the row is not a show. */
   skipReason?: string;
 }
@@ -44,6 +46,7 @@ export interface CellReaders {
 const FREE = wholeText(
   `free, comp, guest ?list, gift, gratis, gratuit, kostenlos, frei, 無料`,
 );
+const SHIFT_JIS_YEN = /^\\/;
 const CANCELLED = wholeWord(
   `cancell?ed, abgesagt, annul[ée]e?, cancelado, geannuleerd, afgelast, 中止`,
 );
@@ -81,6 +84,7 @@ export function readRow(
     number,
     isSupport: isSupport || isNotedSupport,
     skipReason: MISSED.test(status) ? `Marked “${status}”` : undefined,
+    doubt: isOtherKind(cells) ? `Listed as “${cells.type}”` : undefined,
     problem: joinKnown(
       [
         cells.date && !date && `“${cells.date}” is not a full date.`,
@@ -126,7 +130,10 @@ function readPrice(
   }
   const amount = FREE.test(price)
     ? '0'
-    : price.normalize('NFKC').replace(/(?<=\d) (?=\d{3})|[.,]-+/g, '');
+    : price
+        .normalize('NFKC')
+        .replace(SHIFT_JIS_YEN, '¥')
+        .replace(/(?<=\d) (?=\d{3})|[.,]-+/g, '');
   const paid = priceFrom(amount, currency) ?? findMoney(amount, currency);
   const tickets = Number(/^\d\d?(?![\d.,])/.exec(quantity));
   return paid && habits.pricesAreTotals && tickets > 0

@@ -180,3 +180,24 @@ test('setlist.fm’s longest set of a night is the headliner’s, and its city�
     acts: [{name: 'Suede', setlist: [{title: 'Trash'}]}],
   });
 });
+
+test('the rows of a record collection are only maybes', async () => {
+  expect(
+    await candidatesIn('a.csv', 'Artist,Album,Year\nLow,Daybreak,2018'),
+  ).toMatchObject([{group: 'maybe'}]);
+});
+
+test('a row of another kind of outing is a maybe', async () => {
+  expect(
+    await candidatesIn(
+      'a.csv',
+      'Name,Type,Year\nLow,Concert,2018\nOtters,Football,2018',
+    ),
+  ).toMatchObject([{group: 'new'}, {group: 'maybe'}]);
+});
+
+test('a backslash before a price is a yen sign', async () => {
+  expect(await showsIn('Artist,Year,Price\nLow,2018,\\6500')).toMatchObject([
+    {priceMinor: 6500, currency: 'JPY'},
+  ]);
+});

@@ -12,7 +12,8 @@ import {wholeText} from '../words/patterns';
 import {readDateCells} from './cellDates';
 import {groupRows} from './groupRows';
 import {findHabits, type Habits} from './habits';
-import type {Layout} from './layout';
+import {TELLING_ROWS, type Layout} from './layout';
+import {isOtherList} from './otherLists';
 import type {Table} from './parseTable';
 import {
   readRow,
@@ -33,14 +34,19 @@ export async function readTable(
   context: ReadContext,
 ): Promise<Candidate[]> {
   const habits = findHabits(
-    table.filter(
-      (texts, index) => index <= layout.headerIndex || !isTotals(texts),
-    ),
+    table
+      .slice(0, TELLING_ROWS)
+      .filter(
+        (texts, index) => index <= layout.headerIndex || !isTotals(texts),
+      ),
     layout,
     context,
   );
   const header = table[layout.headerIndex]?.join();
   const headingCount = table[layout.headerIndex]?.length;
+  const doubt = isOtherList(table[layout.headerIndex] ?? [], layout)
+    ? 'The sheet may not list shows'
+    : undefined;
   const readers: CellReaders = {
     date: memoize(
       (cells: Cells) => readDateCells(cells, layout.dateOrder, context.today),
@@ -72,7 +78,9 @@ export async function readTable(
       const skipReason = row.show.date
         ? undefined
         : whyNotAShow(texts, row, header);
-      return skipReason ? {number, show: {}, skipReason} : row;
+      return skipReason
+        ? {number, show: {}, skipReason}
+        : {...row, doubt: row.doubt ?? doubt};
     },
   );
   return groupRows(compact(rows));

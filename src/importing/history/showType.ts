@@ -1,6 +1,9 @@
 import type {ConcertType} from '../../domain/concert';
 import type {VenueDraft} from '../../domain/venue';
+import {hintsAt} from '../ticket/otherTopics';
 import {wholeText, wholeWord} from '../words/patterns';
+import {OTHER_CATEGORY} from '../words/topics';
+import {OTHER_OUTINGS} from '../words/topicSigns';
 
 interface TypeCells {
   type?: string;
@@ -29,4 +32,13 @@ export function typeOf(
     return 'festivalSet';
   }
   return FILM.test(type) ? 'screening' : undefined;
+}
+
+/** A list of outings can have plays and matches among its shows. */
+export function isOtherKind({type}: TypeCells): boolean {
+  return (
+    type !== undefined &&
+    !FILM.test(type) &&
+    (OTHER_CATEGORY.test(type) || hintsAt(OTHER_OUTINGS, type))
+  );
 }
