@@ -1,6 +1,7 @@
 // Prints what the app's readers make of files: npm run -s drafts -- REQUESTS.json. docs/imports.md gives the form.
 import {readFileSync} from 'node:fs';
 import {basename} from 'node:path';
+import {installTextDecoder} from '../../src/adapters/installTextDecoder';
 import {readEvents} from '../../src/importing/calendar/readEvents';
 import {decodeText} from '../../src/importing/decodeText';
 import type {Candidate, FoundShow} from '../../src/importing/found';
@@ -107,4 +108,6 @@ async function main(requestsFile: string | undefined): Promise<void> {
   console.log(JSON.stringify(drafts, null, 2));
 }
 
+// As on a phone. Node's own decoder reads Windows-1252 as Latin-1.
+installTextDecoder();
 main(process.argv[2]);
