@@ -20,7 +20,7 @@ export const COLUMNS = {
   },
   date: {
     label: 'Date',
-    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, when(?: was .+)?, datum, wann, termin, quand, fecha, cuando, wanneer, 日付, 年月日, 日にち, 開催日, 公演日, 参[戦加]日, 日程, 日時`,
+    headings: `(?:start |show |event |concert |gig )?date(?: seen| attended| time| of \\w+)?, iso(?: date)?, when(?: was .+)?, datum, wann, termin, quand, fecha, cuando, wanneer, 日付, 年月日, 日にち, 開催日, 公演日, 参[戦加]日, 日程, 日時`,
   },
   year: {label: 'Year', headings: `year, yr, jahr, annee, ano, jaar, 年`},
   month: {label: 'Month', headings: `month, monat, mois, mes, maand, 月`},

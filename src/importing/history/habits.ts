@@ -21,7 +21,7 @@ export interface Habits {
   currency: string;
 }
 
-const PLAIN_SEPARATORS = ['---', ' / ', ';', '|', '\n'];
+const PLAIN_SEPARATORS = ['---', ' / ', ' • ', ' · ', ';', '|', '\n'];
 /** These also stand inside names, so they count only when many different cells have them. */
 const DOUBTFUL_SEPARATORS = [', ', ' + '];
 const LINE_UP_SHARE = 0.3;

@@ -195,3 +195,16 @@ test('a column of support acts is read beside numbered ones', async () => {
       .support,
   ).toEqual(['Moth', 'Ash']);
 });
+
+test('a column headed ISO holds the date', async () => {
+  expect(
+    await lastShowIn('iso,Date,Artist\n2018-02-13,Feb 13,Low'),
+  ).toMatchObject({date: '2018-02-13'});
+});
+
+test('bullets part the acts of a line-up', async () => {
+  expect(await lastShowIn('Date,Acts\n2018,Low • Ash')).toMatchObject({
+    artist: 'Low',
+    support: ['Ash'],
+  });
+});

@@ -34,7 +34,8 @@ const POSTCODE = new RegExp(
   String.raw`\b(?:${Object.values(POSTCODES).join('|')})\b`,
   'u',
 );
-const TRAILING_STATE = /(?<=\p{L}{3}) (?=[A-Z]{2,3}(?: \d{4,5})?$)/u;
+const TRAILING_STATE =
+  /(?<=\p{L}{3}) (?=[A-Z]{2,3}(?: \d{4,5}| [A-Z]\d[A-Z] ?\d[A-Z]\d)?$)/u;
 /** Text recognition reads a bullet as a plus. */
 const BEFORE_TOWN = /-(?=[^-]+$)| [+«] /;
 

@@ -23,6 +23,7 @@ test.each([
   ['Vega, Mill Road, Ludlow, The Marches', 'Ludlow'],
   ['Vega, 3 Mill St, Te Aro, Wellington 6011', 'Wellington'],
   ['Vega（仙台市青葉区）', '仙台'],
+  ['Vega, 8 Mill St, Kelowna BC V1Y 1K3, Canada', 'Kelowna'],
   ['Vega + Dayton, OH', 'Dayton'],
 ])('"%s" is Vega in %s', (text, city) => {
   expect(readPlace(text)).toMatchObject({name: 'Vega', city});

@@ -26,7 +26,7 @@ const TIME_THEN_DOORS = new RegExp(
 
 /** In "7pm doors 8pm show", each word follows its time. */
 const WORDS_FOLLOW = new RegExp(
-  String.raw`(${TIME})[ –-]{0,3}${DOORS_WORD}[ –-]{0,3}${TIME}[ –-]{0,3}(?:show|start|music|開演)(?! ?:? ?\d)`,
+  String.raw`(${TIME})[ –-]{0,3}${DOORS_WORD}[ |·–-]{0,3}${TIME}[ –-]{0,3}(?:show|start|music|開演)(?! ?:? ?\d)`,
   'i',
 );
 

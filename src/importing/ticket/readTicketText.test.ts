@@ -8,6 +8,14 @@ test.each([
     'after a colon in the subject',
     'Subject: Booking confirmed: Low\nVenue: Vega',
   ],
+  [
+    'under a subject with a number in groups',
+    'Subject: Order confirmation: 1234-5678\nLow\nUsher Hall\n12 March 2027',
+  ],
+  [
+    'in a host’s sentence',
+    'We look forward to seeing you for Low at Usher Hall on 12 March 2027.',
+  ],
   ['beside the event’s name', 'Event: Winter Warmer\nArtist: Low'],
   ['under a theatre’s label', 'Performance: Low\nVenue: Vega'],
   [
@@ -216,4 +224,11 @@ test('a Japanese hour needs no minutes', () => {
 
 test('"mar." before a day and month is a Tuesday', () => {
   expect(showIn('mar. 12 oct. 2027').date).toBe('2027-10-12');
+});
+
+test('in a row of times, each word can follow its own', () => {
+  expect(
+    showIn('Low\nUsher Hall\n12 March 2027\n6:30PM Doors | 7:30PM Show')
+      .doorsTime,
+  ).toBe('18:30');
 });

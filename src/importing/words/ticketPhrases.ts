@@ -2,7 +2,7 @@ import {anyOf, wholeWord} from './patterns';
 
 /** What comes before the show's name in a subject line or a sentence. */
 export const LEAD_IN = new RegExp(
-  `${anyOf(`you['’]?(?:re| are) (?:going|off|all set) (?:to(?: see)?|for), you['’]re seeing, on your way to see, get ready (?:for|to see), reminder that, (?:tickets?|passes) (?:to see|to(?! (?:you|your|a|the (?:event|wait|show|venue|door)))|for),
+  `${anyOf(`you['’]?(?:re| are) (?:going|off|all set) (?:to(?: see)?|for), you['’]re seeing, on your way to see, see(?:ing)? you for, get ready (?:for|to see), reminder that, (?:tickets?|passes) (?:to see|to(?! (?:you|your|a|the (?:event|wait|show|venue|door)))|for),
     (?:order|booking|purchase|confirmation|receipt|reservation)(?: details| confirmed)? for, (?:tickets?|karten|bestellung) für(?: das konzert von)?,
     (?:billets?|places?|commande|réservation) pour(?: le (?:concert|spectacle) de)?, (?:entradas?|compra) para(?: ver a| el concierto de)?, vas a ver a,
     (?:tickets?|kaarten|bestelling)(?: gekocht)? voor(?: het concert van)?, je gaat naar, veel plezier bij, viel spa(?:ß|ss) bei`)}(?: ${anyOf(`the (?:following )?event, die veranstaltung, l['’][ée]v[ée]nement, el evento, het evenement`)})?:? (?<rest>.+)`,
@@ -17,7 +17,7 @@ export const INVITATION = new RegExp(
 
 /** In a subject line a colon is enough, unless an order number follows. */
 export const SUBJECT_LEAD_IN = new RegExp(
-  `${anyOf(`tickets?, order, booking, confirm\\S*, bestätigung, bestell\\w*, billets?, commande, entradas?, compra`)}: (?!.*(?:#|\\d{5}))(?<rest>.+)`,
+  `${anyOf(`tickets?, order, booking, confirm\\S*, bestätigung, bestell\\w*, billets?, commande, entradas?, compra`)}: (?!.*(?:#|\\d{5}|\\d-\\d{3}))(?<rest>.+)`,
   'i',
 );
 
