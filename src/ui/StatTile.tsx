@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {joinKnown} from '../domain/words';
 import {space} from '../theme/metrics';
-import type {TextVariant} from '../theme/typography';
+import {typography, type TextVariant} from '../theme/typography';
 import {AppText} from './AppText';
 import {Card} from './Card';
 
@@ -16,8 +16,21 @@ export interface StatTileProps {
   onPress?(): void;
 }
 
-/** A longer value would wrap in a narrow phone's tile at full size. */
-const LONGEST_FIGURE = 6;
+/** A heavy digit's width, as a share of its font size. */
+const DIGIT_WIDTH = 0.62;
+
+/** The largest type that keeps a value on one line of a half-width tile. */
+function useVariantThatFits(value: string): TextVariant {
+  const {width, fontScale} = useWindowDimensions();
+  const tileWidth = (width - 2 * space.gutter - space.md) / 2;
+  const room = tileWidth - space.card - space.sm;
+  const largestSize = room / (value.length * DIGIT_WIDTH * fontScale);
+  const largestFirst: TextVariant[] = ['figure', 'sheetTitle'];
+  return (
+    largestFirst.find(variant => typography[variant].fontSize <= largestSize) ??
+    'barTitle'
+  );
+}
 
 /** One figure. Tiles share the width of the row that they are in. */
 export function StatTile({
@@ -25,9 +38,10 @@ export function StatTile({
   value,
   detail,
   change,
-  valueVariant = value.length > LONGEST_FIGURE ? 'barTitle' : 'figure',
+  valueVariant,
   onPress,
 }: StatTileProps): ReactNode {
+  const variantThatFits = useVariantThatFits(value);
   return (
     <Card
       aria-label={joinKnown([`${label}: ${value}`, detail, change], ', ')}
@@ -36,7 +50,7 @@ export function StatTile({
       <AppText variant="overline" tone="secondary">
         {label}
       </AppText>
-      <AppText variant={valueVariant}>{value}</AppText>
+      <AppText variant={valueVariant ?? variantThatFits}>{value}</AppText>
       {detail ? (
         <AppText variant="caption" tone="secondary">
           {detail}

@@ -15,11 +15,14 @@ interface FigureWords {
 
 const NO_FIGURE = '–';
 
-/** "12 concerts, 30 festival sets" */
+/** "12 concerts, 30 festival sets". Blank for concerts alone, where it would repeat the total. */
 export function splitInWords(
   byType: Record<ConcertType, number>,
   format: Formatter,
 ): string {
+  if (CONCERT_TYPES.every(type => type === 'concert' || byType[type] === 0)) {
+    return '';
+  }
   return joinKnown(
     CONCERT_TYPES.map(
       type =>
@@ -52,7 +55,7 @@ export function ratingInWords(
     ? {value: NO_FIGURE, detail: 'No ratings yet'}
     : {
         value: format.average(averageRating),
-        detail: `average of ${format.count(ratedShows, 'show')}`,
+        detail: `from ${format.count(ratedShows, 'show')}`,
       };
 }
 
@@ -68,31 +71,23 @@ export function countChange(
     : `${format.number(Math.abs(now - before))} ${now > before ? 'more' : 'fewer'} than ${earlier}`;
 }
 
-/** "£20 more and €5 less than 2025" */
+/** "£20 more than 2025", in the currency that heads the tile. */
 export function spendChange(
   now: Money[],
   before: Money[],
   earlier: string,
   format: Formatter,
 ): string {
-  const differences = new Map(
-    now.map(({currency, minor}) => [currency, minor]),
-  );
-  before.forEach(({currency, minor}) =>
-    differences.set(currency, (differences.get(currency) ?? 0) - minor),
-  );
-  if (differences.size === 0) {
+  const currency = (now[0] ?? before[0])?.currency;
+  if (!currency) {
     return '';
   }
-  const changes = [...differences]
-    .filter(([, minor]) => minor !== 0)
-    .map(
-      ([currency, minor]) =>
-        `${format.money({currency, minor: Math.abs(minor)})} ${minor > 0 ? 'more' : 'less'}`,
-    );
-  return changes.length > 0
-    ? `${listInWords(changes)} than ${earlier}`
-    : `Same as ${earlier}`;
+  const amountIn = (spend: Money[]): number =>
+    spend.find(total => total.currency === currency)?.minor ?? 0;
+  const rise = amountIn(now) - amountIn(before);
+  return rise === 0
+    ? `Same as ${earlier}`
+    : `${format.money({currency, minor: Math.abs(rise)})} ${rise > 0 ? 'more' : 'less'} than ${earlier}`;
 }
 
 /** "Up from 3.5 in 2025" */

@@ -14,9 +14,11 @@ export function ListSummary({
   return (
     <View style={styles.summary}>
       <AppText variant="figure">{value}</AppText>
-      <AppText variant="caption" tone="secondary">
-        {detail}
-      </AppText>
+      {detail !== '' && (
+        <AppText variant="caption" tone="secondary">
+          {detail}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function OverviewPage({overview}: {overview: Overview}): ReactNode {
   return (
     <ScrollView contentContainerStyle={styles.page}>
       <OverviewTiles overview={overview} topic={topic} />
-      <Card>
+      <Card style={styles.link}>
         <LinkRow
           icon={isLocked('yearInReview') ? 'lock' : 'export-variant'}
           title="Share your recap"
@@ -57,7 +57,7 @@ export function OverviewPage({overview}: {overview: Overview}): ReactNode {
       />
       <RankingCard title="Most heard" kind="song" rows={songs} topic={topic} />
       <MixCards totals={overview.totals} topic={topic} />
-      <Card>
+      <Card style={styles.link}>
         <LinkRow
           icon="broom"
           title="Tidy up"
@@ -76,4 +76,5 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.group,
   },
+  link: {paddingVertical: space.sm},
 });
