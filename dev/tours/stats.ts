@@ -30,10 +30,15 @@ const overview: Tour = async (app, snap) => {
   await snap('year');
   await scrollTo(app, 'Most seen');
   await snap('year-heat-map');
+  await scrollTo(app, 'Shows by month');
+  await snap('year-columns');
   await app.tap(/^Month/);
   await app.tap(/^August \d+,/);
   await app.button(/^21 Aug/).scrollIntoViewIfNeeded();
   await snap('month');
+  await app.tap('List: Nights out');
+  await snap('month-list');
+  await app.tap('Dismiss');
   await app.choose('All time');
 };
 

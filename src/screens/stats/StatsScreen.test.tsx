@@ -88,6 +88,33 @@ test('a bar opens the shows behind it', async () => {
   );
 });
 
+test('a column chart’s list opens the shows of a year', async () => {
+  await openStats([{artist: 'Low', date: '2024-05-01'}, {artist: 'Pulp'}]);
+
+  await tap('List: Shows by year');
+  await tap('2024, 1 show');
+
+  expect(
+    await screen.findByRole('button', {name: /Attended/}),
+  ).toHaveTextContent(/Low/);
+});
+
+test('a month’s calendar has a list that opens the shows of a day', async () => {
+  await openStats([
+    {artist: 'Low', date: '2026-05-01'},
+    {artist: 'Pulp', date: '2026-05-02'},
+  ]);
+  await tap('Month: any');
+  await tap('May 2026, 2 shows');
+
+  await tap('List: Nights out');
+  await tap(/^1 May 2026, 1 show/);
+
+  expect(
+    await screen.findByRole('button', {name: /Attended/}),
+  ).toHaveTextContent(/Low/);
+});
+
 describe('the library', () => {
   test('lists five artists on the free tier, and no search', async () => {
     await openStats(manyShows(7), 'free');

@@ -16,11 +16,17 @@ export interface Column {
   onPress(): void;
 }
 
+interface Props {
+  columns: Column[];
+  /** Packs the columns closer than a thumb is wide. The screen must offer another way to what they open. */
+  isDense?: boolean;
+}
+
 const TALLEST = 96;
 const SHORTEST = 3;
 
 /** Columns that do not fit scroll sideways, starting at the last. */
-export function ColumnChart({columns}: {columns: Column[]}): ReactNode {
+export function ColumnChart({columns, isDense = false}: Props): ReactNode {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const peak = Math.max(1, ...columns.map(column => column.value));
@@ -38,7 +44,7 @@ export function ColumnChart({columns}: {columns: Column[]}): ReactNode {
           key={key}
           aria-label={spoken}
           onPress={onPress}
-          style={styles.column}>
+          style={[styles.column, isDense && styles.dense]}>
           {value > 0 && <AppText variant="caption">{figure}</AppText>}
           <View
             style={[
@@ -64,9 +70,10 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: space.xs,
-    minWidth: 20,
+    minWidth: 54,
     paddingHorizontal: 2,
   },
+  dense: {minWidth: 20},
   bar: {width: 16, borderRadius: 5, backgroundColor: colors.button},
   peak: {backgroundColor: colors.gold},
   empty: {backgroundColor: colors.border},

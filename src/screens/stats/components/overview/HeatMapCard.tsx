@@ -1,4 +1,4 @@
-import {partition} from 'es-toolkit/array';
+import {compact, partition} from 'es-toolkit/array';
 import {sumBy} from 'es-toolkit/math';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -14,10 +14,10 @@ import {
 import {space} from '../../../../theme/metrics';
 import {AppText} from '../../../../ui/AppText';
 import {HeatGrid} from '../../../../ui/charts/HeatGrid';
-import {SectionCard} from '../../../../ui/SectionCard';
 import {Touchable} from '../../../../ui/Touchable';
 import {useFormat} from '../../../../ui/useFormat';
 import {MonthCalendar} from './MonthCalendar';
+import {PeriodChartCard} from './PeriodChartCard';
 import {usePeriodLinks, type PeriodChartProps} from './usePeriodLinks';
 
 const BLOCKS_IN_A_ROW = 4;
@@ -29,6 +29,7 @@ export function HeatMapCard({period, counts}: PeriodChartProps): ReactNode {
   const format = useFormat();
   const linkTo = usePeriodLinks(counts);
   const isAllTime = period === ALL_TIME;
+  const isMonth = precisionOf(period) === 'month';
   const unit = isAllTime ? 'month' : 'day';
   const [placed, tooRough] = partition(
     Object.entries(counts),
@@ -41,20 +42,22 @@ export function HeatMapCard({period, counts}: PeriodChartProps): ReactNode {
   const peak = Math.max(...placed.map(([, shows]) => shows));
   const heatOf = (square: Period | null): number | null =>
     square === null ? null : (counts[square] ?? 0) / peak;
-  const blocks = isAllTime
-    ? yearsOf(counts)
-        .filter(year => showsWithin(counts, year) > 0)
-        .map(year => ({...linkTo(year), label: year, squares: monthsOf(year)}))
-    : monthsOf(yearOf(period)).map((month, index) => ({
-        ...linkTo(month),
-        label: format.monthName(index + 1),
-        squares: calendarOf(month),
-      }));
+  const parts = isAllTime
+    ? yearsOf(counts).filter(year => showsWithin(counts, year) > 0)
+    : monthsOf(yearOf(period));
+  const blocks = parts.map((part, index) => ({
+    ...linkTo(part),
+    label: isAllTime ? part : format.monthName(index + 1),
+    squares: isAllTime ? monthsOf(part) : calendarOf(part),
+  }));
   const blockWidth = Math.floor(100 / Math.min(blocks.length, BLOCKS_IN_A_ROW));
 
   return (
-    <SectionCard title="Nights out">
-      {precisionOf(period) === 'month' ? (
+    <PeriodChartCard
+      title="Nights out"
+      periods={isMonth ? compact(calendarOf(period)) : parts}
+      counts={counts}>
+      {isMonth ? (
         <MonthCalendar period={period} counts={counts} />
       ) : (
         <View style={styles.blocks}>
@@ -78,12 +81,12 @@ export function HeatMapCard({period, counts}: PeriodChartProps): ReactNode {
       <AppText variant="caption" tone="secondary">
         Each square is a {unit}. The busiest had {format.count(peak, 'show')}.
         {tooRough.length > 0 &&
-          ` Not drawn: ${format.count(
+          `\nLeaves out ${format.count(
             sumBy(tooRough, ([, shows]) => shows),
             'show',
           )} with no ${unit}.`}
       </AppText>
-    </SectionCard>
+    </PeriodChartCard>
   );
 }
 

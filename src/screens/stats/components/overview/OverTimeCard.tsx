@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {precisionOf} from '../../../../domain/dates';
 import {ALL_TIME, monthsOf, yearsOf} from '../../../../domain/period';
 import {ColumnChart} from '../../../../ui/charts/ColumnChart';
-import {SectionCard} from '../../../../ui/SectionCard';
 import {useFormat} from '../../../../ui/useFormat';
+import {PeriodChartCard} from './PeriodChartCard';
 import {usePeriodLinks, type PeriodChartProps} from './usePeriodLinks';
 
 /** Left out until there are two columns to compare. */
@@ -15,7 +15,8 @@ export function OverTimeCard({period, counts}: PeriodChartProps): ReactNode {
   }
 
   const isAllTime = period === ALL_TIME;
-  const columns = (isAllTime ? yearsOf(counts) : monthsOf(period)).map(part => {
+  const parts = isAllTime ? yearsOf(counts) : monthsOf(period);
+  const columns = parts.map(part => {
     const {shows, ...link} = linkTo(part);
     return {
       ...link,
@@ -27,9 +28,12 @@ export function OverTimeCard({period, counts}: PeriodChartProps): ReactNode {
   });
   return (
     columns.filter(column => column.value > 0).length > 1 && (
-      <SectionCard title={isAllTime ? 'Shows by year' : 'Shows by month'}>
-        <ColumnChart columns={columns} />
-      </SectionCard>
+      <PeriodChartCard
+        title={isAllTime ? 'Shows by year' : 'Shows by month'}
+        periods={parts}
+        counts={counts}>
+        <ColumnChart isDense columns={columns} />
+      </PeriodChartCard>
     )
   );
 }

@@ -19,7 +19,7 @@ interface Props {
   sheet: SheetControl;
   periods: Period[];
   counts: ShowCounts;
-  selected: Period;
+  selected?: Period;
   onChange(period: Period): void;
 }
 
@@ -63,6 +63,11 @@ export function PeriodSheet({
 
 const useStyles = themedStyles(colors => ({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-  option: {flexGrow: 1, flexBasis: '40%', paddingVertical: space.md},
+  option: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    maxWidth: '49%',
+    paddingVertical: space.md,
+  },
   selected: {borderColor: colors.accent, backgroundColor: colors.selectedFill},
 }));
