@@ -3,7 +3,7 @@ import {COMING_FESTIVAL, DAYS_TO_FESTIVAL} from '../sample/sampleFestivals';
 import type {Tour} from '../scripts/screens';
 
 const NEWER_TIMES =
-  'Main\n19:00-20:00 Big Thief\n20:30-21:75 Wet Leg\n22:15-23:45 Wolf Alice';
+  'Main\n19:00-19:15 Sorry\n19:20-19:35 Squid\n19:40-20:30 Big Thief\n20:30-21:75 Wet Leg\n22:15-23:45 Wolf Alice';
 
 export const tour: Tour = async (app, snap) => {
   await app.open('/?sample');
@@ -53,6 +53,8 @@ export const tour: Tour = async (app, snap) => {
   await app.tap(/^Import/);
   await app.choose('My plan');
   await snap('gone');
+  await app.choose('Timetable');
+  await snap('short-sets');
   await app.tap('Festival options');
   await app.tap('Delete festival');
   await app.button('Delete').waitFor();

@@ -14,21 +14,29 @@ import {markOf} from '../festival/setMarks';
 
 interface Props {
   set: FestivalSet;
-  minutes: number;
+  textScale: number;
+  /** How far down the block now is, while the set is on. */
+  playedHeight: number;
   frame: {left: number; top: number; width: number; height: number};
 }
 
-/** How long a set must be for its block to have room for each part. */
-const MINUTES_FOR = {times: 30, markLine: 45, secondNameLine: 55};
+/** How tall a block must be to have room for each part, at the usual text size. */
+const HEIGHT_FOR = {times: 44, markLine: 64, secondNameLine: 80};
 
-export function SetBlock({set, minutes, frame}: Props): ReactNode {
+export function SetBlock({
+  set,
+  textScale,
+  playedHeight,
+  frame,
+}: Props): ReactNode {
   const styles = useStyles();
   const times = timesLabel(set, useFormat());
   const {clashes, actions} = usePlanner();
   const mark = markOf(set, clashes);
   const icon = mark && <Icon name={mark.icon} size={12} tone={mark.tone} />;
-  const hasThirdLine = minutes >= MINUTES_FOR.markLine;
-  const canWrap = mark ? minutes >= MINUTES_FOR.secondNameLine : hasThirdLine;
+  const room = frame.height / textScale;
+  const hasThirdLine = room >= HEIGHT_FOR.markLine;
+  const canWrap = mark ? room >= HEIGHT_FOR.secondNameLine : hasThirdLine;
 
   return (
     <Touchable
@@ -42,6 +50,9 @@ export function SetBlock({set, minutes, frame}: Props): ReactNode {
             mark && styles.chosen,
             mark?.tone === 'warning' && styles.clashing,
           ]}>
+          {playedHeight > 0 && (
+            <View style={[styles.played, {height: playedHeight}]} />
+          )}
           <View style={styles.line}>
             {!hasThirdLine && icon}
             <AppText
@@ -51,7 +62,7 @@ export function SetBlock({set, minutes, frame}: Props): ReactNode {
               {set.artist}
             </AppText>
           </View>
-          {minutes >= MINUTES_FOR.times && (
+          {room >= HEIGHT_FOR.times && (
             <AppText
               variant="caption"
               tone="secondary"
@@ -82,7 +93,6 @@ export function SetBlock({set, minutes, frame}: Props): ReactNode {
 const useStyles = themedStyles(colors => ({
   frame: {
     position: 'absolute',
-    minHeight: 28,
     paddingHorizontal: 2,
     paddingVertical: 1,
   },
@@ -97,16 +107,23 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
     paddingLeft: space.sm,
     paddingRight: space.xs,
-    paddingVertical: 6,
+    paddingVertical: 5,
     borderRadius: radius.thumbnail,
     borderWidth: 1,
     borderColor: colors.border,
   },
   chosen: {
-    borderColor: colors.selectedBorder,
+    borderColor: colors.accent,
     backgroundColor: colors.selectedFill,
   },
   clashing: {borderColor: colors.warning},
+  played: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: 4,
+    backgroundColor: colors.gold,
+  },
   line: {flexDirection: 'row', alignItems: 'center', gap: 3},
   foot: {marginTop: 'auto'},
   name: {flexShrink: 1, fontWeight: '800'},

@@ -1,4 +1,4 @@
-import {useRef, useState, type ReactNode} from 'react';
+import {useMemo, useRef, useState, type ReactNode} from 'react';
 import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
@@ -7,9 +7,9 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import type {Timetable} from '../../../../domain/plans/timetable';
-import {space} from '../../../../theme/metrics';
+import {space, TAP_SIZE} from '../../../../theme/metrics';
 import {useFestivalClock} from '../festival/useFestivalClock';
-import {columnsAround, geometryFor} from './gridGeometry';
+import {closestStarts, columnsAround, geometryFor} from './gridGeometry';
 import {SetBlock} from './SetBlock';
 import {StageNames} from './StageNames';
 import {HourLines, NowLine} from './timeLines';
@@ -21,8 +21,13 @@ const LOOK_BACK_MINUTES = 90;
 export function TimetableGrid({timetable}: {timetable: Timetable}): ReactNode {
   const {bottom} = useSafeAreaInsets();
   const {minute: now} = useFestivalClock();
-  const geometry = geometryFor(useWindowDimensions(), timetable.columns.length);
-  const {gutter, columnWidth, minuteHeight} = geometry;
+  const minutesApart = useMemo(() => closestStarts(timetable), [timetable]);
+  const geometry = geometryFor(
+    useWindowDimensions(),
+    timetable.columns.length,
+    minutesApart,
+  );
+  const {gutter, columnWidth, minuteHeight, textScale} = geometry;
   const topOf = (minute: number): number =>
     (minute - timetable.from) * minuteHeight;
   const isOn = timetable.from <= now && now <= timetable.to;
@@ -64,10 +69,12 @@ export function TimetableGrid({timetable}: {timetable: Timetable}): ReactNode {
         onContentSizeChange={handleSized}
         contentContainerStyle={{
           paddingTop: space.sm,
-          paddingBottom: bottom + space.group,
+          paddingBottom: bottom,
         }}>
         <View>
           <HourLines timetable={timetable} gutter={gutter} topOf={topOf} />
+          {/* Behind the sets, so that it strikes out no name. */}
+          {isOn && <NowLine minute={now} top={topOf(now)} />}
           <Animated.ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
@@ -85,23 +92,28 @@ export function TimetableGrid({timetable}: {timetable: Timetable}): ReactNode {
                   <SetBlock
                     key={set.id}
                     set={set}
-                    minutes={to - from}
+                    textScale={textScale}
+                    playedHeight={
+                      from <= now && now < to ? (now - from) * minuteHeight : 0
+                    }
                     frame={{
                       left,
                       top: topOf(from),
                       width: columnWidth,
-                      height: (to - from) * minuteHeight,
+                      height: Math.max(TAP_SIZE, (to - from) * minuteHeight),
                     }}
                   />
                 )),
               )}
             </View>
           </Animated.ScrollView>
-          {isOn && <NowLine minute={now} top={topOf(now)} />}
         </View>
       </ScrollView>
     </>
   );
 }
 
-const styles = StyleSheet.create({stages: {paddingRight: space.card}});
+const styles = StyleSheet.create({
+  // A short last set reaches past the last hour.
+  stages: {paddingRight: space.card, paddingBottom: TAP_SIZE},
+});

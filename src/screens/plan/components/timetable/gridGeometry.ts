@@ -1,5 +1,6 @@
 import {clamp} from 'es-toolkit/math';
 import type {Column, Timetable} from '../../../../domain/plans/timetable';
+import {TAP_SIZE} from '../../../../theme/metrics';
 
 export interface Geometry {
   /** The width of the strip that holds the hours. */
@@ -8,6 +9,7 @@ export interface Geometry {
   minuteHeight: number;
   columnsInView: number;
   minutesInView: number;
+  textScale: number;
 }
 
 /** The column and the hour, each counted from 0, at the top left of the screen. */
@@ -23,10 +25,23 @@ export interface PlacedColumn extends Column {
 const GUTTER = 60;
 const LEAST_COLUMN_WIDTH = 100;
 const MINUTE_HEIGHT = 1.6;
+/** Sets that start closer than this would stretch the day too far. Their blocks overlap, and the line-up opens each. */
+const LEAST_MINUTES_APART = 10;
 /** The edge of one more column shows that there are more. */
 const PEEK = 18;
 
-/** The grid grows with the text size, so that large text fits its blocks. */
+/** The fewest minutes between two starts in one column. */
+export function closestStarts({columns}: Timetable): number {
+  return Math.min(
+    ...columns.flatMap(({slots}) =>
+      slots.map(
+        (slot, index) => (slots[index + 1]?.from ?? Infinity) - slot.from,
+      ),
+    ),
+  );
+}
+
+/** The grid grows with the text size, so that large text fits its blocks, and until the closest sets have room for a thumb. */
 export function geometryFor(
   {
     width,
@@ -34,6 +49,7 @@ export function geometryFor(
     fontScale,
   }: {width: number; height: number; fontScale: number},
   columnCount: number,
+  minutesApart: number = Infinity,
 ): Geometry {
   const scale = clamp(fontScale, 1, 2);
   const room = width - GUTTER * scale - PEEK;
@@ -42,12 +58,17 @@ export function geometryFor(
     1,
     columnCount,
   );
+  const minuteHeight = Math.max(
+    MINUTE_HEIGHT * scale,
+    TAP_SIZE / Math.max(minutesApart, LEAST_MINUTES_APART),
+  );
   return {
     gutter: GUTTER * scale,
     columnWidth: room / columnsInView,
-    minuteHeight: MINUTE_HEIGHT * scale,
+    minuteHeight,
     columnsInView,
-    minutesInView: height / (MINUTE_HEIGHT * scale),
+    minutesInView: height / minuteHeight,
+    textScale: scale,
   };
 }
 
