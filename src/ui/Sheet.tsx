@@ -1,6 +1,6 @@
 import {noop} from 'es-toolkit/function';
 import type {ReactNode} from 'react';
-import {Platform, ScrollView, View} from 'react-native';
+import {Platform, Pressable, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
@@ -34,7 +34,15 @@ export function Sheet({
     <Modal
       aria-label={title}
       isVisible={isOpen}
-      onBackdropPress={onDismiss}
+      // The library's own backdrop is a control with no name for a screen reader.
+      customBackdrop={
+        <Pressable
+          role="button"
+          aria-label="Close sheet"
+          onPress={() => onDismiss()}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={onDismiss}
       // The library says that it has hidden while iOS is still presenting it. Only the system's event is late enough.
       {...(Platform.OS === 'ios'
@@ -77,6 +85,7 @@ export function Sheet({
 
 const useStyles = themedStyles(colors => ({
   modal: {margin: 0},
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
   holder: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
   sheet: {
     flexShrink: 1,
