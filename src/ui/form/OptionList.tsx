@@ -1,4 +1,4 @@
-import {union} from 'es-toolkit/array';
+import {partition, uniq} from 'es-toolkit/array';
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {matchKey} from '../../domain/names';
@@ -22,7 +22,7 @@ interface Props {
 
 /** A searchable list, for a sheet. */
 export function OptionList({listOptions, value, onPick}: Props): ReactNode {
-  const [options] = useState(listOptions);
+  const [options] = useState(() => chosenFirst(listOptions(), value));
   const [search, setSearch] = useState('');
   const matches = matching(options, search);
 
@@ -55,17 +55,22 @@ export function OptionList({listOptions, value, onPick}: Props): ReactNode {
   );
 }
 
-/** Those that start as typed come first. */
+function chosenFirst(options: Option[], value: string | null): Option[] {
+  return partition(options, option => option.value === value).flat();
+}
+
+/** Labels that start as typed come first, then keywords that do. */
 function matching(options: Option[], search: string): Option[] {
   const typed = matchKey(search);
   const where = (isMatch: (key: string) => boolean): Option[] =>
     options.filter(({label, keywords = []}) =>
       [label, ...keywords].map(matchKey).some(isMatch),
     );
-  return union(
-    where(key => key.startsWith(typed)),
-    where(key => key.includes(typed)),
-  );
+  return uniq([
+    ...options.filter(({label}) => matchKey(label).startsWith(typed)),
+    ...where(key => key.startsWith(typed)),
+    ...where(key => key.includes(typed)),
+  ]);
 }
 
 const styles = StyleSheet.create({list: {minHeight: 320}});
