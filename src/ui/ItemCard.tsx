@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../theme/metrics';
 import {AppText} from './AppText';
 import {Card} from './Card';
+import {keepFactsWhole} from './keepFactsWhole';
 import {Tag} from './Tag';
 import {Touchable} from './Touchable';
 
@@ -50,7 +51,7 @@ export function ItemCard({
         </AppText>
         {lines.map(line => (
           <AppText key={line} variant="caption" tone="secondary">
-            {line}
+            {keepFactsWhole(line)}
           </AppText>
         ))}
         {description ? (

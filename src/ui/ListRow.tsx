@@ -6,6 +6,7 @@ import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
+import {keepFactsWhole} from './keepFactsWhole';
 import {Touchable} from './Touchable';
 
 interface Props {
@@ -40,7 +41,7 @@ export function ListRow({
         </AppText>
         {subtitle ? (
           <AppText variant="secondary" tone="secondary">
-            {subtitle}
+            {keepFactsWhole(subtitle)}
           </AppText>
         ) : null}
       </View>

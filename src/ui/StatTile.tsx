@@ -5,6 +5,7 @@ import {space} from '../theme/metrics';
 import {typography, type TextVariant} from '../theme/typography';
 import {AppText} from './AppText';
 import {Card} from './Card';
+import {keepFactsWhole} from './keepFactsWhole';
 
 export interface StatTileProps {
   label: string;
@@ -53,7 +54,7 @@ export function StatTile({
       <AppText variant={valueVariant ?? variantThatFits}>{value}</AppText>
       {detail ? (
         <AppText variant="caption" tone="secondary">
-          {detail}
+          {keepFactsWhole(detail)}
         </AppText>
       ) : null}
       {change ? (

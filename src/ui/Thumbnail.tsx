@@ -7,6 +7,7 @@ import {radius} from '../theme/metrics';
 import {FONTS} from '../theme/typography';
 import {themedStyles} from '../theme/useTheme';
 import {PhotoImage} from './PhotoImage';
+import {useIsNarrow} from './useIsNarrow';
 
 interface Props {
   name: string;
@@ -15,21 +16,23 @@ interface Props {
 }
 
 /** A photo, or else the name's initials under its stage lighting. */
-export function Thumbnail({name, photoId, size = 72}: Props): ReactNode {
+export function Thumbnail({name, photoId, size}: Props): ReactNode {
   const styles = useStyles();
+  const usualSize = useIsNarrow() ? 48 : 72;
+  const side = size ?? usualSize;
   return (
     <LinearGradient
       aria-hidden
       colors={stageLightsFor(name)}
       start={{x: 0, y: 0}}
       end={{x: 1, y: 1}}
-      style={[styles.tile, {width: size, height: size}]}>
+      style={[styles.tile, {width: side, height: side}]}>
       {photoId ? (
         <PhotoImage photoId={photoId} size="small" />
       ) : (
         <Text
           allowFontScaling={false}
-          style={[styles.initials, {fontSize: size * 0.38}]}>
+          style={[styles.initials, {fontSize: side * 0.38}]}>
           {initialsOf(name)}
         </Text>
       )}

@@ -64,6 +64,7 @@ export function BucketItemScreen({
         }
       }>
       <ChoiceChips
+        scrolls
         label="Kind of goal"
         choices={KIND_CHOICES}
         value={kind.value}

@@ -23,6 +23,7 @@ import {Notice} from '../../ui/Notice';
 import {Screen} from '../../ui/Screen';
 import {Segments} from '../../ui/Segments';
 import {Thumbnail} from '../../ui/Thumbnail';
+import {useIsNarrow} from '../../ui/useIsNarrow';
 import {ToggleIcon} from './components/ToggleIcon';
 
 const VIEWS = ['Venues', 'Festivals'] as const;
@@ -40,6 +41,7 @@ export function InspirationScreen({
   navigation,
 }: ScreenProps<'Inspiration'>): ReactNode {
   const {randomId} = useServices();
+  const isNarrow = useIsNarrow();
   const [view, setView] = useState<(typeof VIEWS)[number]>('Venues');
   const [region, setRegion] = useState<Region | null>(null);
   const [saveItem, saving] = useSaveBucketItemMutation();
@@ -75,7 +77,7 @@ export function InspirationScreen({
             tone: 'success',
           },
         ]}
-        picture={<Thumbnail name={name} size={52} />}>
+        picture={!isNarrow && <Thumbnail name={name} size={52} />}>
         <ToggleIcon
           label={`${name} on my bucket list`}
           isOn={item !== undefined}

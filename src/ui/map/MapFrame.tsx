@@ -56,8 +56,10 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  // Along the top edge: down the side they would cover the easternmost pin on a short screen.
   buttons: {
     position: 'absolute',
+    flexDirection: 'row',
     top: space.sm,
     right: space.sm,
     gap: space.sm,

@@ -58,10 +58,10 @@ export function ConcertCard({
       <Thumbnail name={artist} photoId={concert.coverPhotoId} />
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <AppText variant="heading" numberOfLines={2} style={styles.stretch}>
+          <AppText variant="heading" numberOfLines={2} style={styles.artist}>
             {artist}
           </AppText>
-          <AppText variant="caption" tone="secondary" style={styles.date}>
+          <AppText variant="caption" tone="secondary">
             {isUnderItsMonth ? format.dayInMonth(date) : fullDate}
           </AppText>
         </View>
@@ -102,8 +102,15 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
   },
   words: {flex: 1, gap: space.xs},
-  titleLine: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
-  date: {maxWidth: '45%', textAlign: 'right'},
+  // The date drops under a name that needs the whole line.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
+  artist: {flexGrow: 1, flexShrink: 1},
   placeLine: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   stretch: {flex: 1},
   tags: {

@@ -75,7 +75,10 @@ export function PreferenceRows(): ReactNode {
         </AppText>
         <ChoiceChips
           label="Theme"
-          choices={THEME_CHOICES.map(value => ({value, ...THEMES[value]}))}
+          choices={THEME_CHOICES.map(value => ({
+            value,
+            label: THEMES[value].label,
+          }))}
           value={theme}
           onChange={picked => save({theme: picked})}
         />

@@ -53,6 +53,7 @@ export function CardEditor({opensOn}: {opensOn: CardRequest}): ReactNode {
             (id === 'collage' &&
               photos?.choices.find(photo => photo.id === touchedId)) ||
             photos?.chosen;
+          const isCropping = isAdjusting && !!adjusted;
           return (
             <>
               <SubjectPicker
@@ -66,10 +67,10 @@ export function CardEditor({opensOn}: {opensOn: CardRequest}): ReactNode {
               />
               <PinnedBar>
                 <Notice message={(cropSaving.error ?? choice.error)?.message} />
-                {isStubStyle(id) && (
+                {isStubStyle(id) && !isCropping && (
                   <StubStyles value={id} onChange={choice.chooseStyle} />
                 )}
-                {isAdjusting && adjusted ? (
+                {isCropping ? (
                   <CropButtons
                     photo={adjusted}
                     onCrop={handleCrop}

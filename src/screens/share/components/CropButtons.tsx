@@ -1,7 +1,10 @@
 import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {CardPhoto} from '../../../domain/sharing/content';
 import {dragged, zoomed, type Crop} from '../../../domain/sharing/crop';
-import {ChipRow} from '../../../ui/ChipRow';
+import {space} from '../../../theme/metrics';
+import {AppText} from '../../../ui/AppText';
+import {Chip} from '../../../ui/Chip';
 import type {IconName} from '../../../ui/Icon';
 import {RoundButton} from '../../../ui/RoundButton';
 
@@ -50,16 +53,38 @@ const MOVES: {label: string; icon: IconName; apply(crop: Crop): Crop}[] = [
 /** What dragging and pinching do, as buttons. */
 export function CropButtons({photo, onCrop, onDone}: Props): ReactNode {
   return (
-    <ChipRow scrolls>
-      <RoundButton icon="check" label="Done adjusting" onPress={onDone} />
-      {MOVES.map(({label, icon, apply}) => (
-        <RoundButton
-          key={label}
-          icon={icon}
-          label={label}
-          onPress={() => onCrop({...photo, crop: apply(photo.crop)})}
+    <>
+      <View style={styles.row}>
+        <AppText variant="caption" tone="secondary" style={styles.hint}>
+          Drag or pinch the photo
+        </AppText>
+        <Chip
+          isSelected
+          icon="check"
+          label="Done"
+          aria-label="Done adjusting"
+          onPress={onDone}
         />
-      ))}
-    </ChipRow>
+      </View>
+      <View style={styles.row}>
+        {MOVES.map(({label, icon, apply}) => (
+          <RoundButton
+            key={label}
+            icon={icon}
+            label={label}
+            onPress={() => onCrop({...photo, crop: apply(photo.crop)})}
+          />
+        ))}
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  hint: {flex: 1},
+});

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {joinKnown} from '../../../domain/words';
 import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';
+import {keepFactsWhole} from '../../../ui/keepFactsWhole';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {Touchable} from '../../../ui/Touchable';
 
@@ -35,7 +36,7 @@ export function NameRow({
         </AppText>
         {detail ? (
           <AppText variant="caption" tone="secondary" numberOfLines={2}>
-            {detail}
+            {keepFactsWhole(detail)}
           </AppText>
         ) : null}
       </View>

@@ -43,7 +43,12 @@ export function SongLine({song, artistId, number, hearing}: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  song: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  song: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: 6,
+  },
   number: {minWidth: 20},
   title: {flex: 1},
   tags: {

@@ -3,6 +3,7 @@ import type {Concert} from '../../../../domain/concert';
 import {joinKnown} from '../../../../domain/words';
 import {AppText} from '../../../../ui/AppText';
 import {Button} from '../../../../ui/Button';
+import {ItemCard} from '../../../../ui/ItemCard';
 import {Sheet} from '../../../../ui/Sheet';
 import {useFormat} from '../../../../ui/useFormat';
 import type {SheetControl} from '../../../../ui/useSheet';
@@ -25,13 +26,10 @@ export function DuplicateSheet({
   const format = useFormat();
   return (
     <Sheet {...sheet.props} title="Already in your diary">
-      <AppText variant="strong">
-        {joinKnown([
-          existing.artist,
-          existing.venue?.name,
-          format.date(existing.date),
-        ])}
-      </AppText>
+      <ItemCard
+        title={existing.artist}
+        lines={[joinKnown([existing.venue?.name, format.date(existing.date)])]}
+      />
       <AppText tone="secondary">
         {onMerge && 'Merge fills that show’s blanks and overwrites nothing. '}
         Skip drops what you entered here.
