@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: space.gutter,
     paddingTop: 70,
-    paddingBottom: space.md,
+    paddingBottom: space.card,
   },
 });

@@ -58,7 +58,7 @@ export function BannerPage({
         {banner}
         <View style={styles.sections}>{children}</View>
       </ScrollView>
-      {pinned && <PinnedBar>{pinned}</PinnedBar>}
+      {pinned && <PinnedBar hasEdge>{pinned}</PinnedBar>}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space, TAP_SIZE} from '../theme/metrics';
+import {HEADER_HEIGHT, space, TAP_SIZE} from '../theme/metrics';
 import {AppText} from './AppText';
 import {RoundButton} from './RoundButton';
 
@@ -42,8 +42,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.md,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     pointerEvents: 'box-none',
   },
   title: {flex: 1, textAlign: 'center'},

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {joinKnown} from '../domain/words';
 import type {Tone} from '../theme/colors';
-import {radius, space} from '../theme/metrics';
-import {themedStyles} from '../theme/useTheme';
+import {space} from '../theme/metrics';
 import {AppText} from './AppText';
-import {Icon, type IconName} from './Icon';
+import type {IconName} from './Icon';
+import {IconTile} from './IconTile';
 import {keepFactsWhole} from './keepFactsWhole';
 import {Touchable} from './Touchable';
 
@@ -27,14 +27,9 @@ export function ListRow({
   trailing,
   onPress,
 }: Props): ReactNode {
-  const styles = useStyles();
   const content = (
     <>
-      {icon && (
-        <View style={styles.tile}>
-          <Icon name={icon} size={20} tone={tone ?? 'accent'} />
-        </View>
-      )}
+      {icon && <IconTile name={icon} tone={tone} />}
       <View style={styles.words}>
         <AppText variant="strong" tone={tone}>
           {title}
@@ -60,20 +55,12 @@ export function ListRow({
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingVertical: space.sm,
   },
-  tile: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 40,
-    height: 40,
-    borderRadius: radius.thumbnail,
-    backgroundColor: colors.selectedFill,
-  },
   words: {flex: 1},
-}));
+});

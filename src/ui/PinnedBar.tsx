@@ -4,14 +4,24 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../theme/metrics';
 import {themedStyles} from '../theme/useTheme';
 
+interface Props extends Pick<ViewProps, 'children' | 'onLayout'> {
+  /** A line along its top, without which what scrolls under it looks cut off. */
+  hasEdge?: boolean;
+}
+
 /** Holds a screen's main action at its foot, clear of the home bar. */
-export function PinnedBar(
-  props: Pick<ViewProps, 'children' | 'onLayout'>,
-): ReactNode {
+export function PinnedBar({hasEdge = false, ...props}: Props): ReactNode {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, {paddingBottom: bottom + space.md}]} {...props} />
+    <View
+      style={[
+        styles.bar,
+        hasEdge && styles.edge,
+        {paddingBottom: bottom + space.md},
+      ]}
+      {...props}
+    />
   );
 }
 
@@ -22,4 +32,5 @@ const useStyles = themedStyles(colors => ({
     paddingTop: space.md,
     backgroundColor: colors.page,
   },
+  edge: {borderTopWidth: 1, borderColor: colors.border},
 }));

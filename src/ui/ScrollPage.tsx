@@ -26,7 +26,7 @@ export function ScrollPage({title, footer, children}: Props): ReactNode {
         ]}>
         {children}
       </ScrollView>
-      {footer ? <PinnedBar>{footer}</PinnedBar> : null}
+      {footer ? <PinnedBar hasEdge>{footer}</PinnedBar> : null}
     </Screen>
   );
 }

@@ -54,7 +54,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: radius.card,
   },
   chosen: {
-    borderWidth: 1,
+    borderWidth: 2,
     borderColor: colors.accent,
     backgroundColor: colors.selectedFill,
   },

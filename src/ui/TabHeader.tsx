@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../theme/metrics';
+import {HEADER_HEIGHT, space} from '../theme/metrics';
 import {AppText} from './AppText';
 
 /** A tab's large title, with its round buttons as children. */
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: 68,
+    minHeight: HEADER_HEIGHT,
     paddingHorizontal: space.gutter,
   },
   title: {flex: 1},

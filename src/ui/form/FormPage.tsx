@@ -42,6 +42,7 @@ export function FormPage({
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{opened: bottom}}>
         <PinnedBar
+          hasEdge
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
           {footer}
         </PinnedBar>
@@ -54,6 +55,7 @@ const styles = StyleSheet.create({
   fields: {
     gap: space.card,
     paddingHorizontal: space.gutter,
+    paddingTop: space.xs,
     paddingBottom: space.group,
   },
 });

@@ -19,6 +19,7 @@ export function SearchBox({
 }: Props): ReactNode {
   return (
     <TextBox
+      icon="magnify"
       label={label}
       placeholder={placeholder}
       autoFocus={autoFocus}

@@ -1,6 +1,7 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 import {useColors, useScheme} from '../../theme/useTheme';
+import {Icon, type IconName} from '../Icon';
 import {useBoxStyles} from './useBoxStyles';
 
 export interface TextBoxProps extends Omit<
@@ -10,6 +11,7 @@ export interface TextBoxProps extends Omit<
   /** What a screen reader calls it. */
   label: string;
   isInvalid?: boolean;
+  icon?: IconName;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -17,6 +19,7 @@ export interface TextBoxProps extends Omit<
 export function TextBox({
   label,
   isInvalid = false,
+  icon,
   trailing,
   ...input
 }: TextBoxProps): ReactNode {
@@ -31,6 +34,11 @@ export function TextBox({
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} size={20} tone="secondary" />
+        </View>
+      )}
       <TextInput
         aria-label={label}
         // One-line fields hold names, which autocorrect would spoil.

@@ -16,6 +16,7 @@ export const useBoxStyles = themedStyles(colors => ({
   padded: {gap: space.sm, paddingHorizontal: space.card},
   focused: {borderColor: colors.accent},
   invalid: {borderColor: colors.warning},
+  icon: {marginLeft: space.card, marginRight: -space.sm},
   value: {flex: 1},
   input: {
     ...typography.strong,

@@ -4,8 +4,7 @@ import {joinKnown} from '../../../domain/words';
 import {useRestoreConcertMutation} from '../../../state/syncApi';
 import type {DeletedConcert} from '../../../storage/sync/recentlyDeleted';
 import {space} from '../../../theme/metrics';
-import {AppText} from '../../../ui/AppText';
-import {Card} from '../../../ui/Card';
+import {ItemCard} from '../../../ui/ItemCard';
 import {Notice} from '../../../ui/Notice';
 import {RoundButton} from '../../../ui/RoundButton';
 import {Thumbnail} from '../../../ui/Thumbnail';
@@ -22,33 +21,32 @@ export function DeletedShowCard({show}: {show: DeletedConcert}): ReactNode {
   };
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.line}>
-        <Thumbnail name={show.artist} photoId={show.photos[0]?.id} size={56} />
-        <View style={styles.words}>
-          <AppText variant="heading" numberOfLines={2}>
-            {show.artist}
-          </AppText>
-          <AppText variant="secondary" tone="secondary" numberOfLines={2}>
-            {joinKnown([format.date(show.date), show.venue?.name])}
-          </AppText>
-          <AppText variant="caption" tone="warning">
-            {format.count(show.daysLeft, 'day')} left
-          </AppText>
-        </View>
+    <View style={styles.show}>
+      <ItemCard
+        title={show.artist}
+        lines={[joinKnown([format.date(show.date), show.venue?.name])]}
+        tags={[
+          {
+            label: `${format.count(show.daysLeft, 'day')} left`,
+            tone: 'warning',
+          },
+        ]}
+        picture={
+          <Thumbnail
+            name={show.artist}
+            photoId={show.photos[0]?.id}
+            size={52}
+          />
+        }>
         <RoundButton
           icon="restore"
           label={`Restore ${show.artist}`}
           onPress={handleRestore}
         />
-      </View>
+      </ItemCard>
       <Notice message={problem} />
-    </Card>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {gap: space.md, padding: space.md},
-  line: {flexDirection: 'row', alignItems: 'center', gap: space.md},
-  words: {flex: 1, gap: 2},
-});
+const styles = StyleSheet.create({show: {gap: space.sm}});

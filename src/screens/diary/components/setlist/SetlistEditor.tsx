@@ -128,7 +128,7 @@ export function SetlistEditor({
             />
           </EmptyState>
         )}
-        <PinnedBar>
+        <PinnedBar hasEdge>
           <SongAdder
             artist={performances[actIndex]?.artist ?? ''}
             listed={rows}

@@ -1,16 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
-import {space, TAP_SIZE} from '../../../../theme/metrics';
-import {themedStyles} from '../../../../theme/useTheme';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../../../theme/metrics';
 import {AppText} from '../../../../ui/AppText';
 import {Card} from '../../../../ui/Card';
-import {Icon} from '../../../../ui/Icon';
+import {IconTile} from '../../../../ui/IconTile';
 import {POOL_NAMES, POOLS} from '../battle/pools';
 
 export function PoolTiles(): ReactNode {
   const navigation = useNavigation();
-  const styles = useStyles();
   return (
     <View style={styles.row}>
       {POOL_NAMES.map(pool => (
@@ -19,9 +17,7 @@ export function PoolTiles(): ReactNode {
           aria-label={`Battle: ${POOLS[pool].title}`}
           onPress={() => navigation.navigate('Battle', {pool})}
           style={styles.tile}>
-          <View style={styles.frame}>
-            <Icon name={POOLS[pool].icon} tone="accent" />
-          </View>
+          <IconTile name={POOLS[pool].icon} />
           <AppText variant="caption" style={styles.title}>
             {POOLS[pool].title}
           </AppText>
@@ -31,7 +27,7 @@ export function PoolTiles(): ReactNode {
   );
 }
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: space.sm, marginTop: -space.sm},
   tile: {
     flex: 1,
@@ -39,14 +35,5 @@ const useStyles = themedStyles(colors => ({
     gap: space.sm,
     paddingHorizontal: space.xs,
   },
-  frame: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: TAP_SIZE,
-    height: TAP_SIZE,
-    borderRadius: 14,
-    borderWidth: 1,
-    borderColor: colors.border,
-  },
   title: {textAlign: 'center'},
-}));
+});

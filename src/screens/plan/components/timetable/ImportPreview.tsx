@@ -120,7 +120,7 @@ export function ImportPreview({
           />
         )}
       </Loaded>
-      <PinnedBar>
+      <PinnedBar hasEdge>
         <Notice message={importing.error?.message} />
         {sets.length > 0 ? (
           <Button
