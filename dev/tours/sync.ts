@@ -53,7 +53,7 @@ const meetAnotherVersion: Tour = async (app, snap) => {
   await app.tap(/^Restore a backup/);
   await pickFile(app, /^Choose a file/, 'backup.zip', backup);
   await app.tap('Restore this backup');
-  await app.tap('Open my diary');
+  await app.tap('See your diary');
   await app.tap(/^Radiohead/);
   await snap('other-version');
   await app.tap('Back');

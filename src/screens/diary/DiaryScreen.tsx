@@ -116,7 +116,7 @@ export function DiaryScreen(): ReactNode {
                 <EmptyState
                   picture="magnify"
                   title="No shows found"
-                  message="Try fewer words, or another kind of show.">
+                  message="Try fewer words, or another filter.">
                   <Button
                     kind="secondary"
                     label="Show the whole diary"

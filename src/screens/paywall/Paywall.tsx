@@ -58,8 +58,8 @@ export function Paywall({onUnlocked}: {onUnlocked(): void}): ReactNode {
   return (
     <>
       <AppText tone="secondary">
-        The free diary holds {FREE_CONCERT_LIMIT} shows. Whatever you choose,
-        all that you’ve logged stays yours to read and edit.
+        The free diary holds {FREE_CONCERT_LIMIT} shows. What you log always
+        stays yours.
       </AppText>
       <Card style={styles.benefits}>
         <AppText variant="overline" tone="gold">
@@ -82,7 +82,7 @@ export function Paywall({onUnlocked}: {onUnlocked(): void}): ReactNode {
             isBusy={starting.isLoading}
             onPress={handleTrial}
           />
-          <SmallPrint>No payment needed. The trial ends by itself.</SmallPrint>
+          <SmallPrint>No payment needed. It ends by itself.</SmallPrint>
         </>
       )}
       {offer.data && (

@@ -21,7 +21,7 @@ export const PAID_FEATURES: Record<PaidFeature, Pitch> = {
   },
   library: {
     headline: 'See your whole library',
-    benefit: 'Every artist and every song',
+    benefit: 'Every artist and song',
     icon: 'bookshelf',
   },
   cards: {

@@ -81,6 +81,7 @@ export function SetFormScreen({route}: ScreenProps<'SetForm'>): ReactNode {
         control={control}
         name="stage"
         label="Stage"
+        placeholder="Which stage?"
         autoCapitalize="words">
         <Suggestions
           items={stages.slice(0, SUGGESTED_STAGES)}
@@ -98,7 +99,7 @@ export function SetFormScreen({route}: ScreenProps<'SetForm'>): ReactNode {
       </Field>
       <Field
         label="Times"
-        hint="Times can wait. One before 06:00 belongs to the night of the day chosen."
+        hint="Times can wait. A set before 06:00 counts as late that night."
         error={times.error?.message}>
         <ChipRow>
           <TimeChip

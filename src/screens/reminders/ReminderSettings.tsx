@@ -28,7 +28,7 @@ export function ReminderSettings(): ReactNode {
       <SwitchRow
         icon="history"
         title="Anniversaries"
-        subtitle={`At ${format.time(ANNIVERSARY_TIME)}, for shows with photos or at least 4 stars`}
+        subtitle={`At ${format.time(ANNIVERSARY_TIME)}, for shows with photos or 4+ stars`}
         value={notifyAnniversaries}
         onChange={isOn => savePreferences({notifyAnniversaries: isOn})}
       />
@@ -36,7 +36,7 @@ export function ReminderSettings(): ReactNode {
       <ListRow
         icon="broadcast"
         title="Show day"
-        subtitle={`Live status, and an alert ${MINUTES_BEFORE_SET} minutes before each planned set`}
+        subtitle={`Live status, and alerts ${MINUTES_BEFORE_SET} min before your sets`}
         trailing={leavesApp}
         onPress={links.openSystemSettings}
       />

@@ -24,7 +24,7 @@ export function PrivacyScreen(): ReactNode {
         <ListRow
           icon="web"
           title={`Online artist search is ${searchArtistsOnline ? 'on' : 'off'}`}
-          subtitle="It sends our server what you type in an artist field, without your sync identity. Searches are not logged."
+          subtitle="It sends our server what you type in an artist field, with no link to your diary. Searches are not logged."
         />
         <ListRow
           icon="map-outline"
@@ -34,7 +34,7 @@ export function PrivacyScreen(): ReactNode {
         <ListRow
           icon="text-recognition"
           title="Reading screenshots"
-          subtitle="Text is read on this device by Google’s recogniser, which may report usage figures to Google. You’re asked first."
+          subtitle="Google’s software reads the text on this device, and may report usage figures to Google. You’re asked first."
         />
       </RowGroup>
       <RowGroup title="Never kept">

@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactNode {
           <LinkRow
             icon="shield-lock-outline"
             title="Privacy"
-            subtitle="No account, no tracking, no ads"
+            subtitle="No account, ads or tracking"
             onPress={() => navigate('Privacy')}
           />
           <LinkRow
@@ -66,7 +66,7 @@ export function SettingsScreen(): ReactNode {
           <LinkRow
             icon="apps"
             title="Other apps"
-            subtitle="From the makers of Loud Years"
+            subtitle="From the same makers"
             onPress={() => navigate('OtherApps')}
           />
           <ListRow

@@ -51,6 +51,17 @@ test('a venue’s page follows it into a merge', async () => {
   expect(screen.getByRole('button', {name: 'Visits: 2'})).toBeVisible();
 });
 
+test('a name that has been picked is no longer suggested', async () => {
+  await openStats();
+  await tap('Wolf Alise, 1 show');
+  await tap('Rename');
+  await type('Name', 'wolf');
+
+  await tap('Use Wolf Alice');
+
+  expect(screen.queryByRole('button', {name: 'Use Wolf Alice'})).toBeNull();
+});
+
 test('a rename that fails says so', async () => {
   const {services} = await openStats();
   await tap('Wolf Alise, 1 show');

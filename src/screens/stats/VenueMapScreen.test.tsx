@@ -53,6 +53,17 @@ test('the list takes over when the tiles fail', async () => {
   ).toBeVisible();
 });
 
+test('with no map, the venues with no pin ask only for coordinates', async () => {
+  await openMap(KOKO, venueNamed('The Barn'));
+  await onMap('tilesFailed');
+
+  await choose('1 with no pin');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Tap a venue, then type its coordinates.',
+  );
+});
+
 test('a venue with no place gets one from a dropped pin', async () => {
   const {diary} = await openMap(venueNamed('The Barn'));
   await choose('1 with no pin');

@@ -81,7 +81,7 @@ function VenueViews({
             onChange={setChosen}
           />
         )}
-        {!map.View && (
+        {!map.View && view === 'list' && (
           <Notice
             tone="accent"
             message={`${map.reason} Here are your venues as a list.`}>
@@ -108,7 +108,11 @@ function VenueViews({
         {view === 'unplaced' && (
           <Notice
             tone="accent"
-            message="Tap a venue, then drop a pin or type its coordinates."
+            message={
+              map.View
+                ? 'Tap a venue, then drop a pin or type its coordinates.'
+                : 'Tap a venue, then type its coordinates.'
+            }
           />
         )}
       </Controls>

@@ -32,7 +32,7 @@ export function RestoreDone({
     <Screen>
       <BarHeader />
       <EmptyState
-        picture="check"
+        picture="check-bold"
         title="Backup restored"
         message={changes || 'Your diary already had every show.'}>
         {unreadablePhotoCount > 0 && (
@@ -41,7 +41,7 @@ export function RestoreDone({
           />
         )}
         <Button
-          label="Open my diary"
+          label="See your diary"
           onPress={() =>
             navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Diary'}))
           }

@@ -18,7 +18,7 @@ test('a restored show is in the Diary', async () => {
   await pick(await aBackup('zip'));
 
   await tap('Restore this backup');
-  await tap('Open my diary');
+  await tap('See your diary');
 
   expect(screen.getByRole('button', {name: /^Wolf Alice/})).toBeVisible();
 });

@@ -10,7 +10,7 @@ export function describePass(
   format: Formatter,
 ): {title: string; detail: string} {
   if (settings.isSubscriber) {
-    return {title: 'All Access', detail: 'Everything is unlocked. Thank you.'};
+    return {title: 'All Access', detail: 'All unlocked. Thank you.'};
   }
   const trialEnd = settings.trialEndsAt ? new Date(settings.trialEndsAt) : null;
   const daysLeft = trialDaysLeft(now, settings);

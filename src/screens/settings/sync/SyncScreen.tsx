@@ -31,7 +31,7 @@ export function SyncScreen({navigation}: ScreenProps<'Sync'>): ReactNode {
               <LinkRow
                 icon="delete-restore"
                 title="Recently deleted"
-                subtitle={`Shows can be restored for ${DAYS_KEPT} days`}
+                subtitle={`Shows are kept for ${DAYS_KEPT} days`}
                 onPress={() => navigation.navigate('RecentlyDeleted')}
               />
             </RowGroup>

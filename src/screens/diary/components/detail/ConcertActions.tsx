@@ -39,7 +39,7 @@ export function ConcertActions({concert}: {concert: Concert}): ReactNode {
       <ConfirmSheet
         {...confirmation.props}
         title="Delete this show?"
-        message={`${concert.artist}, ${format.date(concert.date)} will leave your diary, along with its photos and setlist.`}
+        message={`${concert.artist} (${format.date(concert.date)}) will leave your diary, with its photos and setlist.`}
         confirmLabel="Delete show"
         cancelLabel="Keep it"
         error={deletion.error?.message}

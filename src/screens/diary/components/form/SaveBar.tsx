@@ -24,9 +24,7 @@ export function SaveBar({concert, onInvalid}: Props): ReactNode {
   return (
     <>
       <Notice
-        message={
-          isInvalid ? 'Not saved yet. Check the messages above.' : saver.error
-        }
+        message={isInvalid ? 'Not saved. Check the form.' : saver.error}
       />
       <Button
         label="Save show"

@@ -119,7 +119,7 @@ export function SetlistEditor({
           <EmptyState
             picture="playlist-music"
             title="What did they play?"
-            message="Add songs one by one below, or all at once.">
+            message="Add songs below, or paste them all.">
             <Button
               kind="secondary"
               icon="content-paste"

@@ -32,7 +32,10 @@ function RenameForm({sheet, kind, subject}: Props): ReactNode {
   const renaming = useRename({onSaved: sheet.props.onDismiss});
   const {data: matches = []} = useSearchNamesQuery({kind, search: name});
   const others = matches.filter(
-    ({id, detail}) => id !== subject.id && detail === subject.detail,
+    other =>
+      other.id !== subject.id &&
+      other.detail === subject.detail &&
+      other.name !== name,
   );
 
   const handleChange = (typed: string): void => {

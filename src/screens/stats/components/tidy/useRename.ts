@@ -15,7 +15,7 @@ interface Renaming {
 }
 
 export const MERGE_EFFECT =
-  'Every show and plan of both is kept under the one name. This can’t be undone.';
+  'Merging keeps every show and plan under one name. This can’t be undone.';
 
 export function useRename({
   onSaved,
