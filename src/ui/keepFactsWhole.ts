@@ -3,7 +3,7 @@ import {PixelRatio} from 'react-native';
 const SEPARATOR = ' · ';
 const NO_BREAK_SPACE = '\u00a0';
 /** How many letters fit the narrowest column. A longer fact must stay free to wrap, or it would break inside a word. */
-const LONGEST_WHOLE_FACT = 15;
+const LONGEST_WHOLE_FACT = 13;
 
 /** Makes a line such as "Paradiso · 7 Jan 2027" wrap between its facts, not inside one. */
 export function keepFactsWhole(
