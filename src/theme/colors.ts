@@ -16,6 +16,7 @@ const dark = {
   selectedFill: '#4F7EE826',
   selectedBorder: '#4F7EE847',
   gold: '#D4AF37',
+  goldFill: '#D4AF371A',
   warning: '#EE8A68',
   success: '#5FC264',
 };
@@ -36,6 +37,7 @@ const light: Colors = {
   selectedFill: '#2F5FCC14',
   selectedBorder: '#2F5FCC40',
   gold: '#86620A',
+  goldFill: '#FFD54A40',
   warning: '#A84020',
   success: '#276C2B',
 };

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {sortBy, uniq} from 'es-toolkit/array';
 import type {ReactNode} from 'react';
 import type {ConcertSummary} from '../../../domain/concert';
-import {datesLabel} from '../../../domain/plans/festival';
 import type {DiaryFestival} from '../../../storage/concerts/readDiaryPage';
 import {Button} from '../../../ui/Button';
 import {Icon} from '../../../ui/Icon';
@@ -33,11 +32,13 @@ export function FoldedFestival({
     0,
     NAMED_ACTS,
   );
+  // The divider above it names the month and the year.
+  const days = uniq([festival.startDate, festival.endDate]);
   return (
     <>
       <ItemCard
         title={festival.name}
-        lines={[datesLabel(festival, format), highlights.join(' · ')]}
+        lines={[days.map(format.dayInMonth).join(' – '), highlights.join(', ')]}
         tags={[
           {
             label: format.count(sets.length, 'set'),

@@ -61,8 +61,8 @@ export function ImportPreview({
   const renderRow = (row: PreviewRow): ReactNode =>
     'problem' in row ? (
       <ItemCard
-        title={`Line ${row.problem.number}: ${row.problem.text}`}
-        lines={[row.problem.reason]}
+        title={row.problem.text}
+        lines={[`Line ${row.problem.number}: ${row.problem.reason}`]}
         picture={<Icon name="alert-circle-outline" tone="warning" />}
       />
     ) : (
@@ -109,7 +109,7 @@ export function ImportPreview({
                     subtitle={
                       isWhole
                         ? 'Sets that it leaves out have gone.'
-                        : 'Other days and stages stay as they are.'
+                        : 'Other days and stages stay.'
                     }
                     value={isWhole}
                     onChange={setIsWhole}
