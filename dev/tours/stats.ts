@@ -112,6 +112,7 @@ const map: Tour = async (app, snap) => {
   await snap('edit-venue');
   await app.tap('Save venue');
   await app.page.context().setOffline(true);
+  await app.choose('List');
   await snap('map-offline');
   await app.page.context().setOffline(false);
 };

@@ -17,15 +17,35 @@ export function BackupContents({backup}: {backup: OpenBackup}): ReactNode {
   const {added, updated, unchanged} = preview.shows;
   const years = uniq(
     compact([preview.firstDate, preview.lastDate]).map(yearOf),
-  ).join(' to ');
+  ).join('–');
   return (
     <>
       <StatusCard
         icon="archive-outline"
         tone="accent"
-        title={years ? `Shows from ${years}` : 'A backup with no shows'}
+        title={years ? `Shows, ${years}` : 'A backup with no shows'}
         detail={`Saved ${momentWords(preview.exportedAt)}`}
       />
+      <RowGroup title="What will change">
+        <ListRow
+          icon="plus"
+          title={`${count(added, 'show')} to add`}
+          subtitle="No show leaves your diary"
+        />
+        {updated > 0 && (
+          <ListRow
+            icon="call-merge"
+            title={`${count(updated, 'show')} to merge`}
+            subtitle="The later edit wins. If notes or setlists differ, you keep both"
+          />
+        )}
+        {unchanged > 0 && (
+          <ListRow
+            icon="check"
+            title={`${count(unchanged, 'show')} already here`}
+          />
+        )}
+      </RowGroup>
       <StatTiles
         tiles={[
           {label: 'Shows', value: number(added + updated + unchanged)},
@@ -49,26 +69,6 @@ export function BackupContents({backup}: {backup: OpenBackup}): ReactNode {
           message={`This file comes without ${count(missingPhotoCount, 'photo')}. A full backup or cloud sync can fill the gaps later.`}
         />
       )}
-      <RowGroup title="What will change">
-        <ListRow
-          icon="plus"
-          title={`${count(added, 'show')} to add`}
-          subtitle="No show leaves your diary"
-        />
-        {updated > 0 && (
-          <ListRow
-            icon="call-merge"
-            title={`${count(updated, 'show')} to merge`}
-            subtitle="The later edit wins. If notes or setlists differ, you keep both"
-          />
-        )}
-        {unchanged > 0 && (
-          <ListRow
-            icon="check"
-            title={`${count(unchanged, 'show')} already here`}
-          />
-        )}
-      </RowGroup>
     </>
   );
 }

@@ -4,9 +4,9 @@ import {joinKnown} from '../../../domain/words';
 import {useRestoreConcertMutation} from '../../../state/syncApi';
 import type {DeletedConcert} from '../../../storage/sync/recentlyDeleted';
 import {space} from '../../../theme/metrics';
+import {IconButton} from '../../../ui/IconButton';
 import {ItemCard} from '../../../ui/ItemCard';
 import {Notice} from '../../../ui/Notice';
-import {RoundButton} from '../../../ui/RoundButton';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {useFormat} from '../../../ui/useFormat';
 
@@ -38,7 +38,7 @@ export function DeletedShowCard({show}: {show: DeletedConcert}): ReactNode {
             size={52}
           />
         }>
-        <RoundButton
+        <IconButton
           icon="restore"
           label={`Restore ${show.artist}`}
           onPress={handleRestore}

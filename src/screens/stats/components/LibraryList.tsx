@@ -127,5 +127,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    alignContent: 'center',
+    minHeight: 32,
   },
 });

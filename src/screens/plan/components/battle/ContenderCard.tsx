@@ -37,7 +37,7 @@ export function ContenderCard({
     const favour = lean.get() * side;
     return {
       opacity: Math.min(1, 1 + favour * 0.6),
-      transform: [{scale: 1 + favour * 0.06}, {rotate: `${lean.get() * 3}deg`}],
+      transform: [{scale: 1 + favour * 0.03}, {rotate: `${lean.get() * 3}deg`}],
     };
   });
   const crowning = useAnimatedStyle(() => ({

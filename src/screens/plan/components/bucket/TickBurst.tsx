@@ -12,7 +12,7 @@ import {themedStyles} from '../../../../theme/useTheme';
 import {Icon} from '../../../../ui/Icon';
 
 const SPARK_ANGLES = range(0, 360, 30);
-const SPARK_REACH = 42;
+const SPARK_REACH = 28;
 
 /** A tick that pops in among sparks. With reduced motion, Reanimated jumps to the end and only the tick shows. */
 export function TickBurst(): ReactNode {

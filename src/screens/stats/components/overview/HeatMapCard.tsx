@@ -79,7 +79,8 @@ export function HeatMapCard({period, counts}: PeriodChartProps): ReactNode {
         </View>
       )}
       <AppText variant="caption" tone="secondary">
-        Each square is a {unit}. The busiest had {format.count(peak, 'show')}.
+        {!isMonth && `Each square is a ${unit}.\n`}
+        Your busiest {unit} had {format.count(peak, 'show')}.
         {tooRough.length > 0 &&
           `\nLeaves out ${format.count(
             sumBy(tooRough, ([, shows]) => shows),
