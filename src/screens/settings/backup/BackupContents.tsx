@@ -46,6 +46,12 @@ export function BackupContents({backup}: {backup: OpenBackup}): ReactNode {
           />
         )}
       </RowGroup>
+      {missingPhotoCount > 0 && (
+        <Notice
+          tone="accent"
+          message={`This file comes without ${count(missingPhotoCount, 'photo')}. A full backup or cloud sync can fill the gaps later.`}
+        />
+      )}
       <StatTiles
         tiles={[
           {label: 'Shows', value: number(added + updated + unchanged)},
@@ -63,12 +69,6 @@ export function BackupContents({backup}: {backup: OpenBackup}): ReactNode {
           },
         ]}
       />
-      {missingPhotoCount > 0 && (
-        <Notice
-          tone="accent"
-          message={`This file comes without ${count(missingPhotoCount, 'photo')}. A full backup or cloud sync can fill the gaps later.`}
-        />
-      )}
     </>
   );
 }

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  hint: {flex: 1},
+  hint: {flex: 1, marginRight: space.sm},
 });
