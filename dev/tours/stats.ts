@@ -38,7 +38,7 @@ const overview: Tour = async (app, snap) => {
   await snap('month');
   await app.tap('List: Nights out');
   await snap('month-list');
-  await app.tap('Dismiss');
+  await app.button('Close sheet').click({position: {x: 10, y: 10}});
   await app.choose('All time');
 };
 

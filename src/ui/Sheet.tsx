@@ -56,6 +56,7 @@ export function Sheet({
       style={styles.modal}>
       <KeyboardAvoidingView
         behavior="padding"
+        pointerEvents="box-none"
         style={[styles.holder, {paddingTop: top + space.md}]}>
         <View style={styles.sheet} onAccessibilityEscape={onDismiss}>
           <View style={styles.handle} />
@@ -86,7 +87,7 @@ export function Sheet({
 const useStyles = themedStyles(colors => ({
   modal: {margin: 0},
   backdrop: {flex: 1, backgroundColor: colors.backdrop},
-  holder: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+  holder: {flex: 1, justifyContent: 'flex-end'},
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
