@@ -7,6 +7,7 @@ const dark = {
   card: '#1A1D23',
   raised: '#21252E',
   border: '#FFFFFF1F',
+  backdrop: '#000000',
   text: '#F0F2F5',
   secondary: '#9CA3AF',
   accent: '#7BA1F5',
@@ -15,6 +16,7 @@ const dark = {
   selectedFill: '#4F7EE826',
   selectedBorder: '#4F7EE847',
   gold: '#D4AF37',
+  goldFill: '#D4AF371A',
   warning: '#EE8A68',
   success: '#5FC264',
 };
@@ -26,6 +28,7 @@ const light: Colors = {
   card: '#FFFFFF',
   raised: '#F0F1F5',
   border: '#0000001C',
+  backdrop: '#000000',
   text: '#111827',
   secondary: '#596170',
   accent: '#2F5FCC',
@@ -34,6 +37,7 @@ const light: Colors = {
   selectedFill: '#2F5FCC14',
   selectedBorder: '#2F5FCC40',
   gold: '#86620A',
+  goldFill: '#FFD54A40',
   warning: '#A84020',
   success: '#276C2B',
 };

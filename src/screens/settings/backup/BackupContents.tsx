@@ -17,38 +17,15 @@ export function BackupContents({backup}: {backup: OpenBackup}): ReactNode {
   const {added, updated, unchanged} = preview.shows;
   const years = uniq(
     compact([preview.firstDate, preview.lastDate]).map(yearOf),
-  ).join(' to ');
+  ).join('–');
   return (
     <>
       <StatusCard
         icon="archive-outline"
         tone="accent"
-        title={years ? `Shows from ${years}` : 'A backup with no shows'}
+        title={years ? `Shows, ${years}` : 'A backup with no shows'}
         detail={`Saved ${momentWords(preview.exportedAt)}`}
       />
-      <StatTiles
-        tiles={[
-          {label: 'Shows', value: number(added + updated + unchanged)},
-          {
-            label: 'Photos',
-            value: number(preview.photoCount - missingPhotoCount),
-          },
-          preview.festivalCount > 0 && {
-            label: 'Festivals',
-            value: number(preview.festivalCount),
-          },
-          preview.goalCount > 0 && {
-            label: 'Goals',
-            value: number(preview.goalCount),
-          },
-        ]}
-      />
-      {missingPhotoCount > 0 && (
-        <Notice
-          tone="accent"
-          message={`This file comes without ${count(missingPhotoCount, 'photo')}. A full backup or cloud sync can fill the gaps later.`}
-        />
-      )}
       <RowGroup title="What will change">
         <ListRow
           icon="plus"
@@ -69,6 +46,29 @@ export function BackupContents({backup}: {backup: OpenBackup}): ReactNode {
           />
         )}
       </RowGroup>
+      {missingPhotoCount > 0 && (
+        <Notice
+          tone="accent"
+          message={`This file comes without ${count(missingPhotoCount, 'photo')}. A full backup or cloud sync can fill the gaps later.`}
+        />
+      )}
+      <StatTiles
+        tiles={[
+          {label: 'Shows', value: number(added + updated + unchanged)},
+          {
+            label: 'Photos',
+            value: number(preview.photoCount - missingPhotoCount),
+          },
+          preview.festivalCount > 0 && {
+            label: 'Festivals',
+            value: number(preview.festivalCount),
+          },
+          preview.goalCount > 0 && {
+            label: 'Goals',
+            value: number(preview.goalCount),
+          },
+        ]}
+      />
     </>
   );
 }
