@@ -82,6 +82,36 @@ test('reads text that is partly bold', async () => {
   expect(await tableOf(bytes)).toEqual(ONE_SHOW);
 });
 
+test.each(['<f>Bands!A1</f>', '<f t="shared" si="0"/>'])(
+  'reads the result of %s from among the shared texts',
+  async formula => {
+    const bytes = rewritten(aWorkbook(ONE_SHOW), SHEET_FILE, xml =>
+      xml.replace('<c r="A2" t="s">', `$&${formula}`),
+    );
+
+    expect(await tableOf(bytes)).toEqual(ONE_SHOW);
+  },
+);
+
+test('passes over the binary metadata that Google Sheets adds', async () => {
+  const bytes = zipSync({
+    ...unzipSync(aWorkbook(ONE_SHOW)),
+    'xl/metadata': new Uint8Array([0x0a, 0x01, 0xe9]),
+  });
+
+  expect(await tableOf(bytes)).toEqual(ONE_SHOW);
+});
+
+test('passes over a sheet’s file that no tab refers to', async () => {
+  const files = unzipSync(aWorkbook(ONE_SHOW));
+  const bytes = zipSync({
+    ...files,
+    'xl/worksheets/sheet2.xml': files[SHEET_FILE],
+  });
+
+  expect(await tableOf(bytes)).toEqual(ONE_SHOW);
+});
+
 test.each(['xls', 'xlsb'])('reads an .%s file', async bookType => {
   expect(await tableOf(aWorkbookOf({Gigs: ONE_SHOW}, {bookType}))).toEqual(
     ONE_SHOW,

@@ -4,6 +4,7 @@ import {strToU8, zipSync} from 'fflate';
 import {mapInSlices} from '../../domain/mapInSlices';
 import {checkUnpackedSize} from '../limits';
 import {unzipTexts} from '../unzip';
+import {readCells} from './readCells';
 
 /** Builds a workbook that holds only a few rows of one sheet, at their own row numbers. */
 type BuildPart = () => Uint8Array;
@@ -12,14 +13,15 @@ const ROWS_PER_PART = 100;
 const SHARED_STRINGS_FILE = /^xl\/sharedStrings\.xml$/i;
 /** Every part needs these, which name the sheets and hold the epoch and the number formats. */
 const COMMON_FILE =
-  /^(?:\[Content_Types\]\.xml|xl\/(?:workbook|styles|metadata|_rels\/|persons\/))/i;
+  /^(?:\[Content_Types\]\.xml|xl\/(?:workbook|styles|metadata\.xml|_rels\/|persons\/))/i;
 
 // Some writers give every tag a prefix, as in <x:row>.
 const ROWS_START = /<(\w+:|)sheetData>/;
 const STRING_START = /<(?:\w+:)?si\b[^<>]*>/;
 const STRING_END = /<\/(?:\w+:)?(?:si|sst)>.*/s;
+/** A formula may come before the value. */
 const SHARED_STRING_CELL =
-  /\bt=["']s["']([^<>]*)>\s*<(?:\w+:)?v>\s*(\d+)\s*<[^<>]*>/g;
+  /\bt=["']s["']([^<>]*)>\s*(?:<\/?(?:\w+:)?f\b[^<>]*>[^<]*){0,2}<(?:\w+:)?v>\s*(\d+)\s*<[^<>]*>/g;
 
 export function isSheetFile(path: string): boolean {
   return /^xl\/worksheets\/[^/]+\.xml$/i.test(path);
@@ -49,16 +51,21 @@ export async function splitWorkbook(bytes: Uint8Array): Promise<BuildPart[][]> {
     xml => xml.replace(STRING_END, ''),
   );
 
+  const workbookWith = (path: string, xml: string): Uint8Array =>
+    zipSync(
+      {...commonFiles, [path]: strToU8(withStringsInline(xml, strings))},
+      {level: 0},
+    );
+  // Some writers leave a deleted sheet's file behind.
+  const hasTab = (path: string): boolean =>
+    readCells(workbookWith(path, '<worksheet/>')).length > 0;
+
   return mapInSlices(
     files.filter(([path]) => isSheetFile(path)),
     ([path, sheetXml]) =>
-      splitSheet(sheetXml).map(
-        xml => () =>
-          zipSync(
-            {...commonFiles, [path]: strToU8(withStringsInline(xml, strings))},
-            {level: 0},
-          ),
-      ),
+      hasTab(path)
+        ? splitSheet(sheetXml).map(xml => () => workbookWith(path, xml))
+        : [],
   );
 }
 
