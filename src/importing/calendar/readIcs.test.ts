@@ -31,3 +31,13 @@ test('calendars in one file keep their own time zones', async () => {
     '2018-11-03',
   ]);
 });
+
+test('a time zone defined between two events holds for the whole calendar', async () => {
+  const zone = 'BEGIN:VTIMEZONE\r\nTZID:Asia/Tokyo\r\nEND:VTIMEZONE\r\n';
+
+  const entries = await entriesOf(
+    `BEGIN:VCALENDAR\r\n${EVENT}${zone}${EVENT.repeat(450)}END:VCALENDAR\r\n`,
+  );
+
+  expect(uniq(entries.map(({show}) => show.date))).toEqual(['2018-11-04']);
+});

@@ -11,6 +11,8 @@ const EVENTS_PER_PART = 200;
 const CALENDAR_START = '\nBEGIN:VCALENDAR';
 const EVENT_START = '\nBEGIN:VEVENT';
 const EVENT_END = '\nEND:VEVENT';
+const ZONE_START = '\nBEGIN:VTIMEZONE';
+const ZONE_NAME = '\nX-WR-TIMEZONE';
 
 /** Unlike a scan, a file accounts for the events that were left out. */
 export async function readIcs(
@@ -54,10 +56,12 @@ function splitCalendar(calendar: string): string[] {
   if (start < 0 || end <= start) {
     return [calendar];
   }
-  return chunk(
-    splitBefore(calendar.slice(start, end), EVENT_START),
-    EVENTS_PER_PART,
-  ).map(
+  const body = calendar.slice(start, end);
+  // A calendar that names no zone goes by those that it defines, and only one part would get this one.
+  if (body.includes(ZONE_START) && !calendar.includes(ZONE_NAME)) {
+    return [calendar];
+  }
+  return chunk(splitBefore(body, EVENT_START), EVENTS_PER_PART).map(
     events => calendar.slice(0, start) + events.join('') + calendar.slice(end),
   );
 }
