@@ -8,8 +8,8 @@ const SAMPLE_BYTES = 16_384;
 const SHIFT_TO_KANJI = '\x1B$B';
 
 export function decodeText(bytes: Uint8Array): string {
-  // On its own, chardet takes English UTF-8 with a single accent for Latin-1. jschardet does not, but Metro
-  // gets the build of it that needs Node's zlib.
+  // On its own, chardet takes English UTF-8 with a single accent for Latin-1. jschardet does not, but with
+  // no JIT it takes four seconds to load.
   const [, asUtf8] = attempt(() =>
     new TextDecoder('utf-8', {fatal: true}).decode(bytes),
   );

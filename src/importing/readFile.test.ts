@@ -67,3 +67,11 @@ test.each([
     await read('a.csv', 'Artist,Date\nLow,2018'),
   );
 });
+
+test('UTF-16 with no byte order mark is refused where it would be garbled', async () => {
+  const bytes = Buffer.from('Artist,Date\nКино,1988', 'utf16le');
+
+  await expect(read('a.csv', new Uint8Array(bytes))).rejects.toThrow(
+    'save it again as UTF-8',
+  );
+});

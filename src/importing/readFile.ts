@@ -38,6 +38,7 @@ type LoadKnownNames = () => Promise<KnownNames>;
 
 const IMAGE_SIGNATURE =
   /^(?:\x89PNG|\xFF\xD8\xFF|GIF8|RIFF.{4}WEBP|.{4}ftyp(?:hei|mif|avif))/s;
+const CONTROL_CHARACTER = /[^\P{Cc}\0\s]/u;
 const OLD_EXCEL_SIGNATURE = '\xD0\xCF\x11\xE0';
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
@@ -64,7 +65,7 @@ export async function readFile(
   }
   const decoded = parseOrRefuse('file', () => decodeText(bytes));
   // Some exports pad their text with NULs, so it takes a second control character to mark a file as binary.
-  if (decoded.includes('\0') && decoded.includes('\x01')) {
+  if (decoded.includes('\0') && CONTROL_CHARACTER.test(decoded)) {
     throw unknownFile();
   }
   const text = decoded.replaceAll('\0', '');
@@ -144,6 +145,6 @@ async function tableReading(
 function unknownFile(): Refusal {
   return new Refusal(
     'invalid',
-    'Loud Years can’t read that kind of file. It reads spreadsheets, calendar files, e-mails, pictures, PDFs, wallet passes and setlist.fm JSON.',
+    'Loud Years can’t read that kind of file. It reads spreadsheets, calendar files, e-mails, pictures, PDFs, wallet passes and setlist.fm JSON. If it is text, save it again as UTF-8.',
   );
 }
