@@ -124,6 +124,9 @@ const FOUND_BY_WORD: Column[] = [
   'artist',
   'venue',
 ];
+/** The day of an order is not the day of its show. */
+export const ORDER_DATE =
+  /^(?=.*dat[eu])(?=.*(?:order|booking|payment|purchase|invoice|bestel|kauf|achat|commande))/i;
 const ABOUT_SOMETHING_ELSE =
   /\b(?:not|id|url|link|count|times|genre|added|created|updated|end|bought|purchased?|origin)\b/;
 
@@ -142,7 +145,8 @@ export function columnsNamed(headings: string[]): (Column | null)[] {
   );
   const assign = (column: Column, isMatch: (key: string) => boolean): void => {
     const index = keys.findIndex(
-      (key, position) => !columns[position] && isMatch(key),
+      (key, position) =>
+        !columns[position] && !ORDER_DATE.test(key) && isMatch(key),
     );
     if (index >= 0 && !columns.includes(column)) {
       columns[index] = column;

@@ -208,3 +208,14 @@ test('bullets part the acts of a line-up', async () => {
     support: ['Ash'],
   });
 });
+
+test.each(['order_date', 'Date of purchase'])(
+  '"%s" is not the date of the show',
+  async heading => {
+    expect(
+      await lastShowIn(
+        `${heading},Artist,Venue,Starts\n2018-01-02,Low,Vega,2018-02-13`,
+      ),
+    ).toMatchObject({date: '2018-02-13'});
+  },
+);

@@ -21,7 +21,7 @@ import {
   swapIfLikelier,
   venueLikeness,
 } from './columnLikeness';
-import {columnsNamed, findHeader, type Column} from './columns';
+import {columnsNamed, findHeader, ORDER_DATE, type Column} from './columns';
 import type {Table} from './parseTable';
 
 /** How to read a table. It starts as a guess, which the user can correct. */
@@ -61,7 +61,9 @@ export function guessLayout(table: Table, context: ReadContext): Layout {
   ): void => {
     const index = columns.findIndex(
       (taken, position) =>
-        (!taken || taken === 'day') && holdsMostly(position, fits),
+        (!taken || taken === 'day') &&
+        !ORDER_DATE.test(headings[position] ?? '') &&
+        holdsMostly(position, fits),
     );
     if (index >= 0 && !columns.includes(column)) {
       columns[index] = column;
