@@ -15,6 +15,7 @@ import {
 import {findSeller} from '../words/sellers';
 import {
   CALLED_LIVE,
+  EVERYDAY,
   MUSIC_CATEGORY,
   SEAT,
   SHOW,
@@ -62,6 +63,15 @@ export function weighSigns(
   }
 
   const name = nameIn(title);
+  // Most of a calendar is like "Team meeting", and is spared the slow search for weaker signs.
+  if (
+    !seller &&
+    EVERYDAY.test(name) &&
+    SMALL_WORD.test(name) &&
+    !SHOW.test(title)
+  ) {
+    return undefined;
+  }
   const isAtVenue = VENUE_WORD.test(`${location} ${title.slice(name.length)}`);
   const isCalledShow = SHOW.test(title) || CALLED_LIVE.test(title);
   const isOnTour = TOUR.test(title.slice(name.length));

@@ -60,10 +60,7 @@ export function readBill(cells: BillCells, habits: Habits): Bill {
       ...sharing,
       ...(isFlag
         ? []
-        : support
-            .split('\n')
-            .flatMap(splitSupport)
-            .filter(name => !isSameName(name, written))),
+        : splitSupport(support).filter(name => !isSameName(name, written))),
       ...(title?.show.acts ?? []).map(act => act.name),
     ]),
     place: title?.place ?? {},
@@ -116,7 +113,7 @@ export function splitList(
 
 /** Commas split a cell only when it has no plainer separator. */
 function splitSupport(cell: string): string[] {
-  const plain = /;| \/ |\||---/;
+  const plain = /[;\n]| \/ |\||---/;
   return splitList(
     cell,
     plain.test(cell)
