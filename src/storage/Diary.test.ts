@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import {openDiary} from '../../test/diary';
 import {momentOf} from '../domain/dates';
 import {readRecords} from './records/readRecords';
@@ -108,4 +109,16 @@ test('saving a setting is announced', async () => {
   await saveSettings(diary, {theme: 'dark'});
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('erasing, even twice, keeps every table, index, view and trigger', async () => {
+  const {diary} = await openDiary({shows: [{}]});
+  const readSchema = () =>
+    diary.db.query(sql`SELECT name, sql FROM sqlite_master ORDER BY name`);
+  const schema = await readSchema();
+
+  await diary.erase();
+  await diary.erase();
+
+  expect(await readSchema()).toEqual(schema);
 });

@@ -5,7 +5,7 @@ import type {Diary} from '../Diary';
 import {stopIfCancelled} from './stopIfCancelled';
 
 /** Small enough that the screen can draw and take a tap between pages. */
-const PAGE_SIZE = 500;
+const PAGE_SIZE = 200;
 
 /** Hands `visit` the ids that a query selects, a page at a time. */
 export async function forEachPage(

@@ -24,6 +24,9 @@ import {isTombstone} from './tombstones';
 /** A big import's SQL is written a part at a time, so that the screen keeps drawing. */
 const RECORDS_PER_PART = 200;
 
+/** By id. Shows share their songs, so each is written once, in its latest spelling. */
+type SongRows = Map<string, TableRow>;
+
 const PROJECTIONS: {[Kind in RecordKind]: Projection<Kind>} = {
   concert: concertProjection,
   artist: artistProjection,
@@ -61,15 +64,24 @@ export async function statementsFor({
       now,
     })),
   ];
+  const songs: SongRows = new Map();
   const statements = await mapInSlices(parts, part =>
-    statementsForPart(part, newIds),
+    statementsForPart(part, newIds, songs),
   );
-  return [...statements.flat(), ...localStatements];
+  const songsInKeyOrder = [...songs.keys()]
+    .sort()
+    .flatMap(id => songs.get(id) ?? []);
+  return [
+    ...statements.flat(),
+    ...putRows('songs', songsInKeyOrder),
+    ...localStatements,
+  ];
 }
 
 function statementsForPart(
   outcome: RecordsOutcome,
   newIds: Set<string>,
+  songs: SongRows,
 ): Statement[] {
   const saved = outcome.saved.filter(isOfKnownKind);
   const staleRecords = groupBy(
@@ -80,7 +92,11 @@ function statementsForPart(
   const freshRows: Record<string, TableRow[]> = {};
   for (const {id, kind, fields} of live) {
     for (const [table, rows] of Object.entries(project(kind, id, fields))) {
-      (freshRows[table] ??= []).push(...rows);
+      if (table === 'songs') {
+        rows.forEach(song => songs.set(String(song.id), song));
+      } else {
+        (freshRows[table] ??= []).push(...rows);
+      }
     }
   }
 
@@ -93,8 +109,7 @@ function statementsForPart(
       ),
     ),
     ...Object.entries(freshRows).flatMap(([table, rows]) =>
-      // Shows share their rows in `songs`, where the latest spelling wins.
-      table === 'songs' ? putRows(table, rows) : addRows(table, rows),
+      addRows(table, rows),
     ),
   ];
 }

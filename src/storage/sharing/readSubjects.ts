@@ -10,7 +10,7 @@ import {matchKey} from '../../domain/names';
 import type {Named} from '../../domain/scope';
 import {ordinal} from '../../domain/words';
 import type {Diary} from '../Diary';
-import {attended, limitTo, queryCount} from '../sql';
+import {allOf, attended, limitTo, queryCount} from '../sql';
 import {ARTIST_NAME, matchesSearch} from '../stats/namesSql';
 import {readDiscoveries} from '../stats/readDiscoveries';
 import {readRanking} from '../stats/readRanking';
@@ -93,11 +93,11 @@ function readShowSubjects(
   search: string,
 ): Promise<Subject[]> {
   const {where, order} = showListSql(list, diary.today());
+  const isFound = sql`id IN (SELECT concertId FROM concertWords WHERE ${matchesSearch(sql`words`, search)})`;
   return diary.db
     .query(sql`SELECT id, date, (SELECT name FROM venues WHERE id = venueId) AS detail,
       ${ARTIST_NAME} AS name
-    FROM concerts WHERE id IN (SELECT id FROM concerts WHERE ${where}
-      AND ${matchesSearch(sql`(SELECT words FROM concertWords WHERE sortKey = concerts.sortKey)`, search)}
+    FROM concerts WHERE id IN (SELECT id FROM concerts WHERE ${allOf([where, search !== '' && isFound])}
       ORDER BY ${order} ${limitTo(SUBJECTS_LISTED)})
     ORDER BY ${order}`);
 }

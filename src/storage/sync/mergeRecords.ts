@@ -1,6 +1,7 @@
-import {difference} from 'es-toolkit/array';
+import {difference, sortBy} from 'es-toolkit/array';
 import {pick, pickBy} from 'es-toolkit/object';
 import {isEmptyObject, isEqual} from 'es-toolkit/predicate';
+import {mapInSlices} from '../../domain/mapInSlices';
 import {membersOf, type DiaryRecord, type Fields} from '../../domain/records';
 import type {Settings} from '../../domain/settings';
 import {isClearedStamp} from '../../domain/stamps';
@@ -44,7 +45,10 @@ export function mergeBackup(
   records: DiaryRecord[],
   settings: Partial<Settings> = {},
 ): Promise<void> {
-  const held = records.filter(record => !isTombstone(record));
+  // An artist's songs lie together in each index, so SQLite stores a big diary fastest an artist at a time.
+  const held = sortBy(records, [({fields}) => String(fields.artistId)]).filter(
+    record => !isTombstone(record),
+  );
   return mergeRecords(diary, held, 'backup', (change, merges) => {
     fillSettings(change, settings);
     for (const {ours, theirs, merged} of merges) {
@@ -92,7 +96,7 @@ async function mergeRecords(
     );
     const current = new Map(stored.map(record => [record.id, record]));
 
-    const merges = incoming.map((theirs): Merge => {
+    const merges = await mapInSlices(incoming, (theirs): Merge => {
       const ours = current.get(theirs.id);
       const merged = ours ? mergeRecord(ours, theirs, source) : theirs;
       if (!isEqual(merged.stamps, ours?.stamps)) {
