@@ -64,7 +64,7 @@ export const COLUMNS = {
     headings: `currency, wahrung, devise, moneda, valuta, 通貨`,
   },
   companions: {
-    label: 'Companions',
+    label: 'Crew',
     headings: `companions?, (?:went |who |seen |attended |who i went )?with(?: whom?)?, friends?, company, begleitung, mit(?: wem)?, avec(?: qui)?, accompagnee? de, con(?: quien(?: fui)?)?, acompanantes?, met(?: wie)?, 同行者`,
   },
   notes: {
