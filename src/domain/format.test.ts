@@ -46,3 +46,13 @@ test('after a flight, a show keeps its day and its time', () => {
 
   expect(written()).toEqual(['15 Jan 2027', '19:00']);
 });
+
+test.each([
+  ['en-GB', '2026-08-21', '2026-08-21', '21 Aug 2026'],
+  ['en-GB', '2026-08-21', '2026-08-23', '21 Aug – 23 Aug 2026'],
+  ['en-GB', '2026-12-30', '2027-01-01', '30 Dec 2026 – 1 Jan 2027'],
+  ['en-US', '2026-08-21', '2026-08-23', 'Aug 21 – Aug 23, 2026'],
+  ['ja-JP', '2026-08-21', '2026-08-23', '2026年8月21日 – 8月23日'],
+])('in %s, %s to %s is written %s', (locale, first, last, text) => {
+  expect(formatterFor(locale).days(first, last)).toBe(text);
+});

@@ -1,5 +1,11 @@
 import {memoize, once} from 'es-toolkit/function';
-import {precisionOf, type ClockTime, type ConcertDate, type Day} from './dates';
+import {
+  precisionOf,
+  yearOf,
+  type ClockTime,
+  type ConcertDate,
+  type Day,
+} from './dates';
 import {decimalsOf, majorUnitsOf, type Money} from './money';
 
 /** Writes dates, times and numbers in one locale. A date shows only the parts that are known. */
@@ -8,6 +14,8 @@ export interface Formatter {
   longDate(date: ConcertDate): string;
   /** "12 Dec 2026" */
   date(date: ConcertDate): string;
+  /** "21 Aug – 23 Aug 2026" */
+  days(first: Day, last: Day): string;
   /** "Sat 12 Dec" */
   dayInYear(date: ConcertDate): string;
   /** "Sat 12" */
@@ -91,9 +99,27 @@ function createFormatter(locale: string): Formatter {
       precisionOf(date) === 'day' ? format().format(inUtc(date)) : month(date);
   };
 
+  const fullDate = day({month: 'short', year: 'numeric'});
+  const yearlessDate = day({month: 'short'});
+
+  // Put together here because Hermes has no `formatRange`.
+  const days = (first: Day, last: Day): string => {
+    if (first === last) {
+      return fullDate(first);
+    }
+    const year = yearOf(first);
+    if (year !== yearOf(last)) {
+      return `${fullDate(first)} – ${fullDate(last)}`;
+    }
+    return fullDate(first).startsWith(year)
+      ? `${fullDate(first)} – ${yearlessDate(last)}`
+      : `${yearlessDate(first)} – ${fullDate(last)}`;
+  };
+
   return {
     longDate: day({weekday: 'short', month: 'long', year: 'numeric'}),
-    date: day({month: 'short', year: 'numeric'}),
+    date: fullDate,
+    days,
     dayInYear: day({weekday: 'short', month: 'short'}),
     // Put together here because American English would write "12 Sat".
     dayInMonth: date =>

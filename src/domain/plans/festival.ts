@@ -86,15 +86,6 @@ export function isDuring(
   return startDate <= day && day <= endDate;
 }
 
-export function datesLabel(
-  {startDate, endDate}: FestivalDates,
-  format: Formatter,
-): string {
-  return startDate === endDate
-    ? format.date(startDate)
-    : `${format.date(startDate)} – ${format.date(endDate)}`;
-}
-
 /** "Sat 21 · 19:00–20:00 · Mountain" */
 export function whenAndWhere(set: SetDraft, format: Formatter): string {
   return joinKnown([

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {isUnlocked} from '../../../../domain/access';
 import {daysBetween, type Day} from '../../../../domain/dates';
-import {datesLabel} from '../../../../domain/plans/festival';
 import {joinKnown} from '../../../../domain/words';
 import {useTier} from '../../../../state/useTier';
 import type {FestivalSummary} from '../../../../storage/festivals/readFestivals';
@@ -33,7 +32,7 @@ export function ComingFestival({
       overline={['On now', 'Tomorrow'][days] ?? `In ${days} days`}
       title={name}
       lines={[
-        datesLabel(festival, format),
+        format.days(festival.startDate, festival.endDate),
         joinKnown([festival.venue?.name, progress]),
       ]}
       onPress={() => navigation.navigate('Festival', {festivalId: id})}
@@ -65,7 +64,7 @@ export function PastFestival({
   return (
     <ItemCard
       title={name}
-      lines={[datesLabel(festival, format)]}
+      lines={[format.days(festival.startDate, festival.endDate)]}
       tags={[
         seenCount > 0 && {
           label: `${format.count(seenCount, 'set')} seen`,
