@@ -1,6 +1,6 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {compact, sortBy} from 'es-toolkit/array';
-import type {ConcertSummary} from '../domain/concert';
+import type {Concert, ConcertSummary} from '../domain/concert';
 import {
   isInSmallHours,
   momentOf,
@@ -16,6 +16,7 @@ import type {ComingShow} from './Outlook';
 
 const HOURS_BEFORE_DOORS = 6;
 const USUAL_DOORS = '19:00';
+const MIDNIGHT = '00:00';
 export const LIVE_UNTIL = '03:00';
 
 export interface Span {
@@ -44,6 +45,19 @@ export function liveWindowOf({
     from: doors - HOURS_BEFORE_DOORS * millisecondsInHour,
     until: momentInNight(date, LIVE_UNTIL),
   };
+}
+
+/** True if it entered the diary once its day had ended, with neither its doors nor its set still to come. */
+export function wasLoggedAfterwards({
+  date,
+  doorsTime,
+  setTime,
+  createdAt,
+}: Concert): boolean {
+  const moments = compact([MIDNIGHT, doorsTime, setTime]).map(time =>
+    momentInNight(date, time),
+  );
+  return Date.parse(createdAt) >= Math.max(...moments);
 }
 
 export function placeOf({venueName, city}: ConcertSummary): string {

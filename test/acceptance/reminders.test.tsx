@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {momentOf} from '../../src/domain/dates';
 import {linkTo, UNLOCK_WIDGETS_LINK} from '../../src/domain/links';
-import {launchApp, meanwhile, mountApp, tap} from '../app';
-import {openDiary, TODAY} from '../diary';
+import {launchApp, meanwhile, mountApp, startShow, tap} from '../app';
+import {addShows, openDiary, TODAY} from '../diary';
 import {addFestival} from '../plans';
 import {GIG, TOMORROW} from '../reminders/phone';
 
@@ -91,6 +91,34 @@ test('the banner outlasts midnight and goes at 03:00', async () => {
 
   await meanwhile(() => services.clock.set(momentOf(TOMORROW, '03:00')));
   expect(tonightBanner()).toBeNull();
+});
+
+test.each([
+  ['21:00', false],
+  ['01:30', true],
+])(
+  'logged at 00:30, last night’s %s set being live is %s',
+  async (setTime, isLive) => {
+    const {services, diary} = await openDiary();
+    services.clock.set(momentOf(TOMORROW, '00:30'));
+    await addShows(diary, [{...TONIGHT, setTime}]);
+
+    await mountApp(services);
+
+    expect(tonightBanner() !== null).toBe(isLive);
+    expect(services.reminders.liveActivity.content !== null).toBe(isLive);
+  },
+);
+
+test('a show logged as last night’s at 00:30 has no live status to switch', async () => {
+  const {services} = await launchApp();
+  await meanwhile(() => services.clock.set(momentOf(TOMORROW, '00:30')));
+  await startShow('Squid');
+
+  await tap('Save show');
+
+  expect(screen.getByRole('heading', {name: 'Squid'})).toBeVisible();
+  expect(liveStatusSwitch()).toBeNull();
 });
 
 test('switching live status off clears the lock screen', async () => {

@@ -2,7 +2,11 @@ import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Concert} from '../../domain/concert';
 import {clockTimeOf, isDay} from '../../domain/dates';
-import {LIVE_UNTIL, liveWindowOf} from '../../reminders/liveStatus';
+import {
+  LIVE_UNTIL,
+  liveWindowOf,
+  wasLoggedAfterwards,
+} from '../../reminders/liveStatus';
 import {
   useHasLiveStatusQuery,
   useSwitchLiveStatusMutation,
@@ -21,7 +25,12 @@ export function LiveStatusToggle({concert}: {concert: Concert}): ReactNode {
   const format = useFormat();
   const now = useMinute();
   const {from, until} = liveWindowOf(concert);
-  const canBeLive = isDay(date) && !cancelled && !markedSeen && now < until;
+  const canBeLive =
+    isDay(date) &&
+    !cancelled &&
+    !markedSeen &&
+    now < until &&
+    !wasLoggedAfterwards(concert);
   const {currentData: isOn} = useHasLiveStatusQuery(id, {skip: !canBeLive});
   const [switchLiveStatus, {error}] = useSwitchLiveStatusMutation();
 

@@ -1,25 +1,34 @@
 import sql from 'sql-template-tag';
 import {shiftDay, type Day} from '../../domain/dates';
+import {wasLoggedAfterwards} from '../../reminders/liveStatus';
 import type {ComingShow} from '../../reminders/Outlook';
 import {MAX_PENDING} from '../../reminders/planNotifications';
+import {readConcerts} from '../concerts/readConcerts';
 import {readSummaries} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
 import {allOf, queryByIds} from '../sql';
 
-/** From yesterday on, leaving out those that are cancelled, marked as seen, or known only by month or year. */
+/** From yesterday on, leaving out those that are cancelled, marked as seen, logged afterwards, or known only by month or year. */
 export async function readComingShows(
   diary: Diary,
   before?: Day,
 ): Promise<ComingShow[]> {
-  const shows = await readSummaries(diary, {
+  const yesterday = shiftDay(diary.today(), -1);
+  const dated = await readSummaries(diary, {
     where: allOf([
-      sql`sortKey >= ${shiftDay(diary.today(), -1)}`,
+      sql`sortKey >= ${yesterday}`,
       before !== undefined && sql`sortKey < ${before}`,
       sql`attendedAfter = date AND length(date) = length('yyyy-mm-dd')`,
     ]),
     order: 'oldestFirst',
     limit: MAX_PENDING,
   });
+  const lastNight = await readConcerts(
+    diary,
+    dated.filter(show => show.date === yesterday).map(show => show.id),
+  );
+  const overIds = lastNight.filter(wasLoggedAfterwards).map(show => show.id);
+  const shows = dated.filter(show => !overIds.includes(show.id));
   const liveIds = await idsWithLiveStatus(
     diary,
     shows.map(show => show.id),
