@@ -6,6 +6,7 @@ import {useAddConcert} from '../screens/diary/useAddConcert';
 import {useOpenPaywall} from '../screens/paywall/PaywallProvider';
 import {useServices} from '../services/ServicesContext';
 import {useTier} from '../state/useTier';
+import {clearSheets} from '../ui/presentedSheets';
 
 /** Opens the screen that a link or a notification names, whether it launched the app or arrived while it ran. */
 export function useIncomingLinks(): void {
@@ -15,7 +16,7 @@ export function useIncomingLinks(): void {
   const openPaywall = useOpenPaywall();
   const tier = useTier();
 
-  const handleLink = useEffectEvent((url: string): void => {
+  const openTarget = useEffectEvent((url: string): void => {
     const target = targetOfLink(url);
     if (target?.screen === 'concert') {
       navigation.navigate('Concert', {concertId: target.concertId});
@@ -31,9 +32,15 @@ export function useIncomingLinks(): void {
   });
 
   useEffect(() => {
+    const handleLink = async (url: string): Promise<void> => {
+      if (targetOfLink(url)) {
+        await clearSheets();
+        openTarget(url);
+      }
+    };
     const stops = [links, reminders.taps].map(source => {
       source.initial().then(url => url && handleLink(url));
-      return source.onIncoming(url => handleLink(url));
+      return source.onIncoming(handleLink);
     });
     return () => stops.forEach(stop => stop());
   }, [links, reminders]);

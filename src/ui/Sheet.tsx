@@ -1,5 +1,5 @@
 import {noop} from 'es-toolkit/function';
-import type {ReactNode} from 'react';
+import {useEffect, useEffectEvent, useState, type ReactNode} from 'react';
 import {Platform, Pressable, ScrollView, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
+import {notePresented} from './presentedSheets';
 import {RoundButton} from './RoundButton';
 
 export interface SheetProps {
@@ -16,6 +17,8 @@ export interface SheetProps {
   onDismiss(): void;
   /** Called once it has slid away. iOS cannot present another sheet or picker before then. */
   onHidden?(): void;
+  /** A link or a notification closes any other sheet, but waits for the user to close this one. */
+  takesTyping?: boolean;
   children: ReactNode;
 }
 
@@ -24,12 +27,33 @@ export function Sheet({
   title,
   onDismiss,
   onHidden = noop,
+  takesTyping = false,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   // The library reads a duration of 0 as its default.
   const duration = useReducedMotion() ? 1 : 220;
+
+  // Outlasts `isOpen` by the time that the sheet takes to slide away.
+  const [isPresented, setIsPresented] = useState(false);
+  if (isOpen && !isPresented) {
+    setIsPresented(true);
+  }
+  const giveWay = useEffectEvent((): void => {
+    if (isOpen && !takesTyping) {
+      onDismiss();
+    }
+  });
+  useEffect(
+    () => (isPresented ? notePresented(() => giveWay()) : undefined),
+    [isPresented],
+  );
+  const handleHidden = (): void => {
+    setIsPresented(false);
+    onHidden();
+  };
+
   return (
     <Modal
       aria-label={title}
@@ -46,8 +70,8 @@ export function Sheet({
       onBackButtonPress={onDismiss}
       // The library says that it has hidden while iOS is still presenting it. Only the system's event is late enough.
       {...(Platform.OS === 'ios'
-        ? {onDismiss: onHidden}
-        : {onModalHide: onHidden})}
+        ? {onDismiss: handleHidden}
+        : {onModalHide: handleHidden})}
       animationInTiming={duration}
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}

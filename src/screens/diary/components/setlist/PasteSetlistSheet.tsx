@@ -28,7 +28,7 @@ export function PasteSetlistSheet({
   };
 
   return (
-    <Sheet {...sheet.props} title="Paste a setlist">
+    <Sheet {...sheet.props} takesTyping title="Paste a setlist">
       <Field
         label="One song on each line"
         error={problem}

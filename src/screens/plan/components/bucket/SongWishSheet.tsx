@@ -29,7 +29,7 @@ export function SongWishSheet({sheet}: {sheet: SheetControl}): ReactNode {
   };
 
   return (
-    <Sheet {...sheet.props} title="A song to hear">
+    <Sheet {...sheet.props} takesTyping title="A song to hear">
       <FormProvider {...form}>
         <TextField
           control={form.control}

@@ -21,7 +21,10 @@ const MAX_SUGGESTIONS = 4;
 
 export function RenameSheet(props: Props): ReactNode {
   return (
-    <Sheet {...props.sheet.props} title={`Rename ${SUBJECTS[props.kind].one}`}>
+    <Sheet
+      {...props.sheet.props}
+      takesTyping
+      title={`Rename ${SUBJECTS[props.kind].one}`}>
       <RenameForm {...props} />
     </Sheet>
   );
