@@ -1,13 +1,23 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View, type ViewProps} from 'react-native';
 import {space} from '../theme/metrics';
+import {EvenRows} from './EvenRows';
 
 interface Props extends Pick<ViewProps, 'aria-label' | 'children' | 'role'> {
   /** Keeps to one line, which runs out into the page's gutters, instead of wrapping. */
   scrolls?: boolean;
+  /** For a handful of chips: see `EvenRows`. */
+  wrapsEvenly?: boolean;
 }
 
-export function ChipRow({scrolls = false, ...props}: Props): ReactNode {
+export function ChipRow({
+  scrolls = false,
+  wrapsEvenly = false,
+  ...props
+}: Props): ReactNode {
+  if (wrapsEvenly) {
+    return <EvenRows style={styles.wrapped} {...props} />;
+  }
   if (!scrolls) {
     return <View style={styles.wrapped} {...props} />;
   }

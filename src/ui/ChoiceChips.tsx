@@ -16,6 +16,7 @@ interface Props<Value> {
   value: Value | undefined;
   onChange(value: Value): void;
   scrolls?: boolean;
+  wrapsEvenly?: boolean;
 }
 
 export function ChoiceChips<Value>({
@@ -24,9 +25,14 @@ export function ChoiceChips<Value>({
   value,
   onChange,
   scrolls,
+  wrapsEvenly,
 }: Props<Value>): ReactNode {
   return (
-    <ChipRow role="radiogroup" aria-label={label} scrolls={scrolls}>
+    <ChipRow
+      role="radiogroup"
+      aria-label={label}
+      scrolls={scrolls}
+      wrapsEvenly={wrapsEvenly}>
       {choices.map(choice => (
         <Chip
           key={String(choice.value)}

@@ -33,7 +33,7 @@ export function LibraryScreen({
       {!topic && (
         <Controls>
           <ChoiceChips
-            scrolls
+            wrapsEvenly
             label="List"
             choices={KINDS}
             value={kind}

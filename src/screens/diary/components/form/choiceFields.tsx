@@ -46,6 +46,7 @@ export function FamiliarityField(): ReactNode {
   return (
     <Field label={label} error={fieldState.error?.message}>
       <ChoiceChips
+        wrapsEvenly
         label={label}
         choices={FAMILIARITY_CHOICES}
         value={field.value}

@@ -40,6 +40,7 @@ export function SeenPrompts(): ReactNode {
         <AppText tone="secondary">{wording}</AppText>
         {needsDay ? (
           <ChoiceChips
+            wrapsEvenly
             label={wording}
             choices={days}
             value={undefined}

@@ -4,12 +4,13 @@ import {TIER_LABELS, VENUE_TIERS} from '../../../../domain/venue';
 import {TIER_COLORS} from '../../../../theme/colors';
 import {space} from '../../../../theme/metrics';
 import {AppText} from '../../../../ui/AppText';
+import {EvenRows} from '../../../../ui/EvenRows';
 import {Icon} from '../../../../ui/Icon';
 
 export function TierLegend(): ReactNode {
   return (
     // Each pin speaks its own tier.
-    <View aria-hidden style={styles.legend}>
+    <EvenRows aria-hidden style={styles.legend}>
       {VENUE_TIERS.map(tier => (
         <View key={tier} style={styles.entry}>
           <Icon name="map-marker" size={16} color={TIER_COLORS[tier]} />
@@ -18,14 +19,12 @@ export function TierLegend(): ReactNode {
           </AppText>
         </View>
       ))}
-    </View>
+    </EvenRows>
   );
 }
 
 const styles = StyleSheet.create({
   legend: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: space.md,
     rowGap: space.xs,
