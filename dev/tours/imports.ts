@@ -19,7 +19,7 @@ export const tour: Tour = async (app, snap) => {
   await app.tap(/^Import \d/);
   await app.choose('Fan');
   await snap('save');
-  await app.tap('Make room for all');
+  await app.tap('Unlock unlimited shows');
   await app.tap('Start 14-day free trial');
   await app.tap('Save to my diary');
   await app.button('Import more').waitFor();

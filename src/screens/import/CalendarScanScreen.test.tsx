@@ -77,7 +77,7 @@ test('starting the trial makes room for the whole import', async () => {
   const {diary} = await launchApp({tier: 'free', shows: manyShows(9)});
   await scan();
 
-  await save('Make room for all');
+  await save('Unlock unlimited shows');
   await tap('Start 14-day free trial');
   await tap('Save to my diary');
 

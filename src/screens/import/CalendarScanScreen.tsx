@@ -60,6 +60,25 @@ export function CalendarScanScreen(): ReactNode {
       <AppText role="heading" variant="sheetTitle">
         Find your shows
       </AppText>
+      <Field
+        label="How far back?"
+        hint={`The next ${YEARS_AHEAD} years are always included.`}>
+        <ChoiceChips
+          wrapsEvenly
+          label="How far back?"
+          choices={SPANS.map(value => ({
+            value,
+            label: format.count(value, 'year'),
+          }))}
+          value={yearsBack}
+          onChange={setYearsBack}
+        />
+      </Field>
+      <SwitchRow
+        title="Include events I skipped"
+        value={includeReviewed}
+        onChange={setIncludeReviewed}
+      />
       <Card>
         <ListRow
           icon="ticket-outline"
@@ -77,25 +96,6 @@ export function CalendarScanScreen(): ReactNode {
           subtitle="Your phone will ask for access. The calendar is only read, never changed."
         />
       </Card>
-      <Field
-        label="How far back?"
-        hint={`The next ${YEARS_AHEAD} years are always included.`}>
-        <ChoiceChips
-          scrolls
-          label="How far back?"
-          choices={SPANS.map(value => ({
-            value,
-            label: format.count(value, 'year'),
-          }))}
-          value={yearsBack}
-          onChange={setYearsBack}
-        />
-      </Field>
-      <SwitchRow
-        title="Include events I skipped"
-        value={includeReviewed}
-        onChange={setIncludeReviewed}
-      />
     </ScrollPage>
   );
 }

@@ -47,7 +47,7 @@ export function ImportReviewScreen({
         finishedKeys={finishedKeys}
         decisions={decisions}
       />
-      <PinnedBar>
+      <PinnedBar hasEdge>
         <Notice message={decisions.error} />
         <Button
           label={

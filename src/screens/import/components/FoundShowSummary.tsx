@@ -7,6 +7,7 @@ import type {FoundShow} from '../../../importing/found';
 import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';
 import {Icon, type IconName} from '../../../ui/Icon';
+import {keepFactsWhole} from '../../../ui/keepFactsWhole';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {ticketPrice} from '../../../ui/ticketPrice';
 import {useFormat} from '../../../ui/useFormat';
@@ -84,7 +85,7 @@ function Fact({icon, text}: {icon: IconName; text: string}): ReactNode {
         tone="secondary"
         numberOfLines={2}
         style={styles.factText}>
-        {text}
+        {keepFactsWhole(text)}
       </AppText>
     </View>
   );

@@ -11,8 +11,8 @@ export function RecognitionConsentSheet({onAllow, ...sheet}: Props): ReactNode {
   return (
     <Sheet {...sheet} title="Read text in pictures?">
       <AppText tone="secondary">
-        Loud Years reads tickets with Google’s ML Kit, which runs on this phone.
-        Your picture and its text stay here, but ML Kit may send Google usage
+        Loud Years uses Google’s text reader, which runs on this phone. Your
+        picture and its text stay here, but the reader may send Google usage
         figures and details of your device.
       </AppText>
       <Button label="Allow and read" onPress={onAllow} />

@@ -71,9 +71,8 @@ export function ReviewList({
 
   return (
     <>
-      <View style={styles.summary}>
-        <ReviewSummary batch={batch} />
-        {groups.length > 1 && (
+      {groups.length > 1 && (
+        <View style={styles.filters}>
           <ChoiceChips
             scrolls
             label="Show only"
@@ -81,17 +80,19 @@ export function ReviewList({
               {value: null, label: 'All'},
               ...groups.map(value => ({
                 value,
-                label: `${GROUP_LABELS[value]} ${format.number(members[value].length)}`,
+                label: `${GROUP_LABELS[value]} · ${format.number(members[value].length)}`,
               })),
             ]}
             value={filter}
             onChange={setFilter}
           />
-        )}
-      </View>
+        </View>
+      )}
       <FlashList
         key={filter}
         data={rows}
+        ListHeaderComponent={filter ? null : <ReviewSummary batch={batch} />}
+        ListHeaderComponentStyle={styles.summary}
         renderItem={renderRow}
         keyExtractor={row => (typeof row === 'string' ? row : row.key)}
         getItemType={row => typeof row}
@@ -102,7 +103,8 @@ export function ReviewList({
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: space.xs, paddingHorizontal: space.gutter},
+  filters: {paddingHorizontal: space.gutter},
+  summary: {gap: space.xs, paddingTop: space.sm},
   list: {paddingHorizontal: space.gutter, paddingBottom: space.group},
   card: {paddingBottom: space.md},
 });

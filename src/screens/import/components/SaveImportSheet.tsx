@@ -76,24 +76,10 @@ export function SaveImportSheet({
       {...sheet.props}
       title={`Import ${format.count(toAdd.length + toMerge.length, 'show')}`}
       onDismiss={() => isSaving || sheet.props.onDismiss()}>
-      {isOverLimit && (
-        <>
-          <Notice
-            tone="accent"
-            message={`The free diary has room for ${fitting.length === 0 ? 'none' : format.number(fitting.length)} of these ${format.number(toAdd.length)} new shows.`}
-          />
-          <Button
-            label="Make room for all"
-            onPress={() =>
-              isSaving ||
-              sheet.closeThen(() => openPaywall('concerts', sheet.open))
-            }
-          />
-        </>
-      )}
       {needsFamiliarity && (
         <Field label={QUESTION} hint="You can change it on any show later.">
           <ChoiceChips
+            wrapsEvenly
             label={QUESTION}
             choices={FAMILIARITY_CHOICES}
             value={familiarity}
@@ -112,6 +98,21 @@ export function SaveImportSheet({
           {format.count(unfinishedCount, 'unfinished show')} will be left out.
           Finish any that you want first, under “{GROUP_LABELS.needsLook}”.
         </AppText>
+      )}
+      {isOverLimit && (
+        <>
+          <Notice
+            tone="accent"
+            message={`The free diary has room for ${fitting.length === 0 ? 'none' : format.number(fitting.length)} of these ${format.number(toAdd.length)} new shows.`}
+          />
+          <Button
+            label="Unlock unlimited shows"
+            onPress={() =>
+              isSaving ||
+              sheet.closeThen(() => openPaywall('concerts', sheet.open))
+            }
+          />
+        </>
       )}
       <Notice message={saving.error?.message} />
       {count > 0 && (
