@@ -4,6 +4,7 @@ import {App} from '../App';
 import {Diary} from '../src/storage/Diary';
 import {Desk, findPanelElement, hasRoomForDesk} from './preview/Desk';
 import {drawStagePhoto} from './preview/drawStagePhoto';
+import {enlargeText} from './preview/enlargeText';
 import {Panel} from './preview/Panel';
 import {PreviewPhone} from './preview/PreviewPhone';
 import {loadAwkwardDiary} from './sample/awkwardDiaries';
@@ -28,6 +29,10 @@ if (hasRoomForDesk()) {
   if (sample !== null) {
     await phone.loadSample();
     await phone.setTier(sample === 'free' ? 'free' : 'subscriber');
+  }
+  const textScale = localStorage.getItem('textScale');
+  if (textScale !== null) {
+    enlargeText(Number(textScale));
   }
   root.render(<App services={phone.services} />);
 

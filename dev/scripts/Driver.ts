@@ -15,6 +15,14 @@ export class Driver {
     await this.heading('Diary').waitFor({timeout: 120_000});
   }
 
+  /** Sets the phone's text size. Call it before `open`. */
+  async enlargeText(scale: number): Promise<void> {
+    await this.page.addInitScript(
+      value => localStorage.setItem('textScale', value),
+      String(scale),
+    );
+  }
+
   button(name: Name): Locator {
     return this.page.getByRole('button', {name, exact: true});
   }

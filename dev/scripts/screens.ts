@@ -1,7 +1,9 @@
-// Saves a picture of every screen in both themes: npm run screens -- DIR [--width 320] [--tour diary] [--audit]
+// Saves a picture of every screen in both themes:
+// npm run screens -- DIR [--width 320] [--text-scale 1.5] [--theme dark] [--tour diary] [--audit]
 import {readdirSync} from 'node:fs';
 import {basename, join, resolve} from 'node:path';
 import {parseArgs} from 'node:util';
+import {z} from 'zod';
 import {auditAccessibility} from './auditAccessibility';
 import {Driver} from './Driver';
 import {withPreview} from './withPreview';
@@ -14,17 +16,22 @@ export type Tour = (
 
 const TOURS_FOLDER = resolve(__dirname, '../tours');
 const ANIMATION_MS = 500;
+const THEME = z.enum(['dark', 'light']);
 
 const {values, positionals} = parseArgs({
   allowPositionals: true,
   options: {
     audit: {type: 'boolean'},
     width: {type: 'string', default: '390'},
+    'text-scale': {type: 'string'},
+    theme: {type: 'string'},
     tour: {type: 'string', multiple: true},
   },
 });
 const [folder = 'build/screens'] = positionals;
 const width = Number(values.width);
+const textScale = values['text-scale'];
+const themes = values.theme ? [THEME.parse(values.theme)] : THEME.options;
 const tourNames =
   values.tour ?? readdirSync(TOURS_FOLDER).map(file => basename(file, '.ts'));
 
@@ -37,7 +44,7 @@ const [height, insets] =
 withPreview(async (browser, baseURL) => {
   for (const tourName of tourNames) {
     const {tour}: {tour: Tour} = require(join(TOURS_FOLDER, tourName));
-    for (const colorScheme of ['dark', 'light'] as const) {
+    for (const colorScheme of themes) {
       const context = await browser.newContext({
         baseURL,
         colorScheme,
@@ -53,7 +60,11 @@ withPreview(async (browser, baseURL) => {
       const devTools = await context.newCDPSession(page);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets});
 
-      await tour(new Driver(page), async name => {
+      const app = new Driver(page);
+      if (textScale) {
+        await app.enlargeText(Number(textScale));
+      }
+      await tour(app, async name => {
         await page.waitForTimeout(ANIMATION_MS);
         await page.screenshot({
           path: join(folder, `${tourName}-${name}-${colorScheme}.png`),
