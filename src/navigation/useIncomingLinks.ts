@@ -32,14 +32,14 @@ export function useIncomingLinks(): void {
   });
 
   useEffect(() => {
-    const handleLink = async (url: string): Promise<void> => {
-      if (targetOfLink(url)) {
+    const handleLink = async (url: string | null): Promise<void> => {
+      if (url && targetOfLink(url)) {
         await clearSheets();
         openTarget(url);
       }
     };
     const stops = [links, reminders.taps].map(source => {
-      source.initial().then(url => url && handleLink(url));
+      source.initial().then(handleLink);
       return source.onIncoming(handleLink);
     });
     return () => stops.forEach(stop => stop());
