@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {DiaryScreen} from '../screens/diary/DiaryScreen';
 import {PlanScreen} from '../screens/plan/PlanScreen';
@@ -18,6 +19,8 @@ import {useIncomingLinks} from './useIncomingLinks';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const BAR_HEIGHT = 58;
+/** Any larger, and "Settings" no longer fits a fifth of the narrowest phone. */
+const LARGEST_LABEL_SCALE = 1.2;
 
 function withIcon(name: IconName): BottomTabNavigationOptions {
   return {
@@ -28,6 +31,10 @@ function withIcon(name: IconName): BottomTabNavigationOptions {
 export function TabNavigator(): ReactNode {
   const colors = useColors();
   const {bottom} = useSafeAreaInsets();
+  const labelScale = Math.min(
+    useWindowDimensions().fontScale,
+    LARGEST_LABEL_SCALE,
+  );
   useIncomingLinks();
 
   return (
@@ -38,10 +45,11 @@ export function TabNavigator(): ReactNode {
         tabBarActiveTintColor: colors.gold,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: {
           fontFamily: 'System',
-          fontSize: 11,
-          lineHeight: 14,
+          fontSize: 11 * labelScale,
+          lineHeight: 14 * labelScale,
           fontWeight: '700',
         },
         tabBarStyle: {height: BAR_HEIGHT + bottom},

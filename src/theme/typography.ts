@@ -9,6 +9,11 @@ export const FONTS = {
   serifItalic: 'DMSerifDisplay-Italic',
 } as const;
 
+/** The most that the phone's text size setting enlarges any text. */
+export const LARGEST_SCALE = 2;
+/** The most for text in a place that cannot grow with it: a bar, a grid or a picture. */
+export const TIGHT_SCALE = 1.3;
+
 export const typography = {
   tabTitle: {fontSize: 34, fontWeight: '900', letterSpacing: -0.8},
   figure: {fontSize: 28, fontWeight: '900', letterSpacing: -0.5},

@@ -1,12 +1,15 @@
+import {clamp} from 'es-toolkit/math';
 import type {ReactNode} from 'react';
-import {Text, type TextProps} from 'react-native';
+import {PixelRatio, Text, type TextProps} from 'react-native';
 import type {Tone} from '../theme/colors';
-import {typography, type TextVariant} from '../theme/typography';
+import {LARGEST_SCALE, typography, type TextVariant} from '../theme/typography';
 import {useColors} from '../theme/useTheme';
 
 interface Props extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
+  /** Like `numberOfLines`, but large text gets more lines, so that it loses no more words. */
+  usualLines?: number;
 }
 
 /** With large text on, small type doubles while titles, already large, stop at this size. */
@@ -15,14 +18,20 @@ const LARGEST_SIZE = 44;
 export function AppText({
   variant = 'body',
   tone = 'text',
+  usualLines,
   style,
   ...props
 }: Props): ReactNode {
   const color = useColors()[tone];
   const type = typography[variant];
+  const scale = clamp(PixelRatio.getFontScale(), 1, LARGEST_SCALE);
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(2, LARGEST_SIZE / type.fontSize)}
+      maxFontSizeMultiplier={Math.min(
+        LARGEST_SCALE,
+        LARGEST_SIZE / type.fontSize,
+      )}
+      numberOfLines={usualLines && Math.ceil(usualLines * scale)}
       style={[type, {color}, style]}
       {...props}
     />

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {HEADER_HEIGHT, space, TAP_SIZE} from '../theme/metrics';
+import {TIGHT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {RoundButton} from './RoundButton';
 
@@ -26,7 +27,8 @@ export function BarHeader({title, leave = 'back', children}: Props): ReactNode {
         <AppText
           role="heading"
           variant="barTitle"
-          numberOfLines={1}
+          maxFontSizeMultiplier={TIGHT_SCALE}
+          usualLines={1}
           style={styles.title}>
           {title}
         </AppText>

@@ -37,7 +37,7 @@ export function Chip({
         <AppText
           variant="label"
           tone={tone}
-          numberOfLines={1}
+          usualLines={1}
           style={styles.label}>
           {label}
         </AppText>
@@ -48,7 +48,7 @@ export function Chip({
 }
 
 const useStyles = themedStyles(colors => ({
-  target: {justifyContent: 'center', maxWidth: 280},
+  target: {justifyContent: 'center', maxWidth: 280, paddingVertical: 3},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -56,6 +56,7 @@ const useStyles = themedStyles(colors => ({
     gap: 6,
     minHeight: 38,
     paddingHorizontal: 13,
+    paddingVertical: 3,
     borderRadius: radius.chip,
     borderWidth: 1,
     borderColor: colors.border,
@@ -64,6 +65,7 @@ const useStyles = themedStyles(colors => ({
   // The heavier outline marks the choice for those who cannot tell the colours apart.
   selected: {
     paddingHorizontal: 12,
+    paddingVertical: 2,
     borderWidth: 2,
     borderColor: colors.accent,
     backgroundColor: colors.selectedFill,

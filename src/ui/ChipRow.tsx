@@ -15,11 +15,9 @@ export function ChipRow({
   wrapsEvenly = false,
   ...props
 }: Props): ReactNode {
-  if (wrapsEvenly) {
-    return <EvenRows style={styles.wrapped} {...props} />;
-  }
   if (!scrolls) {
-    return <View style={styles.wrapped} {...props} />;
+    const Rows = wrapsEvenly ? EvenRows : View;
+    return <Rows style={styles.wrapped} {...props} />;
   }
   return (
     <ScrollView
@@ -33,7 +31,12 @@ export function ChipRow({
 }
 
 const styles = StyleSheet.create({
-  wrapped: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 6},
+  wrapped: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    maxWidth: '100%',
+  },
   scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter},
   line: {flexDirection: 'row', gap: 6, paddingHorizontal: space.gutter},
 });

@@ -46,7 +46,7 @@ export function ItemCard({
     <>
       {picture}
       <View style={styles.words}>
-        <AppText variant="heading" numberOfLines={3}>
+        <AppText variant="heading" usualLines={3}>
           {title}
         </AppText>
         {lines.map(line => (

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
-import {radius} from '../theme/metrics';
+import {radius, space} from '../theme/metrics';
+import {TIGHT_SCALE} from '../theme/typography';
 import {themedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
@@ -31,6 +32,7 @@ export function Segments<Name extends string>({
           <AppText
             variant="label"
             tone={name === value ? 'accent' : 'secondary'}
+            maxFontSizeMultiplier={TIGHT_SCALE}
             numberOfLines={1}
             adjustsFontSizeToFit>
             {name}
@@ -51,6 +53,7 @@ const useStyles = themedStyles(colors => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: space.xs,
     borderRadius: radius.card,
   },
   chosen: {

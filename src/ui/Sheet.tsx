@@ -6,6 +6,7 @@ import Modal from 'react-native-modal';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, space} from '../theme/metrics';
+import {TIGHT_SCALE} from '../theme/typography';
 import {themedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {notePresented} from './presentedSheets';
@@ -88,6 +89,7 @@ export function Sheet({
             <AppText
               role="heading"
               variant="sheetTitle"
+              maxFontSizeMultiplier={TIGHT_SCALE}
               numberOfLines={3}
               style={styles.title}>
               {title}

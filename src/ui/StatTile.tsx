@@ -6,6 +6,7 @@ import {typography, type TextVariant} from '../theme/typography';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {keepFactsWhole} from './keepFactsWhole';
+import {useIsCramped} from './roomForText';
 
 export interface StatTileProps {
   label: string;
@@ -20,10 +21,11 @@ export interface StatTileProps {
 /** A heavy digit's width, as a share of its font size. */
 const DIGIT_WIDTH = 0.62;
 
-/** The largest type that keeps a value on one line of a half-width tile. */
-function useVariantThatFits(value: string): TextVariant {
+/** The largest type that keeps a value on one line of its tile. */
+function useVariantThatFits(value: string, columns: number): TextVariant {
   const {width, fontScale} = useWindowDimensions();
-  const tileWidth = (width - 2 * space.gutter - space.md) / 2;
+  const tileWidth =
+    (width - 2 * space.gutter - (columns - 1) * space.md) / columns;
   const room = tileWidth - space.card - space.sm;
   const largestSize = room / (value.length * DIGIT_WIDTH * fontScale);
   const largestFirst: TextVariant[] = ['figure', 'sheetTitle'];
@@ -42,12 +44,13 @@ export function StatTile({
   valueVariant,
   onPress,
 }: StatTileProps): ReactNode {
-  const variantThatFits = useVariantThatFits(value);
+  const isCramped = useIsCramped();
+  const variantThatFits = useVariantThatFits(value, isCramped ? 1 : 2);
   return (
     <Card
       aria-label={joinKnown([`${label}: ${value}`, detail, change], ', ')}
       onPress={onPress}
-      style={styles.tile}>
+      style={[styles.tile, isCramped && styles.wholeRow]}>
       <AppText variant="overline" tone="secondary">
         {label}
       </AppText>
@@ -89,5 +92,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingRight: space.sm,
   },
+  wholeRow: {flexBasis: '100%'},
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
 });

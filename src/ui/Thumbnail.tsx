@@ -7,7 +7,7 @@ import {radius} from '../theme/metrics';
 import {FONTS} from '../theme/typography';
 import {themedStyles} from '../theme/useTheme';
 import {PhotoImage} from './PhotoImage';
-import {useIsNarrow} from './useIsNarrow';
+import {useIsCramped, useIsNarrow} from './roomForText';
 
 interface Props {
   name: string;
@@ -15,11 +15,15 @@ interface Props {
   size?: number;
 }
 
-/** A photo, or else the name's initials under its stage lighting. */
+/** A photo, or else the name's initials under its stage lighting. Very large text takes its room. */
 export function Thumbnail({name, photoId, size}: Props): ReactNode {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const usualSize = useIsNarrow() ? 48 : 72;
   const side = size ?? usualSize;
+  if (isCramped) {
+    return null;
+  }
   return (
     <LinearGradient
       aria-hidden

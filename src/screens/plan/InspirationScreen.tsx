@@ -23,7 +23,7 @@ import {Notice} from '../../ui/Notice';
 import {Screen} from '../../ui/Screen';
 import {Segments} from '../../ui/Segments';
 import {Thumbnail} from '../../ui/Thumbnail';
-import {useIsNarrow} from '../../ui/useIsNarrow';
+import {useIsNarrow} from '../../ui/roomForText';
 import {ToggleIcon} from './components/ToggleIcon';
 
 const VIEWS = ['Venues', 'Festivals'] as const;

@@ -49,7 +49,7 @@ function ShowBanner({show}: {show: ComingShow}): ReactNode {
           <AppText variant="overline" tone="onButton">
             {overline}
           </AppText>
-          <AppText variant="sheetTitle" tone="onButton" numberOfLines={2}>
+          <AppText variant="sheetTitle" tone="onButton" usualLines={2}>
             {artist}
           </AppText>
           {details !== '' && (

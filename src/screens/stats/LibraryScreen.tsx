@@ -4,6 +4,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {BarHeader} from '../../ui/BarHeader';
 import {ChoiceChips} from '../../ui/ChoiceChips';
 import {Controls} from '../../ui/Controls';
+import {useIsCramped} from '../../ui/roomForText';
 import {RoundButton} from '../../ui/RoundButton';
 import {Screen} from '../../ui/Screen';
 import {LibraryList} from './components/LibraryList';
@@ -17,6 +18,7 @@ export function LibraryScreen({
   route,
 }: ScreenProps<'Library'>): ReactNode {
   const topic = route.params?.topic;
+  const isCramped = useIsCramped();
   const [kind, setKind] = useState<SubjectKind>(route.params?.kind ?? 'artist');
   return (
     <Screen>
@@ -34,6 +36,7 @@ export function LibraryScreen({
         <Controls>
           <ChoiceChips
             wrapsEvenly
+            scrolls={isCramped}
             label="List"
             choices={KINDS}
             value={kind}

@@ -42,7 +42,7 @@ export function SelectBox({
         <AppText
           variant={text ? 'strong' : 'body'}
           tone={text ? 'text' : 'secondary'}
-          numberOfLines={1}
+          usualLines={1}
           style={styles.value}>
           {text ?? 'Choose'}
         </AppText>

@@ -1,5 +1,6 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
+import {LARGEST_SCALE} from '../../theme/typography';
 import {useColors, useScheme} from '../../theme/useTheme';
 import {Icon, type IconName} from '../Icon';
 import {useBoxStyles} from './useBoxStyles';
@@ -44,7 +45,7 @@ export function TextBox({
         // One-line fields hold names, which autocorrect would spoil.
         autoCorrect={Boolean(input.multiline)}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={LARGEST_SCALE}
         placeholderTextColor={colors.secondary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -13,7 +13,7 @@ export const useBoxStyles = themedStyles(colors => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  padded: {gap: space.sm, paddingHorizontal: space.card},
+  padded: {gap: space.sm, paddingHorizontal: space.card, paddingVertical: 14},
   focused: {borderColor: colors.accent},
   invalid: {borderColor: colors.warning},
   icon: {marginLeft: space.card, marginRight: -space.sm},

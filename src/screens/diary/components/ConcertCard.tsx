@@ -58,7 +58,7 @@ export function ConcertCard({
       <Thumbnail name={artist} photoId={concert.coverPhotoId} />
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <AppText variant="heading" numberOfLines={2} style={styles.artist}>
+          <AppText variant="heading" usualLines={2} style={styles.artist}>
             {artist}
           </AppText>
           <AppText variant="caption" tone="secondary">
@@ -71,7 +71,7 @@ export function ConcertCard({
             <AppText
               variant="caption"
               tone="secondary"
-              numberOfLines={1}
+              usualLines={1}
               style={styles.stretch}>
               {place}
             </AppText>

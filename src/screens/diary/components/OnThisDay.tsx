@@ -67,7 +67,7 @@ function MemoryCard({yearsAgo, show, otherShows}: Memory): ReactNode {
         <AppText variant="overline" tone="accent">
           {when}
         </AppText>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" usualLines={2}>
           {what}
         </AppText>
       </View>

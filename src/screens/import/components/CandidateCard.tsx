@@ -8,6 +8,7 @@ import {Card} from '../../../ui/Card';
 import {Chip} from '../../../ui/Chip';
 import {ChoiceChips, type Choice} from '../../../ui/ChoiceChips';
 import {ListRow} from '../../../ui/ListRow';
+import {useIsCramped} from '../../../ui/roomForText';
 import {FoundShowSummary} from './FoundShowSummary';
 
 interface Props {
@@ -37,6 +38,7 @@ export function CandidateCard({
   onDecide,
   onFinish,
 }: Props): ReactNode {
+  const isCramped = useIsCramped();
   const {show, group, reason, rows, canSave} = candidate;
   const origin =
     rows &&
@@ -69,8 +71,8 @@ export function CandidateCard({
         <AppText
           variant="caption"
           tone={group === 'needsLook' ? 'warning' : 'secondary'}
-          numberOfLines={5}
-          style={styles.reason}>
+          usualLines={5}
+          style={[styles.reason, isCramped && styles.wholeLine]}>
           {joinKnown([origin, reason])}
         </AppText>
         {canSave ? (
@@ -105,4 +107,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
   },
   reason: {flexGrow: 1, flexBasis: 100, paddingVertical: space.sm},
+  wholeLine: {flexBasis: '100%'},
 });

@@ -1,11 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {COLUMNS, type Column} from '../../../importing/history/columns';
-import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';
 import {Chip} from '../../../ui/Chip';
 import {ChoiceChips, type Choice} from '../../../ui/ChoiceChips';
 import {Sheet} from '../../../ui/Sheet';
+import {SplitRow} from '../../../ui/SplitRow';
 import {useSheet} from '../../../ui/useSheet';
 
 interface Props {
@@ -40,23 +40,24 @@ export function ColumnRow({
 
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.words}>
-          <AppText variant="strong" numberOfLines={2}>
-            {heading}
-          </AppText>
-          <AppText variant="secondary" tone="secondary" numberOfLines={1}>
-            {example ?? 'Empty'}
-          </AppText>
-        </View>
-        <Chip
-          aria-label={`${heading}: ${label}`}
-          label={label}
-          trailingIcon="chevron-down"
-          isSelected={column !== null}
-          onPress={sheet.open}
-        />
-      </View>
+      <SplitRow
+        style={styles.row}
+        end={
+          <Chip
+            aria-label={`${heading}: ${label}`}
+            label={label}
+            trailingIcon="chevron-down"
+            isSelected={column !== null}
+            onPress={sheet.open}
+          />
+        }>
+        <AppText variant="strong" usualLines={2}>
+          {heading}
+        </AppText>
+        <AppText variant="secondary" tone="secondary" usualLines={1}>
+          {example ?? 'Empty'}
+        </AppText>
+      </SplitRow>
       <Sheet {...sheet.props} title={`What is in “${heading}”?`}>
         <ChoiceChips
           label={heading}
@@ -70,11 +71,5 @@ export function ColumnRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: 6,
-  },
-  words: {flex: 1},
+  row: {paddingVertical: 6},
 });

@@ -30,7 +30,7 @@ export function FoundShowSummary({
         <AppText
           variant="heading"
           tone={isPassedOver ? 'secondary' : 'text'}
-          numberOfLines={2}>
+          usualLines={2}>
           {show.artist ?? 'No artist'}
         </AppText>
         <Fact
@@ -83,7 +83,7 @@ function Fact({icon, text}: {icon: IconName; text: string}): ReactNode {
       <AppText
         variant="caption"
         tone="secondary"
-        numberOfLines={2}
+        usualLines={2}
         style={styles.factText}>
         {keepFactsWhole(text)}
       </AppText>

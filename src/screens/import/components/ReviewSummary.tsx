@@ -16,7 +16,7 @@ export function ReviewSummary({
 
   return (
     <>
-      <AppText variant="secondary" tone="secondary" numberOfLines={2}>
+      <AppText variant="secondary" tone="secondary">
         {candidates[0]?.rows
           ? `${format.count(candidates.length + joinedCount, 'row')} from ${name}`
           : `${name}: ${listed} found`}

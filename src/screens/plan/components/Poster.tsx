@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {joinKnown} from '../../../domain/words';
 import {PALETTES, stageLightsFor} from '../../../theme/colors';
 import {radius, space} from '../../../theme/metrics';
+import {TIGHT_SCALE} from '../../../theme/typography';
 import {AppText} from '../../../ui/AppText';
 import {Icon, type IconName} from '../../../ui/Icon';
 import {PhotoImage} from '../../../ui/PhotoImage';
@@ -37,6 +38,10 @@ export function Poster({
   isNarrow,
   onPress,
 }: Props): ReactNode {
+  const lettering = {
+    tone: 'onButton',
+    ...(isNarrow && {maxFontSizeMultiplier: TIGHT_SCALE}),
+  } as const;
   return (
     <Touchable
       aria-label={joinKnown(
@@ -53,18 +58,18 @@ export function Poster({
       <LinearGradient colors={SHADE} style={StyleSheet.absoluteFill} />
       <View style={styles.overline}>
         {icon && <Icon name={icon} size={14} tone="onButton" />}
-        <AppText variant="overline" tone="onButton">
+        <AppText variant="overline" {...lettering}>
           {overline}
         </AppText>
       </View>
       <AppText
         variant={isNarrow ? 'barTitle' : 'figure'}
-        tone="onButton"
-        numberOfLines={isNarrow ? 4 : 2}>
+        {...lettering}
+        usualLines={isNarrow ? 4 : 2}>
         {title}
       </AppText>
       {compact(lines).map(line => (
-        <AppText key={line} variant="caption" tone="onButton" numberOfLines={2}>
+        <AppText key={line} variant="caption" {...lettering} usualLines={2}>
           {line}
         </AppText>
       ))}

@@ -6,6 +6,7 @@ import {WIDGET_NAMES, type WidgetFace} from '../../../services/reminders';
 import {useGetWidgetsQuery} from '../../../state/remindersApi';
 import {stageLightsFor} from '../../../theme/colors';
 import {space} from '../../../theme/metrics';
+import {TIGHT_SCALE} from '../../../theme/typography';
 import {WIDGET_LIGHT, widgetStyles} from '../../../theme/widgets';
 import {Loaded} from '../../../ui/Loaded';
 import {useMinute} from '../useMinute';
@@ -33,13 +34,23 @@ function Preview({overline, headline, title, detail}: WidgetFace): ReactNode {
       colors={stageLightsFor(title)}
       {...WIDGET_LIGHT}
       style={[widgetStyles.frame, styles.widget]}>
-      <Text style={widgetStyles.overline}>{overline.toUpperCase()}</Text>
+      <Text maxFontSizeMultiplier={TIGHT_SCALE} style={widgetStyles.overline}>
+        {overline.toUpperCase()}
+      </Text>
       <View style={styles.words}>
-        <Text style={widgetStyles.headline}>{headline}</Text>
-        <Text numberOfLines={2} style={widgetStyles.title}>
+        <Text maxFontSizeMultiplier={TIGHT_SCALE} style={widgetStyles.headline}>
+          {headline}
+        </Text>
+        <Text
+          maxFontSizeMultiplier={TIGHT_SCALE}
+          numberOfLines={2}
+          style={widgetStyles.title}>
           {title}
         </Text>
-        <Text numberOfLines={1} style={widgetStyles.detail}>
+        <Text
+          maxFontSizeMultiplier={TIGHT_SCALE}
+          numberOfLines={1}
+          style={widgetStyles.detail}>
           {detail}
         </Text>
       </View>

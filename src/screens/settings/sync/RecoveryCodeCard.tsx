@@ -9,14 +9,14 @@ import {AppText} from '../../../ui/AppText';
 import {Button} from '../../../ui/Button';
 import {Card} from '../../../ui/Card';
 import {Notice} from '../../../ui/Notice';
-
-const GROUPS_PER_LINE = 4;
+import {useIsNarrow} from '../../../ui/roomForText';
 
 export function RecoveryCodeCard({code}: {code: string}): ReactNode {
   const {shell} = useServices();
   const [saveCode, saving] = useSaveRecoveryCodeMutation();
   const [copying, setCopying] = useState<'done' | 'failed'>();
-  const lines = chunk(code.split('-'), GROUPS_PER_LINE).map(groups =>
+  const groupsPerLine = useIsNarrow() ? 2 : 4;
+  const lines = chunk(code.split('-'), groupsPerLine).map(groups =>
     groups.join(' '),
   );
 

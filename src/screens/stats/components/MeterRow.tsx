@@ -4,6 +4,7 @@ import {joinKnown} from '../../../domain/words';
 import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';
 import {Meter} from '../../../ui/charts/Meter';
+import {SplitRow} from '../../../ui/SplitRow';
 import {Touchable} from '../../../ui/Touchable';
 
 interface Props {
@@ -36,8 +37,14 @@ export function MeterRow({
         </AppText>
       )}
       <View style={styles.body}>
-        <View style={styles.line}>
-          <AppText variant="strong" numberOfLines={2} style={styles.name}>
+        <SplitRow
+          style={styles.line}
+          end={
+            <AppText variant="caption" tone="secondary">
+              {figure}
+            </AppText>
+          }>
+          <AppText variant="strong" usualLines={2}>
             {name}
             {detail ? (
               <AppText
@@ -45,10 +52,7 @@ export function MeterRow({
                 tone="secondary">{`  ${detail}`}</AppText>
             ) : null}
           </AppText>
-          <AppText variant="caption" tone="secondary">
-            {figure}
-          </AppText>
-        </View>
+        </SplitRow>
         <Meter share={share} color={color} />
       </View>
     </Touchable>
@@ -64,6 +68,5 @@ const styles = StyleSheet.create({
   },
   place: {minWidth: 14},
   body: {flex: 1, gap: 6},
-  line: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm},
-  name: {flex: 1},
+  line: {alignItems: 'baseline'},
 });

@@ -1,9 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {joinKnown} from '../../../domain/words';
 import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';
 import {keepFactsWhole} from '../../../ui/keepFactsWhole';
+import {SplitRow} from '../../../ui/SplitRow';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {Touchable} from '../../../ui/Touchable';
 
@@ -30,19 +31,22 @@ export function NameRow({
       onPress={onPress}
       style={styles.row}>
       {picture ?? <Thumbnail name={name} size={44} />}
-      <View style={styles.words}>
-        <AppText variant="strong" numberOfLines={2}>
+      <SplitRow
+        style={styles.words}
+        end={
+          <AppText variant="label" tone="secondary">
+            {figure}
+          </AppText>
+        }>
+        <AppText variant="strong" usualLines={2}>
           {name}
         </AppText>
         {detail ? (
-          <AppText variant="caption" tone="secondary" numberOfLines={2}>
+          <AppText variant="caption" tone="secondary" usualLines={2}>
             {keepFactsWhole(detail)}
           </AppText>
         ) : null}
-      </View>
-      <AppText variant="label" tone="secondary">
-        {figure}
-      </AppText>
+      </SplitRow>
     </Touchable>
   );
 }
@@ -54,5 +58,5 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  words: {flex: 1, gap: 2},
+  words: {flex: 1},
 });

@@ -6,6 +6,7 @@ import {songIdOf} from '../../../../domain/ids';
 import {joinKnown, ordinal} from '../../../../domain/words';
 import {space} from '../../../../theme/metrics';
 import {AppText} from '../../../../ui/AppText';
+import {SplitRow} from '../../../../ui/SplitRow';
 import {Tag} from '../../../../ui/Tag';
 import {Touchable} from '../../../../ui/Touchable';
 
@@ -31,13 +32,18 @@ export function SongLine({song, artistId, number, hearing}: Props): ReactNode {
       <AppText variant="caption" tone="secondary" style={styles.number}>
         {number}
       </AppText>
-      <AppText variant="strong" style={styles.title}>
-        {song.title}
-      </AppText>
-      <View style={styles.tags}>
-        {song.isCover && <Tag label="Cover" />}
-        {time && <Tag label={time} tone={isFirst ? 'accent' : 'secondary'} />}
-      </View>
+      <SplitRow
+        style={styles.title}
+        end={
+          <View style={styles.tags}>
+            {song.isCover && <Tag label="Cover" />}
+            {time && (
+              <Tag label={time} tone={isFirst ? 'accent' : 'secondary'} />
+            )}
+          </View>
+        }>
+        <AppText variant="strong">{song.title}</AppText>
+      </SplitRow>
     </Touchable>
   );
 }
@@ -56,6 +62,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: space.xs,
-    maxWidth: '50%',
+    maxWidth: '65%',
   },
 });

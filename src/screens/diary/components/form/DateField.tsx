@@ -49,7 +49,7 @@ export function DateField(): ReactNode {
 
   return (
     <Field label="Date" error={fieldState.error?.message}>
-      <ChipRow role="radiogroup" aria-label="Date">
+      <ChipRow wrapsEvenly role="radiogroup" aria-label="Date">
         <Chip
           role="radio"
           label="Tonight"

@@ -42,5 +42,6 @@ export function PriceField(): ReactNode {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: space.sm},
   amount: {flex: 3},
-  currency: {flex: 2},
+  // Wide enough for three capitals at the largest text size.
+  currency: {flex: 2, minWidth: 140},
 });

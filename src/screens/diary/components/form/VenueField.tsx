@@ -19,6 +19,7 @@ import {Field} from '../../../../ui/form/Field';
 import {firstMessage} from '../../../../ui/form/firstMessage';
 import {Suggestions} from '../../../../ui/form/Suggestions';
 import {TextBox} from '../../../../ui/form/TextBox';
+import {useIsCramped} from '../../../../ui/roomForText';
 import {Touchable} from '../../../../ui/Touchable';
 import {useConcertForm} from './concertFormValues';
 import {useHandedBack} from './useHandedBack';
@@ -26,6 +27,7 @@ import {useVenueSuggestions} from './useVenueSuggestions';
 
 export function VenueField(): ReactNode {
   const navigation = useNavigation();
+  const isCramped = useIsCramped();
   const {control, getValues, setValue} = useConcertForm();
   const {field, fieldState} = useController({control, name: 'venue'});
   const {value: venue, onChange} = field;
@@ -73,6 +75,17 @@ export function VenueField(): ReactNode {
     venue && hasDetails(venue)
       ? joinKnown([venue.city, TIER_LABELS[tierOf(venue)]])
       : 'Add city';
+  const detailsLink = venue && (
+    <Touchable
+      aria-label={`Details: ${details}`}
+      onPress={() => navigation.navigate('DraftVenue', {venue})}
+      style={[styles.details, !isCramped && styles.inBox]}>
+      <AppText variant="caption" tone="accent" usualLines={1}>
+        {details}
+      </AppText>
+    </Touchable>
+  );
+
   return (
     <Field label="Venue" error={firstMessage(fieldState.error)}>
       <TextBox
@@ -84,19 +97,9 @@ export function VenueField(): ReactNode {
         value={typed}
         onChangeText={handleType}
         isInvalid={fieldState.invalid}
-        trailing={
-          venue && (
-            <Touchable
-              aria-label={`Details: ${details}`}
-              onPress={() => navigation.navigate('DraftVenue', {venue})}
-              style={styles.details}>
-              <AppText variant="caption" tone="accent" numberOfLines={1}>
-                {details}
-              </AppText>
-            </Touchable>
-          )
-        }
+        trailing={!isCramped && detailsLink}
       />
+      {isCramped && detailsLink}
       {venue && (
         <Suggestions<VenueDraft>
           items={suggested.filter(other => other.id !== venueIdOf(venue))}
@@ -109,9 +112,6 @@ export function VenueField(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  details: {
-    justifyContent: 'center',
-    maxWidth: '48%',
-    paddingRight: space.card,
-  },
+  details: {justifyContent: 'center'},
+  inBox: {maxWidth: '48%', paddingRight: space.card},
 });

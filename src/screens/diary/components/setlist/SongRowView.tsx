@@ -3,7 +3,7 @@ import {TextInput, View} from 'react-native';
 import type {SetlistSong} from '../../../../domain/concert';
 import {joinKnown} from '../../../../domain/words';
 import {radius, space, TAP_SIZE} from '../../../../theme/metrics';
-import {typography} from '../../../../theme/typography';
+import {LARGEST_SCALE, typography} from '../../../../theme/typography';
 import {themedStyles} from '../../../../theme/useTheme';
 import {AppText} from '../../../../ui/AppText';
 import {IconButton} from '../../../../ui/IconButton';
@@ -39,6 +39,7 @@ export function SongRowView({
       </AppText>
       <View style={styles.words}>
         <TextInput
+          maxFontSizeMultiplier={LARGEST_SCALE}
           aria-label={`Song ${number}`}
           autoCorrect={false}
           value={song.title}

@@ -90,7 +90,7 @@ export function Duel({
           Swipe towards your pick, or tap it
         </AppText>
       </ScrollView>
-      <PinnedBar>
+      <PinnedBar hasEdge>
         <Notice message={(recording.error ?? undoing.error)?.message} />
         <View style={styles.buttons}>
           <View style={styles.half}>

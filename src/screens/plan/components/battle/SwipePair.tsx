@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {clamp, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -21,12 +21,14 @@ interface Props {
 }
 
 const SWIPE_DISTANCE = 90;
+const TALLEST = 380;
 const SLACK = 12;
 /** A flick counts as far as it would coast in this long. */
 const COAST_SECONDS = 0.08;
 
 export function SwipePair({left, right, ratings, onChoose}: Props): ReactNode {
   const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
   const lean = useSharedValue(0);
   const handleChoose = (side: Side): void =>
     side < 0 ? onChoose(left, right) : onChoose(right, left);
@@ -63,7 +65,9 @@ export function SwipePair({left, right, ratings, onChoose}: Props): ReactNode {
   );
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <View collapsable={false} style={styles.pair}>
+      <View
+        collapsable={false}
+        style={[styles.pair, {maxHeight: TALLEST * fontScale}]}>
         {card(left, -1)}
         {card(right, 1)}
         <View aria-hidden style={styles.middle}>
@@ -79,7 +83,7 @@ export function SwipePair({left, right, ratings, onChoose}: Props): ReactNode {
 }
 
 const useStyles = themedStyles(colors => ({
-  pair: {flexGrow: 1, flexDirection: 'row', gap: space.sm, maxHeight: 380},
+  pair: {flexGrow: 1, flexDirection: 'row', gap: space.sm},
   middle: {
     position: 'absolute',
     inset: 0,

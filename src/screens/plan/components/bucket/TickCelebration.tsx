@@ -54,7 +54,7 @@ function Banner({ticks}: {ticks: FreshTick[]}): ReactNode {
         <AppText variant="overline" tone="success">
           {headline}
         </AppText>
-        <AppText variant="heading" numberOfLines={2}>
+        <AppText variant="heading" usualLines={2}>
           {names}
         </AppText>
       </View>

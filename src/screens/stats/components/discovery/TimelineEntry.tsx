@@ -40,7 +40,7 @@ export function TimelineEntry({discovery, previous}: Props): ReactNode {
             style={styles.artist}>
             <Thumbnail name={name} size={44} />
             <View style={styles.words}>
-              <AppText variant="barTitle" numberOfLines={2}>
+              <AppText variant="barTitle" usualLines={2}>
                 {name}
               </AppText>
               {isGraduated && (

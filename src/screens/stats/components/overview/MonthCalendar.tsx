@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {shiftDay} from '../../../../domain/dates';
 import {calendarOf} from '../../../../domain/period';
 import {TAP_SIZE} from '../../../../theme/metrics';
+import {TIGHT_SCALE} from '../../../../theme/typography';
 import {themedStyles} from '../../../../theme/useTheme';
 import {AppText} from '../../../../ui/AppText';
 import {Touchable} from '../../../../ui/Touchable';
@@ -23,6 +24,7 @@ export function MonthCalendar({period, counts}: PeriodChartProps): ReactNode {
           key={offset}
           aria-hidden
           variant="tag"
+          maxFontSizeMultiplier={TIGHT_SCALE}
           tone="secondary"
           numberOfLines={1}
           style={styles.weekday}>
@@ -33,11 +35,17 @@ export function MonthCalendar({period, counts}: PeriodChartProps): ReactNode {
         const link = day && counts[day] ? linkTo(day) : null;
         const square = day && (
           <View style={[styles.square, link && styles.lit]}>
-            <AppText variant="label" tone={link ? 'onButton' : 'secondary'}>
+            <AppText
+              variant="label"
+              maxFontSizeMultiplier={TIGHT_SCALE}
+              tone={link ? 'onButton' : 'secondary'}>
               {Number(day.slice(-2))}
             </AppText>
             {link && link.shows > 1 && (
-              <AppText variant="tag" tone="onButton">
+              <AppText
+                variant="tag"
+                maxFontSizeMultiplier={TIGHT_SCALE}
+                tone="onButton">
                 ×{link.shows}
               </AppText>
             )}

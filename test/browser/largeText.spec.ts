@@ -1,0 +1,78 @@
+import type {Locator} from '@playwright/test';
+import {pickFile} from '../../dev/scripts/importSteps';
+import {expect, test} from './fixtures';
+
+test.use({viewport: {width: 360, height: 780}});
+test.beforeEach(({app}) => app.enlargeText(2));
+
+const isCutOff = (text: Locator) =>
+  text.evaluate(
+    ({scrollWidth, clientWidth, scrollHeight, clientHeight}) =>
+      scrollWidth > clientWidth || scrollHeight > clientHeight,
+  );
+
+const lineCount = (text: Locator) =>
+  text.evaluate(element => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return new Set([...range.getClientRects()].map(({top}) => top)).size;
+  });
+
+test('small type doubles while a title stops at its cap', async ({app}) => {
+  await app.open();
+
+  await expect(app.page.getByText('Add a show')).toHaveCSS('font-size', '32px');
+  await expect(app.heading('Diary')).toHaveCSS('font-size', '44px');
+});
+
+test('the longest tab name is whole', async ({app}) => {
+  await app.open();
+
+  expect(await isCutOff(app.page.getByText('Settings'))).toBe(false);
+});
+
+test('a screen’s title is whole', async ({app}) => {
+  await app.open();
+  await app.openTab('Settings');
+
+  await app.tap(/^Back up and export/);
+
+  expect(await isCutOff(app.heading('Back up and export'))).toBe(false);
+});
+
+test('a show’s card has its whole venue and city', async ({app}) => {
+  await app.open('/?sample');
+
+  const place = app.page.getByText('Brixton Academy · London').first();
+
+  expect(await isCutOff(place)).toBe(false);
+});
+
+test('an amount of money stays on one line', async ({app}) => {
+  await app.open('/?sample');
+  await app.openTab('Stats');
+  await app.tap('Library');
+
+  await app.tap(/^Wolf Alice/);
+
+  expect(await lineCount(app.button(/^Spent/).getByText(/^£/))).toBe(1);
+});
+
+test('every choice for a duplicate stays on screen', async ({app}) => {
+  await app.open();
+  await app.tap('Import');
+  const csv = 'Date,Band\n2018-11-23,Low';
+  await pickFile(app, /^Spreadsheet/, 'gigs.csv', csv);
+  await app.tap(/^Preview/);
+  await app.tap('Import 1 show');
+  await app.choose('Fan');
+  await app.tap('Save to my diary');
+  await app.tap('Import more');
+
+  await pickFile(app, /^Spreadsheet/, 'gigs.csv', csv);
+  await app.tap(/^Preview/);
+
+  await expect(app.page.getByRole('radiogroup', {name: 'Low'})).toBeInViewport({
+    ratio: 1,
+  });
+});
