@@ -110,3 +110,10 @@ body,
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* On a phone, text in a row gives way only if its style says so. A browser's always does, which would hide an overflow. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

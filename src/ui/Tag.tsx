@@ -17,7 +17,7 @@ export function Tag({label, tone = 'secondary', icon}: Props): ReactNode {
   return (
     <View style={[styles.tag, tone === 'accent' && styles.accent]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
-      <AppText variant="tag" tone={tone}>
+      <AppText variant="tag" tone={tone} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -29,12 +29,14 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
+    maxWidth: '100%',
     paddingHorizontal: 9,
     paddingVertical: space.xs,
     borderRadius: radius.chip,
     borderWidth: 1,
     borderColor: colors.border,
   },
+  label: {flexShrink: 1},
   accent: {
     borderColor: colors.selectedBorder,
     backgroundColor: colors.selectedFill,

@@ -13,10 +13,11 @@ interface Props {
   name: string;
   photoId?: string | null;
   size?: number;
+  isFaded?: boolean;
 }
 
 /** A photo, or else the name's initials under its stage lighting. Very large text takes its room. */
-export function Thumbnail({name, photoId, size}: Props): ReactNode {
+export function Thumbnail({name, photoId, size, isFaded}: Props): ReactNode {
   const styles = useStyles();
   const isCramped = useIsCramped();
   const usualSize = useIsNarrow() ? 48 : 72;
@@ -30,7 +31,11 @@ export function Thumbnail({name, photoId, size}: Props): ReactNode {
       colors={stageLightsFor(name)}
       start={{x: 0, y: 0}}
       end={{x: 1, y: 1}}
-      style={[styles.tile, {width: side, height: side}]}>
+      style={[
+        styles.tile,
+        isFaded && styles.faded,
+        {width: side, height: side},
+      ]}>
       {photoId ? (
         <PhotoImage photoId={photoId} size="small" />
       ) : (
@@ -51,5 +56,6 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
     borderRadius: radius.thumbnail,
   },
+  faded: {opacity: 0.35},
   initials: {fontFamily: FONTS.poster, color: colors.onButton},
 }));

@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   artist: {flexGrow: 1, flexShrink: 1},
-  placeLine: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  placeLine: {flexDirection: 'row', alignItems: 'baseline', gap: space.xs},
   stretch: {flex: 1},
   tags: {
     flexDirection: 'row',

@@ -23,9 +23,7 @@ export function FoundShowSummary({
   const extras = extrasOf(show, format);
   return (
     <View accessible style={styles.summary}>
-      <View style={isPassedOver && styles.faded}>
-        <Thumbnail name={show.artist ?? '?'} size={56} />
-      </View>
+      <Thumbnail name={show.artist ?? '?'} size={56} isFaded={isPassedOver} />
       <View style={styles.words}>
         <AppText
           variant="heading"
@@ -98,7 +96,6 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: space.xs,
   },
-  faded: {opacity: 0.35},
   words: {flex: 1, gap: 3},
   fact: {flexDirection: 'row', alignItems: 'baseline', gap: space.xs},
   factText: {flex: 1},

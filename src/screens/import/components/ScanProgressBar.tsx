@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
   progress: {gap: space.sm, paddingBottom: space.xs},
   words: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
   },

@@ -58,7 +58,7 @@ export function Poster({
       <LinearGradient colors={SHADE} style={StyleSheet.absoluteFill} />
       <View style={styles.overline}>
         {icon && <Icon name={icon} size={14} tone="onButton" />}
-        <AppText variant="overline" {...lettering}>
+        <AppText variant="overline" {...lettering} style={styles.overlineWords}>
           {overline}
         </AppText>
       </View>
@@ -90,4 +90,5 @@ const styles = StyleSheet.create({
   },
   narrow: {flex: 1, padding: space.md},
   overline: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  overlineWords: {flexShrink: 1},
 });

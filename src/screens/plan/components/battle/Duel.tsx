@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     gap: space.card,
     paddingHorizontal: space.gutter,
     paddingTop: space.xs,
+    paddingBottom: space.sm,
   },
   centred: {textAlign: 'center'},
   buttons: {flexDirection: 'row', gap: space.sm},

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../../../theme/metrics';
+import {TIGHT_SCALE} from '../../../../theme/typography';
 import {AppText} from '../../../../ui/AppText';
 import {Card} from '../../../../ui/Card';
 import {IconTile} from '../../../../ui/IconTile';
@@ -18,7 +19,10 @@ export function PoolTiles(): ReactNode {
           onPress={() => navigation.navigate('Battle', {pool})}
           style={styles.tile}>
           <IconTile name={POOLS[pool].icon} />
-          <AppText variant="caption" style={styles.title}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={TIGHT_SCALE}
+            style={styles.title}>
             {POOLS[pool].title}
           </AppText>
         </Card>
