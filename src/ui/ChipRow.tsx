@@ -6,7 +6,7 @@ import {EvenRows} from './EvenRows';
 interface Props extends Pick<ViewProps, 'aria-label' | 'children' | 'role'> {
   /** Keeps to one line, which runs out into the page's gutters, instead of wrapping. */
   scrolls?: boolean;
-  /** For a handful of chips: see `EvenRows`. */
+  /** For a handful of chips that do not scroll: see `EvenRows`. */
   wrapsEvenly?: boolean;
 }
 

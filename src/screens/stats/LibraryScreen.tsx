@@ -4,7 +4,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {BarHeader} from '../../ui/BarHeader';
 import {ChoiceChips} from '../../ui/ChoiceChips';
 import {Controls} from '../../ui/Controls';
-import {useIsCramped} from '../../ui/roomForText';
+import {useIsCramped, useIsNarrow} from '../../ui/roomForText';
 import {RoundButton} from '../../ui/RoundButton';
 import {Screen} from '../../ui/Screen';
 import {LibraryList} from './components/LibraryList';
@@ -18,7 +18,10 @@ export function LibraryScreen({
   route,
 }: ScreenProps<'Library'>): ReactNode {
   const topic = route.params?.topic;
+  const isNarrow = useIsNarrow();
   const isCramped = useIsCramped();
+  // One line hides the last chip on a narrow phone, but with very large text wrapped chips crowd out the list.
+  const wrapsChips = isNarrow && !isCramped;
   const [kind, setKind] = useState<SubjectKind>(route.params?.kind ?? 'artist');
   return (
     <Screen>
@@ -36,7 +39,7 @@ export function LibraryScreen({
         <Controls>
           <ChoiceChips
             wrapsEvenly
-            scrolls={isCramped}
+            scrolls={!wrapsChips}
             label="List"
             choices={KINDS}
             value={kind}

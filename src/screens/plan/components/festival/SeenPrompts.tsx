@@ -40,7 +40,6 @@ export function SeenPrompts(): ReactNode {
         <AppText tone="secondary">{wording}</AppText>
         {needsDay ? (
           <ChoiceChips
-            wrapsEvenly
             label={wording}
             choices={days}
             value={undefined}
@@ -48,6 +47,7 @@ export function SeenPrompts(): ReactNode {
           />
         ) : (
           <ChoiceChips
+            wrapsEvenly
             label={wording}
             choices={FAMILIARITY_CHOICES}
             value={undefined}
