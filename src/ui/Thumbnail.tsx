@@ -7,26 +7,35 @@ import {radius} from '../theme/metrics';
 import {FONTS} from '../theme/typography';
 import {themedStyles} from '../theme/useTheme';
 import {PhotoImage} from './PhotoImage';
-import {useIsNarrow} from './useIsNarrow';
+import {useIsCramped, useIsNarrow} from './roomForText';
 
 interface Props {
   name: string;
   photoId?: string | null;
   size?: number;
+  isFaded?: boolean;
 }
 
-/** A photo, or else the name's initials under its stage lighting. */
-export function Thumbnail({name, photoId, size}: Props): ReactNode {
+/** A photo, or else the name's initials under its stage lighting. Very large text takes its room. */
+export function Thumbnail({name, photoId, size, isFaded}: Props): ReactNode {
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const usualSize = useIsNarrow() ? 48 : 72;
   const side = size ?? usualSize;
+  if (isCramped) {
+    return null;
+  }
   return (
     <LinearGradient
       aria-hidden
       colors={stageLightsFor(name)}
       start={{x: 0, y: 0}}
       end={{x: 1, y: 1}}
-      style={[styles.tile, {width: side, height: side}]}>
+      style={[
+        styles.tile,
+        isFaded && styles.faded,
+        {width: side, height: side},
+      ]}>
       {photoId ? (
         <PhotoImage photoId={photoId} size="small" />
       ) : (
@@ -47,5 +56,6 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
     borderRadius: radius.thumbnail,
   },
+  faded: {opacity: 0.35},
   initials: {fontFamily: FONTS.poster, color: colors.onButton},
 }));

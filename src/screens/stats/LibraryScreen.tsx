@@ -4,6 +4,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {BarHeader} from '../../ui/BarHeader';
 import {ChoiceChips} from '../../ui/ChoiceChips';
 import {Controls} from '../../ui/Controls';
+import {useIsCramped, useIsNarrow} from '../../ui/roomForText';
 import {RoundButton} from '../../ui/RoundButton';
 import {Screen} from '../../ui/Screen';
 import {LibraryList} from './components/LibraryList';
@@ -17,6 +18,10 @@ export function LibraryScreen({
   route,
 }: ScreenProps<'Library'>): ReactNode {
   const topic = route.params?.topic;
+  const isNarrow = useIsNarrow();
+  const isCramped = useIsCramped();
+  // One line hides the last chip on a narrow phone, but with very large text wrapped chips crowd out the list.
+  const wrapsChips = isNarrow && !isCramped;
   const [kind, setKind] = useState<SubjectKind>(route.params?.kind ?? 'artist');
   return (
     <Screen>
@@ -33,7 +38,8 @@ export function LibraryScreen({
       {!topic && (
         <Controls>
           <ChoiceChips
-            scrolls
+            wrapsEvenly
+            scrolls={!wrapsChips}
             label="List"
             choices={KINDS}
             value={kind}

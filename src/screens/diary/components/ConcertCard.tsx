@@ -58,7 +58,7 @@ export function ConcertCard({
       <Thumbnail name={artist} photoId={concert.coverPhotoId} />
       <View style={styles.words}>
         <View style={styles.titleLine}>
-          <AppText variant="heading" numberOfLines={2} style={styles.artist}>
+          <AppText variant="heading" usualLines={2} style={styles.artist}>
             {artist}
           </AppText>
           <AppText variant="caption" tone="secondary">
@@ -71,7 +71,7 @@ export function ConcertCard({
             <AppText
               variant="caption"
               tone="secondary"
-              numberOfLines={1}
+              usualLines={1}
               style={styles.stretch}>
               {place}
             </AppText>
@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   artist: {flexGrow: 1, flexShrink: 1},
-  placeLine: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  placeLine: {flexDirection: 'row', alignItems: 'baseline', gap: space.xs},
   stretch: {flex: 1},
   tags: {
     flexDirection: 'row',

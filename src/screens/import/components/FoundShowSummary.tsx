@@ -7,6 +7,7 @@ import type {FoundShow} from '../../../importing/found';
 import {space} from '../../../theme/metrics';
 import {AppText} from '../../../ui/AppText';
 import {Icon, type IconName} from '../../../ui/Icon';
+import {keepFactsWhole} from '../../../ui/keepFactsWhole';
 import {Thumbnail} from '../../../ui/Thumbnail';
 import {ticketPrice} from '../../../ui/ticketPrice';
 import {useFormat} from '../../../ui/useFormat';
@@ -22,14 +23,12 @@ export function FoundShowSummary({
   const extras = extrasOf(show, format);
   return (
     <View accessible style={styles.summary}>
-      <View style={isPassedOver && styles.faded}>
-        <Thumbnail name={show.artist ?? '?'} size={56} />
-      </View>
+      <Thumbnail name={show.artist ?? '?'} size={56} isFaded={isPassedOver} />
       <View style={styles.words}>
         <AppText
           variant="heading"
           tone={isPassedOver ? 'secondary' : 'text'}
-          numberOfLines={2}>
+          usualLines={2}>
           {show.artist ?? 'No artist'}
         </AppText>
         <Fact
@@ -82,9 +81,9 @@ function Fact({icon, text}: {icon: IconName; text: string}): ReactNode {
       <AppText
         variant="caption"
         tone="secondary"
-        numberOfLines={2}
+        usualLines={2}
         style={styles.factText}>
-        {text}
+        {keepFactsWhole(text)}
       </AppText>
     </View>
   );
@@ -97,7 +96,6 @@ const styles = StyleSheet.create({
     paddingTop: 6,
     paddingBottom: space.xs,
   },
-  faded: {opacity: 0.35},
   words: {flex: 1, gap: 3},
   fact: {flexDirection: 'row', alignItems: 'baseline', gap: space.xs},
   factText: {flex: 1},

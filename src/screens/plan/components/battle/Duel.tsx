@@ -90,7 +90,7 @@ export function Duel({
           Swipe towards your pick, or tap it
         </AppText>
       </ScrollView>
-      <PinnedBar>
+      <PinnedBar hasEdge>
         <Notice message={(recording.error ?? undoing.error)?.message} />
         <View style={styles.buttons}>
           <View style={styles.half}>
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     gap: space.card,
     paddingHorizontal: space.gutter,
     paddingTop: space.xs,
+    paddingBottom: space.sm,
   },
   centred: {textAlign: 'center'},
   buttons: {flexDirection: 'row', gap: space.sm},

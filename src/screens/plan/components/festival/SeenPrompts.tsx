@@ -47,6 +47,7 @@ export function SeenPrompts(): ReactNode {
           />
         ) : (
           <ChoiceChips
+            wrapsEvenly
             label={wording}
             choices={FAMILIARITY_CHOICES}
             value={undefined}
