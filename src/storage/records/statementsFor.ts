@@ -1,4 +1,4 @@
-import {chunk, groupBy} from 'es-toolkit/array';
+import {chunk, compact, groupBy} from 'es-toolkit/array';
 import {mapInSlices} from '../../domain/mapInSlices';
 import type {DiaryRecord, Fields, RecordKind} from '../../domain/records';
 import type {Statement} from '../../services/database';
@@ -68,9 +68,9 @@ export async function statementsFor({
   const statements = await mapInSlices(parts, part =>
     statementsForPart(part, newIds, songs),
   );
-  const songsInKeyOrder = [...songs.keys()]
-    .sort()
-    .flatMap(id => songs.get(id) ?? []);
+  const songsInKeyOrder = compact(
+    [...songs.keys()].sort().map(id => songs.get(id)),
+  );
   return [
     ...statements.flat(),
     ...putRows('songs', songsInKeyOrder),
