@@ -162,10 +162,11 @@ export function membersOf<
   group: Group,
 ): [id: string, value: ConcertFields[`${Group}/${string}`]][] {
   const prefix = `${group}/`;
-  return Object.entries(fields)
-    .filter(([name, value]) => value && name.startsWith(prefix))
-    .map(([name, value]) => [
+  const values: AnyFields = fields;
+  return Object.keys(values)
+    .filter(name => name.startsWith(prefix) && values[name])
+    .map(name => [
       name.slice(prefix.length),
-      value as ConcertFields[`${Group}/${string}`],
+      values[name] as ConcertFields[`${Group}/${string}`],
     ]);
 }

@@ -53,7 +53,7 @@ export function wasLoggedAfterwards({
   doorsTime,
   setTime,
   createdAt,
-}: Concert): boolean {
+}: Pick<Concert, 'date' | 'doorsTime' | 'setTime' | 'createdAt'>): boolean {
   const moments = compact([MIDNIGHT, doorsTime, setTime]).map(time =>
     momentInNight(date, time),
   );

@@ -6,7 +6,7 @@ import {planWidgets} from '../reminders/planWidgets';
 import type {NotificationAccess, WidgetTimelines} from '../services/reminders';
 import type {Diary} from '../storage/Diary';
 import {
-  idsWithLiveStatus,
+  hasLiveStatus,
   readComingShows,
   switchLiveStatus,
 } from '../storage/reminders/comingShows';
@@ -28,9 +28,7 @@ export const remindersApi = api.injectEndpoints({
       providesTags: CONCERT_TAGS,
     }),
     hasLiveStatus: build.query<boolean, string>({
-      queryFn: run(async ({diary}, id) =>
-        (await idsWithLiveStatus(diary, [id])).includes(id),
-      ),
+      queryFn: run(({diary}, id) => hasLiveStatus(diary, id)),
       providesTags: ['concert'],
     }),
     getWidgets: build.query<WidgetTimelines, void>({

@@ -56,6 +56,7 @@ export const diaryTables: string[] = [
     currency TEXT,
     markedSeen INTEGER NOT NULL,
     liveStatusOff INTEGER NOT NULL,
+    loggedAt TEXT,
     coverPhotoId TEXT,
     liveSongCount INTEGER NOT NULL,
     month TEXT NOT NULL,

@@ -36,6 +36,7 @@ function row(fields: Fields<'concert'>, id: string): TableRow | null {
     currency: fields.currency,
     markedSeen: Boolean(fields.markedSeen),
     liveStatusOff: Boolean(fields.liveStatusOff),
+    loggedAt: fields.createdAt,
     coverPhotoId: photosOf(fields)[0]?.id,
     liveSongCount: type === 'screening' ? 0 : (fields.setlist?.length ?? 0),
     month: monthOf(date),

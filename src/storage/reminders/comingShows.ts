@@ -1,12 +1,18 @@
+import {keyBy} from 'es-toolkit/array';
 import sql from 'sql-template-tag';
 import {shiftDay, type Day} from '../../domain/dates';
 import {wasLoggedAfterwards} from '../../reminders/liveStatus';
 import type {ComingShow} from '../../reminders/Outlook';
 import {MAX_PENDING} from '../../reminders/planNotifications';
-import {readConcerts} from '../concerts/readConcerts';
 import {readSummaries} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
 import {allOf, queryByIds} from '../sql';
+
+interface LiveDetails {
+  id: string;
+  liveStatusOff: 0 | 1;
+  createdAt: string | null;
+}
 
 /** From yesterday on, leaving out those that are cancelled, marked as seen, logged afterwards, or known only by month or year. */
 export async function readComingShows(
@@ -23,33 +29,40 @@ export async function readComingShows(
     order: 'oldestFirst',
     limit: MAX_PENDING,
   });
-  const lastNight = await readConcerts(
+  const details = await readLiveDetails(
     diary,
-    dated.filter(show => show.date === yesterday).map(show => show.id),
+    dated.map(show => show.id),
   );
-  const overIds = lastNight.filter(wasLoggedAfterwards).map(show => show.id);
-  const shows = dated.filter(show => !overIds.includes(show.id));
-  const liveIds = await idsWithLiveStatus(
-    diary,
-    shows.map(show => show.id),
-  );
-  return shows.map(show => ({
-    ...show,
-    hasLiveStatus: liveIds.includes(show.id),
-  }));
+  return dated.flatMap(show => {
+    const {createdAt, liveStatusOff} = details[show.id] ?? {};
+    // Only last night's can have been logged too late.
+    const isOver =
+      show.date === yesterday &&
+      createdAt &&
+      wasLoggedAfterwards({...show, createdAt});
+    return isOver ? [] : {...show, hasLiveStatus: liveStatusOff === 0};
+  });
 }
 
-export async function idsWithLiveStatus(
+export async function hasLiveStatus(
+  diary: Diary,
+  concertId: string,
+): Promise<boolean> {
+  const details = await readLiveDetails(diary, [concertId]);
+  return details[concertId]?.liveStatusOff === 0;
+}
+
+async function readLiveDetails(
   {db}: Diary,
   concertIds: string[],
-): Promise<string[]> {
-  const shows = await queryByIds<{id: string}>(
+): Promise<Record<string, LiveDetails>> {
+  const rows = await queryByIds<LiveDetails>(
     db,
     concertIds,
     list =>
-      sql`SELECT id FROM concerts WHERE id IN ${list} AND NOT liveStatusOff`,
+      sql`SELECT id, liveStatusOff, loggedAt AS createdAt FROM concerts WHERE id IN ${list}`,
   );
-  return shows.map(({id}) => id);
+  return keyBy(rows, row => row.id);
 }
 
 export function switchLiveStatus(
