@@ -39,8 +39,10 @@ export function judgeEvent(
   if (!verdict || isSomethingElse(event, known)) {
     return undefined;
   }
+  const name = nameIn(event.title);
   const isEveryday =
-    soundsEveryday(nameIn(event.title), verdict) &&
+    soundsEveryday(name, verdict) &&
+    !known.artists.has(matchKey(name)) &&
     countSigns(MUSIC, event.notes) < SIGNS_IN_BAND_STORY;
   if (isEveryday || isOtherOuting(event)) {
     // Bands are named after everyday things too, so one with every other sign is still offered.

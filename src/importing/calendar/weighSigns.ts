@@ -63,13 +63,11 @@ export function weighSigns(
   }
 
   const name = nameIn(title);
+  const isKnownArtist = known.artists.has(matchKey(name));
   // Most of a calendar is like "Team meeting", and is spared the slow search for weaker signs.
-  if (
-    !seller &&
-    EVERYDAY.test(name) &&
-    SMALL_WORD.test(name) &&
-    !SHOW.test(title)
-  ) {
+  const isEveryday =
+    EVERYDAY.test(name) && SMALL_WORD.test(name) && !SHOW.test(title);
+  if (isEveryday && !seller && !isKnownArtist) {
     return undefined;
   }
   const isAtVenue = VENUE_WORD.test(`${location} ${title.slice(name.length)}`);
@@ -104,7 +102,7 @@ export function weighSigns(
   if (reason) {
     return {group: 'new', reason};
   }
-  if (known.artists.has(matchKey(name))) {
+  if (isKnownArtist) {
     return {group: 'maybe', reason: 'Names an artist from your diary'};
   }
   if (
