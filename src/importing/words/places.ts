@@ -18,7 +18,7 @@ export const MEETING_PLACE = wholeWord(
 );
 
 export const MUSIC_VENUE = wholeWord(
-  `(?:music|concert) (?:hall|club|venue), jazz ?(?:club|caf[eé]), (?:symphony|philharmonic|recital) (?:hall|cent(?:er|re)), (?:rock|blues|folk) (?:club|bar), bandshell, konzert(?:haus|halle|saal), \\w*philharmonie, tonhalle, musik(?:club|halle), kammermusiksaal,
+  `(?:music|concert) (?:hall|club|venue), jazz ?(?:club|caf[eé]), (?:symphony|philharmonic|recital) (?:hall|cent(?:er|re)), (?:rock|blues|folk) (?:club|bar), bandshell, konzert(?:haus|halle|saal), \\w*philharmonie, musik(?:club|halle), kammermusiksaal,
   salle de (?:concerts?|musiques?), z[ée]nith, sala de conciertos, de (?:la )?m[úu]sica, poppodium, (?:concert|muziek)(?:gebouw|zaal|centrum), ライブハウス, 音楽堂, コンサートホール`,
 );
 
