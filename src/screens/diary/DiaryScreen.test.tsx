@@ -1,6 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {choose, launchApp, meanwhile, tap, type} from '../../../test/app';
-import {songs, TODAY} from '../../../test/diary';
+import {manyShows, songs, TODAY} from '../../../test/diary';
 import {momentOf} from '../../domain/dates';
 
 const headings = () =>
@@ -85,4 +85,19 @@ test('a link to a deleted show says so', async () => {
   await meanwhile(() => services.links.receive('loudyears://concert/gone'));
 
   expect(screen.getByText('This show has been deleted.')).toBeVisible();
+});
+
+test('a row that is measured after a search has removed it does no harm', async () => {
+  await launchApp({shows: [{artist: 'Squid'}, ...manyShows(3)]});
+  await tap('Search');
+  const lastRow = screen.root
+    .findAll(({props}) => props.index > 0 && props.onLayout)
+    .at(-1).props;
+  await type('Search your diary', 'squid');
+  await waitFor(() => expect(screen.queryByText('Band 1')).toBeNull());
+
+  const measure = () =>
+    lastRow.onLayout({nativeEvent: {layout: {width: 400, height: 90}}});
+
+  expect(measure).not.toThrow();
 });
