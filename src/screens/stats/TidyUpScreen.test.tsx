@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, openTab, tap, type} from '../../../test/app';
+import {choose, launchApp, openTab, tap, type} from '../../../test/app';
 import {allShows} from '../../../test/diary';
 import {venueNamed} from '../../domain/venue';
 
@@ -25,6 +25,27 @@ test('a suggested pair is merged under the chosen name', async () => {
     'Wolf Alice',
     'Wolf Alice',
   ]);
+});
+
+test('the name of a venue with no city can stay, and takes the other’s city', async () => {
+  const {diary} = await launchApp({
+    shows: [
+      {
+        date: '2020',
+        venue: venueNamed('Brudenel Social Club', {city: 'Leeds'}),
+      },
+      {venue: venueNamed('Brudenell Social Club')},
+    ],
+  });
+  await openTab('Stats');
+  await tap(/^Tidy up/);
+  await choose('Venues');
+
+  await tap(/^Merge Brudenel/);
+  await tap('Keep “Brudenell Social Club, Leeds”');
+
+  const venue = {name: 'Brudenell Social Club', city: 'Leeds'};
+  expect(await allShows(diary)).toMatchObject([{venue}, {venue}]);
 });
 
 test('a profile follows its artist into a merge', async () => {

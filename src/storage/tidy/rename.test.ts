@@ -231,3 +231,19 @@ test.each([
     ]);
   },
 );
+
+test('two venues that move to one new name keep the details of both', async () => {
+  const withNoCity = venueNamed('Paradiso', {capacity: 1500});
+
+  const shows = await showsAfter(
+    {
+      ...FIX_VENUE,
+      twinId: venueIdOf(withNoCity),
+      venueChanges: {city: 'Amsterdam'},
+    },
+    [{date: '2019', venue: {...PARADISSO, country: 'NL'}}, {venue: withNoCity}],
+  );
+
+  const venue = {...PARADISO, country: 'NL', capacity: 1500};
+  expect(shows).toMatchObject([{venue}, {venue}]);
+});

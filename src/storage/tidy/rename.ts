@@ -1,3 +1,6 @@
+import {compact} from 'es-toolkit/array';
+import {omitBy} from 'es-toolkit/object';
+import {isNil} from 'es-toolkit/predicate';
 import sql from 'sql-template-tag';
 import {checked} from '../../domain/checked';
 import {venueFieldsOf} from '../../domain/concertFields';
@@ -23,6 +26,8 @@ export interface RenameRequest {
   venueChanges?: Partial<VenueDraft>;
   /** Goes ahead even if the name is taken, making the two one. */
   mayMerge?: boolean;
+  /** A second venue that moves to the new name too, bringing its details. */
+  twinId?: string;
 }
 
 export type RenameResult =
@@ -42,7 +47,7 @@ export function rename(
   diary: Diary,
   request: RenameRequest,
 ): Promise<RenameResult> {
-  const {kind, id, mayMerge} = request;
+  const {kind, id, mayMerge, twinId} = request;
   return changeConcerts(diary, async (change): Promise<RenameResult> => {
     const name = checked(nameSchema('Type a name.'), request.name);
     const target = await TARGETS[kind](change, {...request, name});
@@ -57,7 +62,11 @@ export function rename(
     } else {
       target.stageMove?.();
     }
-    await stageRepointing(change, kind, id, holder ?? {id: target.id, name});
+    const newName = holder ?? {id: target.id, name};
+    await stageRepointing(change, kind, id, newName);
+    if (twinId) {
+      await stageRepointing(change, kind, twinId, newName);
+    }
     return {status: 'saved', id: target.id};
   });
 }
@@ -94,8 +103,10 @@ const TARGETS: Record<
     return {id: songIdOf(found(song).artistId, name)};
   },
 
-  async venue(change, {id, name, venueChanges}) {
-    const original = found((await readVenues(change.db, [id]))[0]);
+  async venue(change, {id, twinId, name, venueChanges}) {
+    const [venue] = await readVenues(change.db, [id]);
+    const [twin] = await readVenues(change.db, compact([twinId]));
+    const original = {...found(venue), ...omitBy(twin ?? {}, isNil)};
     const edited = checked(venueSchema, {...original, ...venueChanges, name});
     const toId = venueIdOf(edited);
     return {

@@ -1,4 +1,4 @@
-import {compact} from 'es-toolkit/array';
+import {uniqBy} from 'es-toolkit/array';
 import type {ReactNode} from 'react';
 import type {NameKind} from '../../../../domain/scope';
 import {joinKnown} from '../../../../domain/words';
@@ -27,28 +27,38 @@ export function MergeSheet({
   const keeping = (
     kept: UsedName,
     dropped: UsedName,
-  ): {label: string; onPress(): void} => ({
-    label: `Keep “${joinKnown([kept.name, kind === 'venue' && kept.detail], ', ')}”`,
-    onPress: () =>
-      renaming.save({
-        kind,
-        id: dropped.id,
-        name: kept.name,
-        venueChanges: {city: kept.detail},
-        mayMerge: true,
-      }),
-  });
-  // Keeping a venue that has no city would lose the other's.
-  const choices = [
-    (commoner.detail || !rarer.detail) && keeping(commoner, rarer),
-    (rarer.detail || !commoner.detail) && keeping(rarer, commoner),
-  ];
+  ): {label: string; onPress(): void} => {
+    const {name} = kept;
+    // A venue that has no city takes the other's, so it has to move as well.
+    const city = kept.detail ?? dropped.detail;
+    const twinId = city === kept.detail ? undefined : kept.id;
+    return {
+      label: `Keep “${joinKnown([name, kind === 'venue' && city], ', ')}”`,
+      onPress: () =>
+        renaming.save({
+          kind,
+          id: dropped.id,
+          twinId,
+          name,
+          venueChanges: {city},
+          mayMerge: true,
+        }),
+    };
+  };
+  const choices = uniqBy(
+    [keeping(commoner, rarer), keeping(rarer, commoner)],
+    choice => choice.label,
+  );
 
   return (
-    <Sheet {...sheet.props} title="Which name stays?">
+    <Sheet
+      {...sheet.props}
+      title={
+        choices.length > 1 ? 'Which name stays?' : 'Merge the two venues?'
+      }>
       <AppText tone="secondary">{MERGE_EFFECT}</AppText>
       <Notice message={renaming.error} />
-      {compact(choices).map((choice, index) => (
+      {choices.map((choice, index) => (
         <Button
           key={choice.label}
           kind={index === 0 ? 'primary' : 'secondary'}

@@ -1,4 +1,5 @@
 import {CommonActions, useNavigation} from '@react-navigation/native';
+import {compact} from 'es-toolkit/array';
 import {useRenameMutation} from '../../../../state/tidyApi';
 import type {RenameRequest} from '../../../../storage/tidy/rename';
 
@@ -29,9 +30,9 @@ export function useRename({
     useRenameMutation();
 
   /** A new name is a new id, so each open page of the old one is pointed at it. */
-  const followRename = (oldId: string, id: string): void =>
+  const followRename = (oldIds: unknown[], id: string): void =>
     navigation.getState()?.routes.forEach(({key, params}) => {
-      if (params && 'id' in params && params.id === oldId) {
+      if (params && 'id' in params && oldIds.includes(params.id)) {
         navigation.dispatch({...CommonActions.setParams({id}), source: key});
       }
     });
@@ -39,7 +40,7 @@ export function useRename({
   const save = async (request: RenameRequest): Promise<void> => {
     const {data: result} = await rename(request);
     if (result?.status === 'saved') {
-      followRename(request.id, result.id);
+      followRename(compact([request.id, request.twinId]), result.id);
       onSaved();
     } else if (result) {
       onTaken?.();
