@@ -11,6 +11,8 @@ import type {Table} from './parseTable';
 export interface Habits {
   /** What stands between the acts of a line-up in one cell, if the file has such cells. */
   actSeparator?: string;
+  /** The matching keys of the artist's column. */
+  artistKeys: Set<string>;
   /** Most venues are written "Venue, City". */
   venuesHaveCities: boolean;
   /** The artist's column holds the names of events. */
@@ -37,16 +39,15 @@ export function findHabits(
     table[layout.headerIndex]?.[layout.columns.indexOf(column)] ?? '';
   const signs = headingOf('price').match(/[$£€¥円]|\b[a-z]{3}\b/gi) ?? [];
   const venues = cellsOf(table, layout, 'venue').filter(Boolean);
+  const artists = [...new Set(cellsOf(table, layout, 'artist'))].filter(cell =>
+    /[\p{L}\p{N}]/u.test(cell),
+  );
   return {
     venuesHaveCities:
       venues.filter(cell => /[,(]| [-/] /.test(cell)).length >
       venues.length / 2,
-    actSeparator: findActSeparator(
-      [...new Set(cellsOf(table, layout, 'artist'))].filter(cell =>
-        /[\p{L}\p{N}]/u.test(cell),
-      ),
-      layout,
-    ),
+    actSeparator: findActSeparator(artists, layout),
+    artistKeys: new Set(artists.map(matchKey)),
     listsEvents: EVENT_HEADING.test(matchKey(headingOf('artist'))),
     pricesAreTotals:
       TOTAL.test(headingOf('price')) && !EACH.test(headingOf('price')),

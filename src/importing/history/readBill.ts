@@ -1,5 +1,5 @@
 import {uniq} from 'es-toolkit/array';
-import {isSameName} from '../../domain/names';
+import {isSameName, matchKey} from '../../domain/names';
 import {BETWEEN_ACTS, isCommaList, NOBODY} from '../text/lineUp';
 import type {Place} from '../text/places';
 import {readTitle} from '../text/titles';
@@ -60,7 +60,9 @@ export function readBill(cells: BillCells, habits: Habits): Bill {
       ...sharing,
       ...(isFlag
         ? []
-        : splitSupport(support).filter(name => !isSameName(name, written))),
+        : splitSupport(support, habits).filter(
+            name => !isSameName(name, written),
+          )),
       ...(title?.show.acts ?? []).map(act => act.name),
     ]),
     place: title?.place ?? {},
@@ -111,8 +113,11 @@ export function splitList(
     .filter(Boolean);
 }
 
-/** Commas split a cell only when it has no plainer separator. */
-function splitSupport(cell: string): string[] {
+/** Commas split a cell only when it has no plainer separator, and is not a headliner on another row. */
+function splitSupport(cell: string, habits: Habits): string[] {
+  if (/[,+]/.test(cell) && habits.artistKeys.has(matchKey(cell))) {
+    return splitLineUp(cell, habits).filter(name => !NOBODY.test(name));
+  }
   const plain = /[;\n]| \/ |\||---/;
   return splitList(
     cell,

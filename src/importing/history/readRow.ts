@@ -47,9 +47,10 @@ const FREE = wholeText(
   `free, comp, guest ?list, gift, gratis, gratuit, kostenlos, frei, 無料`,
 );
 const SHIFT_JIS_YEN = /^\\/;
-const CANCELLED = wholeWord(
-  `cancell?ed, abgesagt, annul[ée]e?, cancelado, geannuleerd, afgelast, 中止`,
-);
+const CANCELLED_WORDS = `cancell?ed, abgesagt, annul[ée]e?, cancelado, geannuleerd, afgelast, 中止`;
+const CANCELLED = wholeWord(CANCELLED_WORDS);
+/** A longer note may be about something else: "support cancelled". */
+const CANCELLED_NOTE = wholeText(CANCELLED_WORDS);
 const MISSED = wholeWord(
   `missed, did(?: not|n['’]t) (?:go|attend), not attended, sold(?! out), skipped, wish ?list, interested, verpasst`,
 );
@@ -112,7 +113,8 @@ export function readRow(
         [cells.venue && !festival && namedFestival, !isNotedSupport && notes],
         '\n',
       ),
-      cancelled: CANCELLED.test(status) || undefined,
+      cancelled:
+        CANCELLED.test(status) || CANCELLED_NOTE.test(notes) || undefined,
       ...price,
     }),
   };

@@ -201,3 +201,23 @@ test('a backslash before a price is a yen sign', async () => {
     {priceMinor: 6500, currency: 'JPY'},
   ]);
 });
+
+test('a headliner with a comma in its name is one act as a support too', async () => {
+  const [, show] = await showsIn(
+    'Artist,Date,Support\n"Black Country, New Road",2021,\nSquid,2019,"Black Country, New Road"',
+  );
+
+  expect(show.support).toEqual(['Black Country, New Road']);
+});
+
+test.each([
+  ['Cancelled', true],
+  ['Support cancelled', false],
+])('a note of "%s" cancels the show: %s', async (note, isCancelled) => {
+  const [{show}] = await candidatesIn(
+    'a.csv',
+    `Artist,Date,Notes\nLow,2018,${note}`,
+  );
+
+  expect(Boolean(show.cancelled)).toBe(isCancelled);
+});
