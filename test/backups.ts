@@ -30,6 +30,14 @@ export async function exportedJson(phone: Phone) {
   return JSON.parse(String(await exported(phone, 'json')));
 }
 
+export async function aBackup(show = {artist: 'Björk'}) {
+  return String(await exported(await openDiary({shows: [show]}), 'json'));
+}
+
+export async function aZip() {
+  return exported(await openDiaryWithPhoto(), 'zip');
+}
+
 export function openBackup(phone: Phone, content: string | Uint8Array) {
   const file = phone.services.filePicker.keep(
     'picked',

@@ -45,7 +45,9 @@ async function open(): Promise<Database> {
     async batch(statements) {
       sqlite.run('BEGIN');
       try {
-        statements.forEach(execute);
+        for (const statement of statements) {
+          execute(statement);
+        }
         sqlite.run('COMMIT');
       } catch (error) {
         sqlite.run('ROLLBACK');

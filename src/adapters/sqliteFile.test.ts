@@ -33,7 +33,12 @@ async function openNotes() {
   const {sqlite, file} = onAndroid();
   const db = await file.open();
   await db.batch([sql`CREATE TABLE notes (stars INTEGER NOT NULL)`]);
-  return {sqlite, db, notes: () => db.query(sql`SELECT stars FROM notes`)};
+  return {
+    sqlite,
+    file,
+    db,
+    notes: () => db.query(sql`SELECT stars FROM notes`),
+  };
 }
 
 const insert = stars => sql`INSERT INTO notes VALUES (${stars})`;
@@ -77,4 +82,48 @@ test('a database that cannot be opened rejects instead of hanging', async () => 
   await expect(onAndroid({canOpen: false}).file.open()).rejects.toThrow(
     'Could not open',
   );
+});
+
+test('a batch whose next statement cannot be made is undone', async () => {
+  const {db, notes} = await openNotes();
+  function* statements() {
+    yield insert(1);
+    throw new Error('Out of memory');
+  }
+
+  await expect(db.batch(statements())).rejects.toThrow('Out of memory');
+
+  expect(await notes()).toEqual([]);
+});
+
+test('a query never sees half of a batch', async () => {
+  const {db, notes} = await openNotes();
+
+  const [, seen] = await Promise.all([
+    db.batch([insert(1), insert(2)]),
+    notes(),
+  ]);
+
+  expect(seen).toEqual([{stars: 1}, {stars: 2}]);
+});
+
+test('a database that is opened again waits for a batch that is under way', async () => {
+  const {file, db} = await openNotes();
+  const reopened = await file.open();
+
+  const [, seen] = await Promise.all([
+    db.batch([insert(1), insert(2)]),
+    reopened.query(sql`SELECT stars FROM notes`),
+  ]);
+
+  expect(seen).toHaveLength(2);
+});
+
+test('a database that fails every read rejects instead of hanging', async () => {
+  const {sqlite, notes} = await openNotes();
+  sqlite.execute = () => {
+    throw new Error('Out of memory');
+  };
+
+  await expect(notes()).rejects.toThrow('Out of memory');
 });

@@ -1,11 +1,16 @@
+import {Mutex} from 'async-mutex';
+import {noop} from 'es-toolkit/function';
 import SQLite, {
   type SQLError,
   type SQLiteDatabase,
-  type Transaction,
 } from 'react-native-sqlite-storage';
+import sql from 'sql-template-tag';
 import type {Database, DatabaseFile, Statement} from '../services/database';
 
 // The library's callbacks are used, because its promise for `openDatabase` resolves even when the open fails.
+
+/** Opening again, as when Android rebuilds the screen, gives the same native connection. So all share one queue. */
+const turn = new Mutex();
 
 export const sqliteFile: DatabaseFile = {
   open: () =>
@@ -21,49 +26,46 @@ export const sqliteFile: DatabaseFile = {
 
 function databaseOn(connection: SQLiteDatabase): Database {
   return {
-    query: ({sql, values}) =>
-      new Promise((resolve, reject) => {
-        // Outside a transaction each callback gets one argument, whatever the published types say.
-        connection.executeSql(
-          sql,
-          values,
-          result => resolve((result as unknown as SQLite.ResultSet).rows.raw()),
-          error => reject(asError(error as unknown as SQLError)),
-        );
-      }),
+    query: statement => turn.runExclusive(() => execute(connection, statement)),
     batch: statements =>
-      new Promise((resolve, reject) => {
-        // When SQLite has already rolled back, the library reports its own failed ROLLBACK in place of the cause.
-        let cause: SQLError | undefined;
-        connection.transaction(
-          transaction =>
-            runInTurn(transaction, statements, 0, error => (cause = error)),
-          error => reject(asError(cause ?? error)),
-          () => resolve(),
-        );
-      }),
+      turn.runExclusive(() => commit(connection, statements)),
   };
 }
 
 /**
- * Sends each statement once the one before has succeeded. Sent together, the rest would still run after a full
- * disk had rolled the transaction back, and each of them would then be committed on its own.
+ * The library's own transactions can commit half of a batch. `sqlBatch` carries on after a full disk has rolled
+ * the transaction back, and `transaction` commits after a callback has thrown.
  */
-function runInTurn(
-  transaction: Transaction,
-  statements: Statement[],
-  index: number,
-  onError: (error: SQLError) => void,
-): void {
-  const statement = statements[index];
-  if (statement) {
-    transaction.executeSql(
+async function commit(
+  connection: SQLiteDatabase,
+  statements: Iterable<Statement>,
+): Promise<void> {
+  await execute(connection, sql`BEGIN`);
+  try {
+    for (const statement of statements) {
+      await execute(connection, statement);
+    }
+    await execute(connection, sql`COMMIT`);
+  } catch (error) {
+    // This fails if SQLite has already rolled back by itself.
+    await execute(connection, sql`ROLLBACK`).catch(noop);
+    throw error;
+  }
+}
+
+function execute<Row>(
+  connection: SQLiteDatabase,
+  statement: Statement,
+): Promise<Row[]> {
+  return new Promise((resolve, reject) => {
+    // Each callback gets one argument, whatever the published types say.
+    connection.executeSql(
       statement.sql,
       statement.values,
-      () => runInTurn(transaction, statements, index + 1, onError),
-      error => onError(error as unknown as SQLError),
+      result => resolve((result as unknown as SQLite.ResultSet).rows.raw()),
+      error => reject(asError(error as unknown as SQLError)),
     );
-  }
+  });
 }
 
 function asError({message}: SQLError): Error {

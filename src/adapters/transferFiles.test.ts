@@ -73,8 +73,34 @@ test('an export that cannot be written is closed', async () => {
   expect(mockHandle.close).toHaveBeenCalled();
 });
 
-test('reading the start of a file needs no right to write to it', async () => {
-  await transferFiles.readStart({uri: 'file:///picked'}, 4);
+test('an export that is cancelled halfway is removed', async () => {
+  async function* parts() {
+    yield 'Björk,';
+    throw new Error('Cancelled');
+  }
+
+  await expect(transferFiles.write('diary.csv', parts())).rejects.toThrow();
+
+  // Once to make room for it, and once afterwards.
+  expect(unlink.mock.calls.flat()).toEqual([
+    '/My Cache/exports',
+    '/My Cache/exports',
+  ]);
+});
+
+test('a part of a file is read from where it starts', async () => {
+  mockHandle.readBytes.mockImplementationOnce(count => [
+    mockHandle.offset,
+    count,
+  ]);
+
+  expect(await transferFiles.readPart({uri: 'file:///picked'}, 10, 4)).toEqual([
+    10, 4,
+  ]);
+});
+
+test('reading a file needs no right to write to it', async () => {
+  await transferFiles.readPart({uri: 'file:///picked'}, 0, 4);
 
   expect(mockOpen).toHaveBeenCalledWith('r');
 });

@@ -53,7 +53,19 @@ function filesIn(folder: Directory): PickedFile[] {
     );
 }
 
-/** Passes on the progress of work that fills `folder`, and removes what it leaves if it fails. */
+async function removingOnFailure(
+  folder: Directory,
+  work: () => Promise<unknown>,
+): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    await removeIfThere(pathIn(folder.uri));
+    throw error;
+  }
+}
+
+/** Passes on the progress of zipping or unzipping into `folder`. */
 async function fill(
   folder: Directory,
   {onProgress}: Watcher,
@@ -61,10 +73,7 @@ async function fill(
 ): Promise<void> {
   const subscription = subscribe(({progress}) => onProgress?.(progress));
   try {
-    await work();
-  } catch (error) {
-    await removeIfThere(pathIn(folder.uri));
-    throw error;
+    await removingOnFailure(folder, work);
   } finally {
     subscription.remove();
   }
@@ -83,21 +92,29 @@ function countingFiles(fileCount: number, {onProgress}: Watcher): Watcher {
   };
 }
 
+async function writeParts(
+  file: File,
+  parts: AsyncIterable<string> | Iterable<string>,
+): Promise<void> {
+  file.create();
+  // On a full iPhone a handle throws an error, where appending with `file.write` raises a native exception.
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    for await (const part of parts) {
+      handle.writeBytes(new TextEncoder().encode(part));
+      // Writing holds the thread that answers touches.
+      await delay(0);
+    }
+  } finally {
+    handle.close();
+  }
+}
+
 export const transferFiles: TransferFiles = {
   async write(name, parts) {
-    const file = new File(await emptyFolder(EXPORTS_FOLDER), name);
-    file.create();
-    // On a full iPhone a handle throws an error, where appending with `file.write` raises a native exception.
-    const handle = file.open(FileMode.WriteOnly);
-    try {
-      for (const part of parts) {
-        handle.writeBytes(new TextEncoder().encode(part));
-        // Writing holds the thread that answers touches.
-        await delay(0);
-      }
-    } finally {
-      handle.close();
-    }
+    const folder = await emptyFolder(EXPORTS_FOLDER);
+    const file = new File(folder, name);
+    await removingOnFailure(folder, () => writeParts(file, parts));
     return described(file);
   },
 
@@ -116,9 +133,12 @@ export const transferFiles: TransferFiles = {
 
   share: ({uri}, mimeType) => openShareSheet(uri, mimeType),
 
-  async readStart({uri}, byteCount) {
+  async readPart({uri}, start, byteCount) {
+    // Reading holds the thread that answers touches.
+    await delay(0);
     const handle = new File(uri).open(FileMode.ReadOnly);
     try {
+      handle.offset = start;
       return handle.readBytes(byteCount);
     } finally {
       handle.close();

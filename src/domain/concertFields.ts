@@ -106,6 +106,12 @@ export function songsOf(fields: Fields<'concert'>): StoredSong[] {
   );
 }
 
+export function companionIdsOf(fields: Fields<'concert'>): string[] {
+  return membersOf(fields, 'companion')
+    .map(([id]) => id)
+    .sort();
+}
+
 export function attendanceOf(fields: Fields<'concert'>): Attendance {
   return {
     date: fields.date ?? '',

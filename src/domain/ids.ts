@@ -26,6 +26,10 @@ export function matchKeyInId(id: string): string {
   return id.slice(id.indexOf(':') + 1);
 }
 
+export function titleKeyInSongId(id: string): string {
+  return id.slice(id.lastIndexOf(JOINER) + 1);
+}
+
 /** The matching keys of a venue's name and city. The city's is blank when it is not known. */
 export function keysInVenueId(id: string): {nameKey: string; cityKey: string} {
   const [nameKey = '', cityKey = ''] = matchKeyInId(id).split(JOINER);

@@ -4,7 +4,7 @@ const SLICE_MS = 20;
 
 /** `map` for long lists. It pauses now and then, so that the screen can draw and take a tap. */
 export async function mapInSlices<Item, Result>(
-  items: Item[],
+  items: Iterable<Item>,
   transform: (item: Item) => Result,
 ): Promise<Result[]> {
   const results: Result[] = [];

@@ -140,6 +140,18 @@ export function withStampedChanges(
   return {...record, fields, stamps};
 }
 
+/** True if neither copy of a record has an edit that the other lacks. */
+export function haveSameStamps(
+  first: DiaryRecord,
+  second: DiaryRecord,
+): boolean {
+  const names = Object.keys(first.stamps);
+  return (
+    names.length === Object.keys(second.stamps).length &&
+    names.every(name => first.stamps[name] === second.stamps[name])
+  );
+}
+
 /** The fields of a new record all share one stamp. */
 export function wasEverEdited({stamps}: DiaryRecord): boolean {
   return new Set(Object.values(stamps)).size > 1;

@@ -28,6 +28,8 @@ test.each([
     () =>
       `BEGIN:VCALENDAR${'\nBEGIN:VEVENT\nEND:VEVENT'.repeat(50_001)}\nEND:VCALENDAR`,
   ],
+  ['a.json', 'is a backup', () => '{"format": "loud-years-backup"}'],
+  ['a.zip', 'is a backup', () => zipSync({'diary.json': new Uint8Array(2)})],
   ['a.csv', 'over 25 MB', () => OVER_LIMIT],
   ['a.txt', 'more than 1 MB', () => 'a'.repeat(1024 * 1024 + 1)],
   [

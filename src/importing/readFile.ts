@@ -1,4 +1,5 @@
 import {Refusal} from '../domain/Refusal';
+import {BACKUP_FORMAT, JSON_NAME_IN_ZIP} from './backup/format';
 import {readShowsCsv} from './backup/readShowsCsv';
 import type {KnownNames} from './calendar/weighSigns';
 import {readIcs} from './calendar/readIcs';
@@ -89,6 +90,9 @@ export async function readText(
     };
   }
   if (/^\s*(?:\[\s*)?\{\s*"/.test(text) || /\.json$/i.test(name)) {
+    if (text.includes(`"${BACKUP_FORMAT}"`)) {
+      throw ownBackup();
+    }
     return {
       kind: 'list',
       source: 'history',
@@ -129,7 +133,7 @@ async function readArchive(
     const workbook = parseOrRefuse('spreadsheet', () => uncompressed(bytes));
     return tableReading(await parseWholeWorkbook(workbook), context);
   }
-  throw unknownFile();
+  throw paths.includes(JSON_NAME_IN_ZIP) ? ownBackup() : unknownFile();
 }
 
 async function tableReading(
@@ -140,6 +144,13 @@ async function tableReading(
   return candidates
     ? {kind: 'list', source: 'history', candidates}
     : {kind: 'table', table, layout: guessLayout(table, context), unreadSheets};
+}
+
+function ownBackup(): Refusal {
+  return new Refusal(
+    'invalid',
+    'That is a backup. To restore it, choose “Loud Years backup” under Import.',
+  );
 }
 
 function unknownFile(): Refusal {

@@ -27,7 +27,10 @@ export type ShareOutcome = 'shared' | 'cancelled';
 /** Files in the cache folder, on their way out of the app or into it. */
 export interface TransferFiles {
   /** Writes the parts one after another, as UTF-8. What was written or zipped before is removed. */
-  write(name: string, parts: string[]): Promise<PickedFile>;
+  write(
+    name: string,
+    parts: AsyncIterable<string> | Iterable<string>,
+  ): Promise<PickedFile>;
   /** Zips a file with these full-size photos, each under its own file name, from disk to disk. */
   zip(
     name: string,
@@ -35,7 +38,12 @@ export interface TransferFiles {
     watcher: Watcher,
   ): Promise<PickedFile>;
   share(file: PickedFile, mimeType: string): Promise<ShareOutcome>;
-  readStart(file: PickedFile, byteCount: number): Promise<Uint8Array>;
+  /** Fewer bytes come back if the file ends first. */
+  readPart(
+    file: PickedFile,
+    start: number,
+    byteCount: number,
+  ): Promise<Uint8Array>;
   /** The files in a zip, named without their folders. `FilePicker` reads and discards them. */
   unzip(file: PickedFile, watcher: Watcher): Promise<PickedFile[]>;
   /** Removes every temporary file that the app has made, here or anywhere else. */

@@ -9,7 +9,8 @@ import type {Services} from '../services/Services';
 import {eraseDatabase} from './eraseDatabase';
 import {migrate} from './migrations/migrate';
 import {Change} from './records/Change';
-import {isOfKnownKind, statementsFor} from './records/statementsFor';
+import {commit} from './records/commit';
+import {isOfKnownKind} from './records/statementsFor';
 
 export type DiaryServices = Pick<
   Services,
@@ -24,6 +25,8 @@ const TIE_BREAK_LENGTH = 6;
 export class Diary {
   readonly db: Database;
   readonly services: DiaryServices;
+  /** Rises whenever a record changes, so work that was done earlier can tell whether it still holds. */
+  changeCount = 0;
   private readonly writeLock = new Mutex();
   private readonly listeners = new Set<ChangeListener>();
   private readonly settingsListeners = new Set<() => void>();
@@ -39,6 +42,7 @@ export class Diary {
   private constructor(db: Database, services: DiaryServices) {
     this.db = db;
     this.services = services;
+    this.onChange(() => (this.changeCount += 1));
   }
 
   today(): Day {
@@ -59,11 +63,7 @@ export class Diary {
         now: this.services.clock.now().getTime(),
         tieBreak: this.services.randomId().slice(-TIE_BREAK_LENGTH),
       });
-
-      const statements = await statementsFor(outcome);
-      if (statements.length > 0) {
-        await this.db.batch(statements);
-      }
+      await commit(this.db, outcome, this.today());
 
       const kinds = uniq(
         [...outcome.saved, ...outcome.removed]

@@ -10,5 +10,7 @@ export interface Run {
   sealer: Sealer;
   /** How many records to send or ask for at once. */
   pageSize: number;
+  /** Aborted when the user wants sync out of the way. */
+  signal: AbortSignal;
   report(progress: SyncProgress): void;
 }

@@ -45,8 +45,8 @@ export class Runner {
       if (!(await this.membership.isLinked())) {
         return;
       }
-      await clearExpired(this.diary);
       if (!(await readSettings(this.diary)).syncEnabled) {
+        await clearExpired(this.diary);
         return;
       }
       this.isRunning = true;
@@ -73,6 +73,7 @@ export class Runner {
       client: new SyncClient({...this.services, token, signal}),
       sealer: new Sealer(this.services.cipher, keysFrom(recoveryCode)),
       pageSize: this.pageSize,
+      signal,
       report: progress => {
         this.progress = progress;
         this.emit('progressed');

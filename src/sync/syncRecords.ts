@@ -4,8 +4,9 @@ import {REFUSALS} from '../../protocol/refusals';
 import {countThatFit} from '../../protocol/sync';
 import {catchUpTicks} from '../storage/plans/ticks';
 import {readLink, stageFreshLink} from '../storage/sync/link';
-import {mergePulled} from '../storage/sync/mergeRecords';
 import {acknowledge, countOutbox, readOutbox} from '../storage/sync/outbox';
+import {clearExpired} from '../storage/sync/recentlyDeleted';
+import {Arrivals} from './Arrivals';
 import type {Run} from './Run';
 import {isRefusedAs, SyncProblem} from './SyncProblem';
 
@@ -20,6 +21,8 @@ export async function syncRecords(run: Run): Promise<boolean> {
     try {
       const {cursor, count} = await pull(run);
       hasReceived ||= count > 0;
+      // Only after the pull, which may bring back a show whose photo is on this device alone.
+      await clearExpired(run.diary);
       await push(run, cursor);
       return hasReceived;
     } catch (error) {
@@ -39,24 +42,35 @@ async function pull({
   client,
   sealer,
   pageSize,
+  signal,
   report,
 }: Run): Promise<{cursor: string; count: number}> {
+  const arrivals = new Arrivals(diary);
   let cursor = (await readLink(diary.db))?.cursor ?? START_CURSOR;
   let count = 0;
   let remaining: number;
-  do {
-    const page = await client.pull({since: cursor, limit: pageSize});
-    if (page.records.length === 0) {
-      break;
+  try {
+    do {
+      const page = await client.pull({since: cursor, limit: pageSize});
+      if (page.records.length === 0) {
+        break;
+      }
+      const records = await mapThroughCipher(page.records, record =>
+        sealer.openRecord(record),
+      );
+      ({cursor, remaining} = page);
+      count += records.length;
+      report({step: 'receiving', done: count, total: count + remaining});
+      await arrivals.add(records, cursor);
+    } while (remaining > 0);
+  } catch (error) {
+    // What came before need not be fetched again, unless the user is waiting for sync to stop.
+    if (!signal.aborted) {
+      await arrivals.store();
     }
-    const records = await mapThroughCipher(page.records, record =>
-      sealer.openRecord(record),
-    );
-    await mergePulled(diary, records, page.cursor);
-    ({cursor, remaining} = page);
-    count += records.length;
-    report({step: 'receiving', done: count, total: count + remaining});
-  } while (remaining > 0);
+    throw error;
+  }
+  await arrivals.store();
   if (count > 0) {
     // A show from one device may meet a goal from another.
     await catchUpTicks(diary);

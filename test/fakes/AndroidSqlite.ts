@@ -23,11 +23,13 @@ export class AndroidSqlite implements DatabaseFile, Database {
     return this.execute(statement);
   }
 
-  async batch(statements: Statement[]) {
+  async batch(statements: Iterable<Statement>) {
     this.callCount += 1;
     this.sqlite.run('BEGIN');
     try {
-      statements.forEach(statement => this.execute(statement));
+      for (const statement of statements) {
+        this.execute(statement);
+      }
       this.sqlite.run('COMMIT');
     } catch (error) {
       this.sqlite.run('ROLLBACK');

@@ -1,3 +1,4 @@
+import {concatBytes} from '@noble/hashes/utils.js';
 import {strToU8, unzipSync, zipSync} from 'fflate';
 import {photoFileName} from '../../src/importing/backup/format';
 import type {
@@ -26,8 +27,15 @@ export class FakeTransferFiles implements TransferFiles {
     this.photoFiles = photoFiles;
   }
 
-  async write(name: string, parts: string[]): Promise<PickedFile> {
-    return this.cache.keep(name, strToU8(parts.join('')));
+  async write(
+    name: string,
+    parts: AsyncIterable<string> | Iterable<string>,
+  ): Promise<PickedFile> {
+    const written = [];
+    for await (const part of parts) {
+      written.push(strToU8(part));
+    }
+    return this.cache.keep(name, concatBytes(...written));
   }
 
   async zip(
@@ -49,8 +57,15 @@ export class FakeTransferFiles implements TransferFiles {
     return this.nextOutcome;
   }
 
-  async readStart(file: PickedFile, byteCount: number): Promise<Uint8Array> {
-    return (await this.cache.readBytes(file)).subarray(0, byteCount);
+  async readPart(
+    file: PickedFile,
+    start: number,
+    byteCount: number,
+  ): Promise<Uint8Array> {
+    return (await this.cache.readBytes(file)).subarray(
+      start,
+      start + byteCount,
+    );
   }
 
   async unzip(file: PickedFile): Promise<PickedFile[]> {

@@ -9,6 +9,7 @@ import {
   restoreConcert,
 } from '../../src/storage/sync/recentlyDeleted';
 import {syncAll, twoDevices} from '../devices';
+import {offline} from '../fakes/sync';
 import {aDraft, manyShows, openDiary} from '../diary';
 
 async function deletedOnPhone() {
@@ -159,4 +160,20 @@ test('a device with no recovery code erases at once', async () => {
   await deleteConcert(diary, ids[0]);
 
   expect(await readRecordsAndTombstones(diary.db, ids)).toEqual([]);
+});
+
+test('a photo that was never uploaded survives if its show was restored elsewhere', async () => {
+  const {phone, tablet, id} = await twoDevices();
+  await phone.addPhoto(id, 'file:///a.jpg');
+  await deleteConcert(phone.diary, id);
+  phone.connection.once('PUT /media', offline);
+  await phone.sync.syncNow();
+  await tablet.sync.syncNow();
+  await restoreConcert(tablet.diary, id);
+  await tablet.sync.syncNow();
+  phone.passDays(31);
+
+  await syncAll(phone, tablet);
+
+  expect(tablet.photoFiles()).toEqual(['file:///a.jpg']);
 });

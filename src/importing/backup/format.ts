@@ -6,6 +6,7 @@ import type {Settings} from '../../domain/settings';
 
 export const BACKUP_FORMAT = 'loud-years-backup';
 export const BACKUP_VERSION = 1;
+export const JSON_NAME_IN_ZIP = 'diary.json';
 
 /** What restoring takes from a backup. The entitlement and the switches for the network never come from one. */
 export interface Backup {

@@ -1,7 +1,8 @@
+import type {DiaryRecord} from '../../domain/records';
 import {photoFileName, type Backup} from '../../importing/backup/format';
 import type {PickedFile, Watcher} from '../../services/files';
 import type {BackupPreview} from '../../storage/backup/previewBackup';
-import {stopIfCancelled} from '../../storage/backup/stopIfCancelled';
+import {stopIfCancelled} from '../../storage/backup/watching';
 import {stageLoosePhotos, sweepPhotos} from '../../storage/photos';
 import {catchUpTicks} from '../../storage/plans/ticks';
 import {mergeBackup} from '../../storage/sync/mergeRecords';
@@ -52,7 +53,11 @@ export class OpenBackup {
       const unreadablePhotoCount = await this.storePhotos(watcher);
       stopIfCancelled(watcher);
       watcher.onProgress?.(1);
-      await mergeBackup(diary, this.backup.records, this.backup.settings);
+      const {settings, exportedAt} = this.backup;
+      await mergeBackup(diary, this.recordsToMerge(), {
+        ...settings,
+        lastBackupAt: exportedAt,
+      });
       // The diary is restored by now, and a launch makes up for ticks that fail here.
       await Promise.allSettled([catchUpTicks(diary)]);
       return {unreadablePhotoCount};
@@ -64,6 +69,14 @@ export class OpenBackup {
   /** Removes its temporary files. */
   close(): Promise<void> {
     return discardAll(this.app, this.files.splice(0));
+  }
+
+  /** The preview has compared the shows already, which holds until the diary changes. */
+  private recordsToMerge(): DiaryRecord[] {
+    const {identicalIds, changeCount} = this.preview;
+    return changeCount === this.app.diary.changeCount
+      ? this.backup.records.filter(({id}) => !identicalIds.has(id))
+      : this.backup.records;
   }
 
   private async storePhotos(watcher: Watcher): Promise<number> {

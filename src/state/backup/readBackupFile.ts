@@ -1,13 +1,14 @@
 import {Refusal} from '../../domain/Refusal';
 import type {PickedFile, Watcher} from '../../services/files';
-import {notABackup, parseBackup} from '../../storage/backup/parseBackup';
+import {parseBackup} from '../../storage/backup/parseBackup';
+import {notABackup} from '../../storage/backup/parseBackupJson';
 import {previewBackup} from '../../storage/backup/previewBackup';
-import {stopIfCancelled} from '../../storage/backup/stopIfCancelled';
+import {stopIfCancelled} from '../../storage/backup/watching';
 import {failureFrom} from '../failure';
 import {discardAll, OpenBackup, type BackupContext} from './OpenBackup';
 
 const ZIP_SIGNATURE = 'PK';
-/** The JSON has to be parsed as one string. */
+/** Its records have to fit in memory together. */
 const MAX_JSON_MEGABYTES = 250;
 
 /** Reads and checks a backup, zipped or not, whatever it is called. It changes nothing in the diary. */
@@ -16,8 +17,8 @@ export async function readBackupFile(
   picked: PickedFile,
   watcher: Watcher,
 ): Promise<OpenBackup> {
-  const {filePicker, transferFiles} = app.services;
-  const start = await transferFiles.readStart(picked, ZIP_SIGNATURE.length);
+  const {transferFiles} = app.services;
+  const start = await transferFiles.readPart(picked, 0, ZIP_SIGNATURE.length);
   const isZip = String.fromCharCode(...start) === ZIP_SIGNATURE;
   const files = isZip ? await unzip(app, picked, watcher) : [picked];
   try {
@@ -28,7 +29,7 @@ export async function readBackupFile(
         `That file is over ${MAX_JSON_MEGABYTES} MB without its photos, which is the most that can be restored.`,
       );
     }
-    const backup = await parseBackup(await filePicker.readBytes(json), watcher);
+    const backup = await parseBackup(transferFiles, json, watcher);
     const preview = await previewBackup(app.diary, backup);
     stopIfCancelled(watcher);
     return new OpenBackup(app, backup, preview, files);

@@ -1,93 +1,89 @@
 import {pick} from 'es-toolkit/object';
 import sql from 'sql-template-tag';
 import type {Concert} from '../../domain/concert';
-import {artistIdOf, songIdOf} from '../../domain/ids';
+import {artistIdOf} from '../../domain/ids';
 import {ratingsAfter} from '../../domain/plans/battle';
 import type {BattlePool} from '../../domain/records';
-import {performancesOf} from '../../domain/setlist';
 import {photoFileName} from '../../importing/backup/format';
 import type {Diary} from '../Diary';
 import {readSets} from '../festivals/readSets';
 import {readBucketList} from '../plans/bucketList';
 import {readMatches} from '../plans/matches';
-import {NO_LIMIT} from '../sql';
+import {NO_LIMIT, queryByIds} from '../sql';
 import {readDiscoveries} from '../stats/readDiscoveries';
 
 // The part of a backup that is for people and other programs: the diary as plain lists of entities.
 
-export type EntityLists = Record<string, object[]>;
-
 const POOLS: BattlePool[] = ['bucket', 'bestShows', 'songsToHear'];
 
-export function entitiesOfConcerts(concerts: Concert[]): EntityLists {
+export function concertEntityOf(concert: Concert): object {
   return {
-    concerts: concerts.map(concert => ({
-      ...pick(concert, [
-        'id',
-        'artistId',
-        'supportArtistIds',
-        'venueId',
-        'festivalId',
-        'date',
-        'doorsTime',
-        'setTime',
-        'type',
-        'familiarity',
-        'rating',
-        'moodNote',
-        'priceMinor',
-        'currency',
-        'companionIds',
-        'source',
-        'status',
-        'createdAt',
-        'updatedAt',
-      ]),
-      coHeadlinerIds: concert.acts
-        .filter(act => act.role === 'coHeadliner')
-        .map(act => artistIdOf(act.name)),
-    })),
-    setlistSongs: concerts.flatMap(setlistSongsOf),
-    photos: concerts.flatMap(concert =>
-      concert.photos.map(({id, cropJson}, orderIndex) => ({
-        id,
-        concertId: concert.id,
-        localUri: photoFileName(id),
-        cropJson,
-        orderIndex,
-      })),
-    ),
+    ...pick(concert, [
+      'id',
+      'artistId',
+      'supportArtistIds',
+      'venueId',
+      'festivalId',
+      'date',
+      'doorsTime',
+      'setTime',
+      'type',
+      'familiarity',
+      'rating',
+      'moodNote',
+      'priceMinor',
+      'currency',
+      'companionIds',
+      'source',
+      'status',
+      'createdAt',
+      'updatedAt',
+    ]),
+    coHeadlinerIds: concert.acts
+      .filter(act => act.role === 'coHeadliner')
+      .map(act => artistIdOf(act.name)),
   };
 }
 
-function setlistSongsOf(concert: Concert): object[] {
-  const rows: object[] = [];
-  for (const {artist, songs} of performancesOf(concert)) {
-    const artistId = artistIdOf(artist);
-    for (const {title, isEncore, isCover} of songs) {
-      const position = rows.length;
-      rows.push({
-        id: `${concert.id}/${position}`,
-        concertId: concert.id,
-        songId: songIdOf(artistId, title),
-        position,
-        isEncore,
-        isCover,
-      });
-    }
-  }
-  return rows;
+export async function readSetlistSongs(
+  {db}: Diary,
+  concertIds: string[],
+): Promise<object[]> {
+  const rows = await queryByIds<{isEncore: 0 | 1; isCover: 0 | 1}>(
+    db,
+    concertIds,
+    list => sql`SELECT concertId || '/' || position AS id, concertId, songId, position, isEncore, isCover
+      FROM setlistSongs WHERE concertId IN ${list} ORDER BY concertId, position`,
+  );
+  return rows.map(row => ({
+    ...row,
+    isEncore: row.isEncore === 1,
+    isCover: row.isCover === 1,
+  }));
 }
 
-export async function readOtherEntities(diary: Diary): Promise<EntityLists> {
+export function readSongsOfArtists(
+  {db}: Diary,
+  artistIds: string[],
+): Promise<object[]> {
+  return queryByIds(
+    db,
+    artistIds,
+    list => sql`SELECT id, title, artistId FROM songs
+      WHERE artistId IN ${list} AND EXISTS (SELECT 1 FROM setlistSongs WHERE songId = songs.id) ORDER BY artistId, id`,
+  );
+}
+
+export async function readOtherEntities(
+  diary: Diary,
+): Promise<Record<string, object[]>> {
   const {db} = diary;
   return {
     artists: await readArtists(diary),
     venues: await db.query(
       sql`SELECT id, name, city, country, lat, lng, capacity, tier FROM venues ORDER BY id`,
     ),
-    songs: await db.query(sql`SELECT id, title, artistId FROM songs
-      WHERE EXISTS (SELECT 1 FROM setlistSongs WHERE songId = songs.id) ORDER BY id`),
+    photos: await readPhotos(diary),
     companions: await db.query(
       sql`SELECT id, name FROM companions ORDER BY id`,
     ),
@@ -126,6 +122,13 @@ export async function readOtherEntities(diary: Diary): Promise<EntityLists> {
       ]),
     ),
   };
+}
+
+async function readPhotos({db}: Diary): Promise<object[]> {
+  const photos = await db.query<{id: string}>(
+    sql`SELECT id, concertId, cropJson, orderIndex FROM photos ORDER BY concertId, orderIndex`,
+  );
+  return photos.map(photo => ({...photo, localUri: photoFileName(photo.id)}));
 }
 
 async function readArtists(diary: Diary): Promise<object[]> {

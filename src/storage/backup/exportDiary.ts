@@ -1,17 +1,16 @@
 import sql from 'sql-template-tag';
-import {CSV_HEADER, csvRowsOf} from '../../importing/backup/showsCsv';
+import {JSON_NAME_IN_ZIP} from '../../importing/backup/format';
 import type {
   PickedFile,
   ShareOutcome,
   TransferFiles,
   Watcher,
 } from '../../services/files';
-import {readConcerts} from '../concerts/readConcerts';
 import type {Diary} from '../Diary';
 import {saveSettings} from '../settings';
-import {readBackupText} from './backupText';
-import {forEachPage} from './forEachPage';
-import {stopIfCancelled} from './stopIfCancelled';
+import {backupText} from './backupText';
+import {csvText} from './csvText';
+import {stepOf, stopIfCancelled} from './watching';
 import {withFiles} from './withFiles';
 
 const MIME_TYPES = {
@@ -55,20 +54,26 @@ export async function exportDiary(
 async function makeFile(
   diary: Diary,
   files: TransferFiles,
-  {format, signal, onProgress}: ExportRequest,
+  {format, ...watcher}: ExportRequest,
 ): Promise<{file: PickedFile; missingPhotoCount: number}> {
+  // It takes a turn among the writes, so that a sync cannot change the diary between two pages.
+  const writeText = (
+    fileName: string,
+    text: AsyncIterable<string>,
+  ): Promise<PickedFile> => diary.write(() => files.write(fileName, text));
+
   const name = `loud-years-${diary.today()}.${format}`;
   if (format !== 'zip') {
-    const text = await readText(diary, format, {signal, onProgress});
-    return {file: await files.write(name, text), missingPhotoCount: 0};
+    const textOf = format === 'csv' ? csvText : backupText;
+    return {
+      file: await writeText(name, textOf(diary, watcher)),
+      missingPhotoCount: 0,
+    };
   }
 
-  const json = await files.write(
-    'diary.json',
-    await readText(diary, 'json', {
-      signal,
-      onProgress: share => onProgress?.(share * TEXT_SHARE),
-    }),
+  const json = await writeText(
+    JSON_NAME_IN_ZIP,
+    backupText(diary, stepOf(watcher, 0, TEXT_SHARE)),
   );
   const photos = await diary.db.query<{id: string}>(
     sql`SELECT DISTINCT id FROM photos`,
@@ -80,37 +85,7 @@ async function makeFile(
   const file = await files.zip(
     name,
     {file: json, photoIds},
-    {
-      signal,
-      onProgress: share => onProgress?.(TEXT_SHARE + share * (1 - TEXT_SHARE)),
-    },
+    stepOf(watcher, TEXT_SHARE, 1),
   );
   return {file, missingPhotoCount: photos.length - photoIds.length};
-}
-
-/** It takes a turn among the writes, so that a sync cannot change the diary between two pages. */
-function readText(
-  diary: Diary,
-  format: 'json' | 'csv',
-  watcher: Watcher,
-): Promise<string[]> {
-  const read = format === 'csv' ? readCsvText : readBackupText;
-  return diary.write(() => read(diary, watcher));
-}
-
-async function readCsvText(diary: Diary, watcher: Watcher): Promise<string[]> {
-  const festivals = await diary.db.query<{id: string; name: string}>(
-    sql`SELECT id, name FROM festivals`,
-  );
-  const festivalNames = new Map(festivals.map(({id, name}) => [id, name]));
-  const parts = [CSV_HEADER];
-  await forEachPage(
-    diary,
-    sql`SELECT id FROM concerts ORDER BY sortKey`,
-    watcher,
-    async ids => {
-      parts.push(csvRowsOf(await readConcerts(diary, ids), festivalNames));
-    },
-  );
-  return parts;
 }

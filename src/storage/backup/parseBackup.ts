@@ -1,4 +1,3 @@
-import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import {countBy} from 'es-toolkit/array';
 import {z} from 'zod';
 import {isCurrency} from '../../domain/money';
@@ -11,11 +10,12 @@ import {
   type Backup,
 } from '../../importing/backup/format';
 import {mapInSlices} from '../../domain/mapInSlices';
-import {parseOrRefuse} from '../../importing/limits';
-import type {Watcher} from '../../services/files';
+import type {PickedFile, TransferFiles, Watcher} from '../../services/files';
 import {recordSchema} from '../sync/recordSchema';
 import {findDamagedField} from './fieldSchemas';
-import {stopIfCancelled} from './stopIfCancelled';
+import {parseBackupJson} from './parseBackupJson';
+import {textInParts} from './textInParts';
+import {stopIfCancelled} from './watching';
 
 const headSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -33,22 +33,12 @@ const bodySchema = z.object({
   records: z.array(z.unknown()),
 });
 
-export function notABackup(): Refusal {
-  return new Refusal(
-    'invalid',
-    'That isn’t a Loud Years backup. Choose a .zip or .json file that the app made. Spreadsheets go in through Import, in the Diary.',
-  );
-}
-
 export async function parseBackup(
-  bytes: Uint8Array,
+  files: TransferFiles,
+  file: PickedFile,
   watcher: Watcher,
 ): Promise<Backup> {
-  const text = decode(bytes);
-  if (!text.includes(`"${BACKUP_FORMAT}"`)) {
-    throw notABackup();
-  }
-  const json: unknown = parseOrRefuse('backup’s JSON', () => JSON.parse(text));
+  const json = await parseBackupJson(textInParts(files, file, watcher));
   if (checked(headSchema, json).version > BACKUP_VERSION) {
     throw new Refusal(
       'newerFormat',
@@ -64,22 +54,9 @@ export async function parseBackup(
       return checkedRecord(value, ['records', index]);
     },
   );
+  checkIdsDiffer(records);
   checkCounts(records, body.recordCounts);
   return {exportedAt: body.exportedAt, settings: body.settings, records};
-}
-
-/** Unlike an import, it never guesses the encoding: a wrong guess would restore garbled names. */
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', {
-      fatal: true,
-    }).decode(bytes);
-  } catch {
-    throw new Refusal(
-      'invalid',
-      'That file isn’t a zip or UTF-8 text. Choose a backup just as Loud Years saved it.',
-    );
-  }
 }
 
 function damagedAt(path: PropertyKey[]): Refusal {
@@ -108,6 +85,16 @@ function checkedRecord(value: unknown, path: PropertyKey[]): DiaryRecord {
     throw damagedAt([...path, 'fields', field]);
   }
   return record;
+}
+
+function checkIdsDiffer(records: DiaryRecord[]): void {
+  const ids = new Set<string>();
+  for (const [index, {id}] of records.entries()) {
+    if (ids.has(id)) {
+      throw damagedAt(['records', index, 'id']);
+    }
+    ids.add(id);
+  }
 }
 
 /** Catches a lost line, and a damaged kind that would pass for one from a newer app. */

@@ -1,10 +1,11 @@
 import {difference, uniq} from 'es-toolkit/array';
 import type {ConcertDate} from '../../domain/dates';
 import type {DiaryRecord, Fields, RecordKind} from '../../domain/records';
+import {haveSameStamps} from '../../domain/stamps';
 import type {Backup} from '../../importing/backup/format';
-import {mapInSlices} from '../../domain/mapInSlices';
 import type {Diary} from '../Diary';
-import {readRecords} from '../records/readRecords';
+import {forEachWithStored} from '../records/readRecords';
+import {isTombstone} from '../records/tombstones';
 import {mergeRecord} from '../sync/mergeRecord';
 import {photoIdsOf} from '../sync/mergeRecords';
 import {withFiles} from './withFiles';
@@ -20,6 +21,9 @@ export interface BackupPreview {
   photoCount: number;
   /** The backup's photos that this device does not have. */
   wantedPhotoIds: string[];
+  /** The shows that were just the same in the diary at its `changeCount`. */
+  identicalIds: Set<string>;
+  changeCount: number;
 }
 
 export async function previewBackup(
@@ -29,19 +33,16 @@ export async function previewBackup(
   const ofKind = (...kinds: RecordKind[]): DiaryRecord[] =>
     records.filter(({kind}) => kinds.includes(kind));
   const concerts = ofKind('concert');
-  const stored = await readRecords(
-    diary.db,
-    concerts.map(({id}) => id),
-  );
-  const ourShows = new Map(stored.map(record => [record.id, record]));
-
   const shows = {added: 0, updated: 0, unchanged: 0};
-  const effects = await mapInSlices(concerts, theirs =>
-    effectOn(ourShows.get(theirs.id), theirs),
-  );
-  for (const effect of effects) {
+  const identicalIds = new Set<string>();
+  const {changeCount} = diary;
+  await forEachWithStored(diary.db, concerts, (theirs, ours) => {
+    const effect = effectOn(ours, theirs);
     shows[effect] += 1;
-  }
+    if (ours && effect === 'unchanged' && haveSameStamps(ours, theirs)) {
+      identicalIds.add(theirs.id);
+    }
+  });
   const dates = concerts
     .flatMap(({fields}) => (fields as Fields<'concert'>).date ?? [])
     .sort();
@@ -55,6 +56,8 @@ export async function previewBackup(
     festivalCount: ofKind('festival').length,
     goalCount: ofKind('bucketItem', 'songWish').length,
     photoCount: photoIds.length,
+    identicalIds,
+    changeCount,
     wantedPhotoIds: difference(photoIds, await withFiles(diary, photoIds)),
   };
 }
@@ -63,11 +66,10 @@ function effectOn(
   ours: DiaryRecord | undefined,
   theirs: DiaryRecord,
 ): keyof BackupPreview['shows'] {
-  if (!ours) {
+  if (!ours || isTombstone(ours)) {
     return 'added';
   }
-  const {stamps} = mergeRecord(ours, theirs, 'backup');
-  return Object.keys(stamps).every(name => stamps[name] === ours.stamps[name])
+  return haveSameStamps(mergeRecord(ours, theirs, 'backup'), ours)
     ? 'unchanged'
     : 'updated';
 }

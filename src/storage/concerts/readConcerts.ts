@@ -1,29 +1,21 @@
-import {compact, uniq} from 'es-toolkit/array';
-import sql, {raw} from 'sql-template-tag';
+import {compact} from 'es-toolkit/array';
 import type {Concert, SetlistSong} from '../../domain/concert';
 import {
   attendanceOf,
   billOf,
+  companionIdsOf,
   photosOf,
   songsOf,
 } from '../../domain/concertFields';
 import type {Day} from '../../domain/dates';
 import {matchKeyInId} from '../../domain/ids';
-import {membersOf, type DiaryRecord, type Fields} from '../../domain/records';
+import type {DiaryRecord, Fields} from '../../domain/records';
 import {updatedAtOf} from '../../domain/stamps';
 import {attendedAfter, statusOn} from '../../domain/status';
-import {venueFromId, type Venue} from '../../domain/venue';
-import type {Database} from '../../services/database';
+import {venueFromId} from '../../domain/venue';
 import type {Diary} from '../Diary';
 import {readRecords} from '../records/readRecords';
-import {queryByIds} from '../sql';
-import {readVenues} from '../venues';
-
-interface Lookups {
-  names: Map<string, string>;
-  venues: Map<string, Venue>;
-  today: Day;
-}
+import {readLookupsFor, type Lookups} from './lookups';
 
 export async function readConcert(
   diary: Diary,
@@ -37,60 +29,31 @@ export async function readConcert(
 export async function readConcerts(
   diary: Diary,
   ids: string[],
+  lookups?: Lookups,
 ): Promise<Concert[]> {
-  const found = await concertsFrom(diary, await readRecords(diary.db, ids));
+  const records = await readRecords(diary.db, ids);
+  const found = await concertsFrom(diary, records, lookups);
   const concerts = new Map(found.map(concert => [concert.id, concert]));
   return compact(ids.map(id => concerts.get(id)));
 }
 
-/** The shows among these records, in their order, with their names and venues looked up. */
+/** The shows among these records, in their order. Their names and venues are looked up, unless they are given. */
 export async function concertsFrom(
   diary: Diary,
   anyRecords: DiaryRecord[],
+  lookups?: Lookups,
 ): Promise<Concert[]> {
-  const {db} = diary;
   const records = anyRecords.filter(record => record.kind === 'concert');
   const shows = records.map(record => record.fields as Fields<'concert'>);
-
-  const [artists, companions, venues] = await Promise.all([
-    readNames(
-      db,
-      'artists',
-      shows.flatMap(billOf).map(act => act.artistId),
-    ),
-    readNames(db, 'companions', shows.flatMap(companionIdsOf)),
-    readVenues(db, uniq(compact(shows.map(show => show.venueId)))),
-  ]);
-  const lookups: Lookups = {
-    names: new Map([...artists, ...companions].map(({id, name}) => [id, name])),
-    venues: new Map(venues.map(venue => [venue.id, venue])),
-    today: diary.today(),
-  };
-
-  return compact(records.map(record => concertFrom(record, lookups)));
-}
-
-function readNames(
-  db: Database,
-  table: string,
-  ids: string[],
-): Promise<{id: string; name: string}[]> {
-  return queryByIds(
-    db,
-    uniq(ids),
-    list => sql`SELECT id, name FROM ${raw(table)} WHERE id IN ${list}`,
-  );
-}
-
-function companionIdsOf(fields: Fields<'concert'>): string[] {
-  return membersOf(fields, 'companion')
-    .map(([id]) => id)
-    .sort();
+  const known = lookups ?? (await readLookupsFor(diary.db, shows));
+  const today = diary.today();
+  return compact(records.map(record => concertFrom(record, known, today)));
 }
 
 function concertFrom(
   record: DiaryRecord,
-  {names, venues, today}: Lookups,
+  {names, venues}: Lookups,
+  today: Day,
 ): Concert | null {
   const fields = record.fields as Fields<'concert'>;
   const {type, artistId, date, familiarity, venueId = null} = fields;

@@ -53,6 +53,7 @@ describe('search', () => {
   const shows = [
     {
       artist: 'Sigur Rós',
+      date: '2017-12-29',
       acts: [support('Amiina')],
       venue: venueNamed('Harpa', {city: 'Reykjavík'}),
       setlist: songs('Hoppípolla'),
@@ -70,6 +71,7 @@ describe('search', () => {
     'hoppipolla',
     'zoe',
     'cried',
+    '2017',
     'zoe  harpa',
     '%',
   ])('finds the show by "%s"', async search => {

@@ -105,7 +105,7 @@ function cursorAfter(
   return lastOfFullPage ? {section, sortKey: lastOfFullPage.sortKey} : null;
 }
 
-/** A show matches when every searched word is somewhere in its acts, venue, festival, songs, companions or note. */
+/** A show matches when every searched word is somewhere in its acts, venue, festival, songs, companions, note or year. */
 function filterCondition({type, search}: DiaryFilter): Sql {
   const words = matchKey(search)
     .split(' ')

@@ -19,15 +19,17 @@ interface SummaryQuery {
   where: Sql;
   order: 'oldestFirst' | 'newestFirst';
   limit: number;
+  moreColumns?: string[];
 }
 
-export async function readSummaries(
+export async function readSummaries<More = unknown>(
   diary: Diary,
-  {where, order, limit}: SummaryQuery,
-): Promise<SortedSummary[]> {
+  {where, order, limit, moreColumns = []}: SummaryQuery,
+): Promise<(SortedSummary & More)[]> {
   const direction = raw(order === 'newestFirst' ? 'DESC' : 'ASC');
-  const rows = await diary.db.query<SummaryRow>(sql`SELECT
-      id, type, festivalId, date, doorsTime, setTime, rating, coverPhotoId, attendedAfter, sortKey,
+  const rows = await diary.db.query<SummaryRow & More>(sql`SELECT
+      id, type, festivalId, date, doorsTime, setTime, rating, coverPhotoId, attendedAfter,
+      ${raw(['sortKey', ...moreColumns].join())},
       ${ARTIST_NAME} AS artist,
       (SELECT name FROM venues WHERE id = venueId) AS venueName,
       (SELECT city FROM venues WHERE id = venueId) AS city

@@ -1,13 +1,19 @@
 import {
   attendanceOf,
   billOf,
+  companionIdsOf,
   photosOf,
   songsOf,
 } from '../../domain/concertFields';
-import {minutesIntoNight, monthOf, precisionOf} from '../../domain/dates';
-import {matchKeyInId, songIdOf} from '../../domain/ids';
+import {
+  minutesIntoNight,
+  monthOf,
+  precisionOf,
+  yearOf,
+} from '../../domain/dates';
+import {matchKeyInId, songIdOf, titleKeyInSongId} from '../../domain/ids';
 import {matchKey} from '../../domain/names';
-import {membersOf, type Fields} from '../../domain/records';
+import type {Fields} from '../../domain/records';
 import {attendedAfter} from '../../domain/status';
 import type {TableRow} from '../sql';
 import type {Projection, RowsByTable} from './Projection';
@@ -50,21 +56,24 @@ function row(fields: Fields<'concert'>, id: string): TableRow | null {
 
 // These rows repeat the show's date and `attendedAfter`, so that counting them needs no join.
 function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
-  const attendance = attendanceColumns(fields);
+  const {date, attendedAfter: afterDay} = attendanceColumns(fields);
   // At a screening nobody is seen, and nothing is heard, live.
-  const liveAttendance =
-    fields.type === 'screening'
-      ? {...attendance, attendedAfter: null}
-      : attendance;
+  const liveAfterDay = fields.type === 'screening' ? null : afterDay;
   const sortKey = sortKeyOf(fields, concertId);
 
   const bill = billOf(fields);
-  const companionIds = membersOf(fields, 'companion').map(([id]) => id);
-  const songs = songsOf(fields).map(song => ({
-    ...song,
-    id: songIdOf(song.artistId, song.title),
-    titleKey: matchKey(song.title),
-  }));
+  const companionIds = companionIdsOf(fields);
+  const songs = songsOf(fields).map(({artistId, title, isEncore, isCover}) => {
+    const id = songIdOf(artistId, title);
+    return {
+      id,
+      artistId,
+      title,
+      titleKey: titleKeyInSongId(id),
+      isEncore,
+      isCover,
+    };
+  });
   const namedIds = [
     ...bill.map(act => act.artistId),
     fields.venueId ?? '',
@@ -74,6 +83,7 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
     ...namedIds.map(matchKeyInId),
     ...songs.map(song => song.titleKey),
     matchKey(fields.moodNote ?? ''),
+    yearOf(date),
   ];
 
   return {
@@ -83,7 +93,8 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
       role,
       position,
       sortKey,
-      ...liveAttendance,
+      date,
+      attendedAfter: liveAfterDay,
     })),
     songs: songs.map(({id, artistId, title, titleKey}) => ({
       id,
@@ -97,13 +108,15 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
       songId: id,
       isEncore,
       isCover,
-      ...liveAttendance,
+      date,
+      attendedAfter: liveAfterDay,
     })),
     concertCompanions: companionIds.map(companionId => ({
       concertId,
       companionId,
       outing: outingOf(fields, concertId),
-      ...attendance,
+      date,
+      attendedAfter: afterDay,
     })),
     photos: photosOf(fields).map(({id, cropJson}, orderIndex) => ({
       concertId,

@@ -45,6 +45,7 @@ export class Change {
   private readonly edits = new Map<string, Edit>();
   private readonly stored = new Map<string, DiaryRecord | null>();
   private readonly wholeRecords = new Map<string, DiaryRecord>();
+  private readonly idsPutAsNew = new Set<string>();
   private readonly localStatements: Statement[] = [];
 
   constructor(db: Database) {
@@ -87,6 +88,12 @@ export class Change {
   put(record: DiaryRecord): void {
     this.stored.set(record.id, record);
     this.wholeRecords.set(record.id, record);
+  }
+
+  /** `put` for a record that is known to be neither in the diary nor a tombstone. */
+  putNew(record: DiaryRecord): void {
+    this.put(record);
+    this.idsPutAsNew.add(record.id);
   }
 
   /** Adds writes to this device's own tables, such as settings, to the same transaction. */
@@ -145,7 +152,11 @@ export class Change {
     return {
       saved: isErasing ? live : records,
       removed: isErasing ? tombstones : [],
-      newIds: new Set([...changed.keys()].filter(id => !this.stored.get(id))),
+      newIds: new Set(
+        [...changed.keys()].filter(
+          id => this.idsPutAsNew.has(id) || !this.stored.get(id),
+        ),
+      ),
       localStatements: this.localStatements,
       now: source.now,
     };

@@ -1,8 +1,11 @@
+import {chunk} from 'es-toolkit/array';
 import sql, {raw} from 'sql-template-tag';
 import {mapInSlices} from '../../domain/mapInSlices';
 import type {DiaryRecord, RecordKind} from '../../domain/records';
 import type {Database} from '../../services/database';
 import {queryByIds} from '../sql';
+
+const RECORDS_PER_READ = 200;
 
 export interface RecordRow {
   id: string;
@@ -33,6 +36,22 @@ export function readRecordsAndTombstones(
   ids: string[],
 ): Promise<DiaryRecord[]> {
   return readFrom('recordsAndTombstones', db, ids);
+}
+
+/** Visits each record along with the diary's own record or tombstone of that id. Only a few are read at a time. */
+export async function forEachWithStored(
+  db: Database,
+  records: DiaryRecord[],
+  visit: (record: DiaryRecord, stored: DiaryRecord | undefined) => void,
+): Promise<void> {
+  for (const part of chunk(records, RECORDS_PER_READ)) {
+    const stored = await readRecordsAndTombstones(
+      db,
+      part.map(({id}) => id),
+    );
+    const storedById = new Map(stored.map(record => [record.id, record]));
+    part.forEach(record => visit(record, storedById.get(record.id)));
+  }
 }
 
 async function readFrom(

@@ -7,7 +7,7 @@ import {deleteRows, putRows, type TableRow} from '../sql';
 import type {RecordsOutcome} from './Change';
 import {isTombstone, valuesOf} from './tombstones';
 
-/** The SQL that stores a change's records, and what sync needs to know of them. */
+/** The SQL that stores a change's records and tombstones. */
 export function recordStatements({
   saved,
   removed,
@@ -15,7 +15,6 @@ export function recordStatements({
 }: RecordsOutcome): Statement[] {
   const [tombstones, live] = partition(saved, isTombstone);
   const onceDeleted = live.filter(record => 'deletedAt' in record.fields);
-  const idsOf = (records: DiaryRecord[]): string[] => records.map(({id}) => id);
 
   return [
     ...deleteRows('records', idsOf([...removed, ...tombstones])),
@@ -37,13 +36,25 @@ export function recordStatements({
       'concertId',
     ),
     ...putRows('hiddenPhotos', saved.flatMap(hiddenPhotosOf)),
+  ];
+}
 
+/** Records are sent in the order in which they were edited, so an artist goes before its show. */
+export function outboxStatements({
+  saved,
+  removed,
+}: RecordsOutcome): Statement[] {
+  return [
     ...deleteRows('outbox', idsOf(removed)),
     ...putRows(
       'outbox',
       saved.map(({id}) => ({id})),
     ),
   ];
+}
+
+function idsOf(records: DiaryRecord[]): string[] {
+  return records.map(({id}) => id);
 }
 
 function rowOf({id, kind, fields, stamps}: DiaryRecord): TableRow {

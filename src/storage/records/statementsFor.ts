@@ -1,5 +1,4 @@
 import {chunk, compact, groupBy} from 'es-toolkit/array';
-import {mapInSlices} from '../../domain/mapInSlices';
 import type {DiaryRecord, Fields, RecordKind} from '../../domain/records';
 import type {Statement} from '../../services/database';
 import {concertProjection} from '../projections/concert';
@@ -17,15 +16,12 @@ import {
 } from '../projections/plans';
 import type {Projection, RowsByTable} from '../projections/Projection';
 import {addRows, deleteRows, putRows, type TableRow} from '../sql';
-import type {Outcome, RecordsOutcome} from './Change';
+import type {Outcome} from './Change';
 import {recordStatements} from './recordStatements';
 import {isTombstone} from './tombstones';
 
-/** A big import's SQL is written a part at a time, so that the screen keeps drawing. */
+/** The SQL is made as the database asks for it, so a big change neither freezes the screen nor fills the memory. */
 const RECORDS_PER_PART = 200;
-
-/** By id. Shows share their songs, so each is written once, in its latest spelling. */
-type SongRows = Map<string, TableRow>;
 
 const PROJECTIONS: {[Kind in RecordKind]: Projection<Kind>} = {
   concert: concertProjection,
@@ -45,73 +41,64 @@ export function isOfKnownKind({kind}: DiaryRecord): boolean {
 }
 
 /** The SQL that stores a change: its records, and their rows in the tables that queries read. */
-export async function statementsFor({
+export function* statementsFor({
   saved,
   removed,
   newIds,
-  localStatements,
   now,
-}: Outcome): Promise<Statement[]> {
-  const parts = [
-    ...chunk(removed, RECORDS_PER_PART).map(records => ({
-      saved: [],
-      removed: records,
-      now,
-    })),
-    ...chunk(saved, RECORDS_PER_PART).map(records => ({
-      saved: records,
-      removed: [],
-      now,
-    })),
-  ];
-  const songs: SongRows = new Map();
-  const statements = await mapInSlices(parts, part =>
-    statementsForPart(part, newIds, songs),
-  );
-  const songsInKeyOrder = compact(
-    [...songs.keys()].sort().map(id => songs.get(id)),
-  );
-  return [
-    ...statements.flat(),
-    ...putRows('songs', songsInKeyOrder),
-    ...localStatements,
-  ];
-}
-
-function statementsForPart(
-  outcome: RecordsOutcome,
-  newIds: Set<string>,
-  songs: SongRows,
-): Statement[] {
-  const saved = outcome.saved.filter(isOfKnownKind);
-  const staleRecords = groupBy(
-    [...saved.filter(({id}) => !newIds.has(id)), ...outcome.removed],
-    record => PROJECTIONS[record.kind].table,
-  );
-  const live = saved.filter(record => !isTombstone(record));
-  const freshRows: Record<string, TableRow[]> = {};
-  for (const {id, kind, fields} of live) {
-    for (const [table, rows] of Object.entries(project(kind, id, fields))) {
-      if (table === 'songs') {
-        rows.forEach(song => songs.set(String(song.id), song));
-      } else {
-        (freshRows[table] ??= []).push(...rows);
-      }
-    }
+}: Outcome): Generator<Statement> {
+  for (const part of chunk(removed, RECORDS_PER_PART)) {
+    yield* recordStatements({saved: [], removed: part, now});
+    yield* deleteRowsOf(part);
   }
 
-  return [
-    ...recordStatements(outcome),
-    ...Object.entries(staleRecords).flatMap(([table, records]) =>
-      deleteRows(
-        table,
-        records.map(({id}) => id),
-      ),
+  // Shows share their songs, so each is written once, as the last of them spells it.
+  const songsById = new Map<string, TableRow>();
+  for (const part of chunk(saved, RECORDS_PER_PART)) {
+    const known = part.filter(isOfKnownKind);
+    const {songs = [], ...ownRows} = rowsOf(known);
+    songs.forEach(song => songsById.set(String(song.id), song));
+
+    yield* recordStatements({saved: part, removed: [], now});
+    yield* deleteRowsOf(known.filter(({id}) => !newIds.has(id)));
+    yield* addAll(ownRows);
+  }
+  for (const ids of chunk([...songsById.keys()].sort(), RECORDS_PER_PART)) {
+    yield* putRows('songs', compact(ids.map(id => songsById.get(id))));
+  }
+}
+
+/** Puts stored records back in the tables that queries read. */
+export function addRowsOf(records: DiaryRecord[]): Statement[] {
+  return addAll(rowsOf(records));
+}
+
+function addAll(rowsByTable: RowsByTable): Statement[] {
+  return Object.entries(rowsByTable).flatMap(([table, rows]) =>
+    addRows(table, rows),
+  );
+}
+
+/** Their rows in other tables go by cascade. */
+function deleteRowsOf(records: DiaryRecord[]): Statement[] {
+  const byTable = groupBy(records, record => PROJECTIONS[record.kind].table);
+  return Object.entries(byTable).flatMap(([table, ofTable]) =>
+    deleteRows(
+      table,
+      ofTable.map(({id}) => id),
     ),
-    ...Object.entries(freshRows).flatMap(([table, rows]) =>
-      addRows(table, rows),
-    ),
-  ];
+  );
+}
+
+function rowsOf(records: DiaryRecord[]): RowsByTable {
+  const live = records.filter(record => !isTombstone(record));
+  const rowsByTable: RowsByTable = {};
+  for (const {id, kind, fields} of live) {
+    for (const [table, rows] of Object.entries(project(kind, id, fields))) {
+      (rowsByTable[table] ??= []).push(...rows);
+    }
+  }
+  return rowsByTable;
 }
 
 function project<Kind extends RecordKind>(

@@ -45,7 +45,7 @@ function keepIfLost(
   source: MergeSource,
 ): void {
   const text = side.fields[field];
-  if (isNil(text) || isEqual(text, fields[field])) {
+  if (isNil(text) || isSameText(text, fields[field])) {
     return;
   }
   const [loser, winner] = [side.stamps[field] ?? '', stamps[field] ?? ''];
@@ -61,4 +61,13 @@ function keepIfLost(
     fields[name] = text;
     stamps[name] = earlierOffer ? restoredStamp(earlierOffer) : editOf(loser);
   }
+}
+
+/** Equal setlists nearly always have the same JSON, which is far quicker to compare. */
+function isSameText(first: unknown, second: unknown): boolean {
+  return (
+    first === second ||
+    JSON.stringify(first) === JSON.stringify(second) ||
+    isEqual(first, second)
+  );
 }

@@ -1,14 +1,13 @@
-import {difference, sortBy} from 'es-toolkit/array';
+import {difference} from 'es-toolkit/array';
 import {pick, pickBy} from 'es-toolkit/object';
-import {isEmptyObject, isEqual} from 'es-toolkit/predicate';
-import {mapInSlices} from '../../domain/mapInSlices';
+import {isEmptyObject} from 'es-toolkit/predicate';
 import {membersOf, type DiaryRecord, type Fields} from '../../domain/records';
 import type {Settings} from '../../domain/settings';
-import {isClearedStamp} from '../../domain/stamps';
+import {haveSameStamps, isClearedStamp} from '../../domain/stamps';
 import type {Diary} from '../Diary';
 import {stageLoosePhotos, sweepPhotos} from '../photos';
 import type {Change} from '../records/Change';
-import {readRecordsAndTombstones} from '../records/readRecords';
+import {forEachWithStored} from '../records/readRecords';
 import {isTombstone} from '../records/tombstones';
 import {fillSettings} from '../settings';
 import {deleteRows} from '../sql';
@@ -21,18 +20,31 @@ interface Merge {
   merged: DiaryRecord;
 }
 
-/** Merges a page from the server, and saves the cursor that covers it in the same transaction. */
+/** What a pull or a restore adds to the merge that they share. */
+interface MergeSteps {
+  source: MergeSource;
+  afterEach(change: Change, merge: Merge): void;
+  afterAll(change: Change): void;
+}
+
+/** Merges records from the server, and saves the cursor that covers them in the same transaction. */
 export function mergePulled(
   diary: Diary,
   records: DiaryRecord[],
   cursor: string,
 ): Promise<void> {
-  return mergeRecords(diary, records, 'pull', (change, merges) => {
-    const nothingToSend = merges
-      .filter(({merged, theirs}) => isEqual(merged.stamps, theirs.stamps))
-      .map(({merged}) => merged.id);
-    change.runLocally(deleteRows('outbox', nothingToSend));
-    stageCursor(change, cursor);
+  const nothingToSend: string[] = [];
+  return mergeRecords(diary, records, {
+    source: 'pull',
+    afterEach(_, {merged, theirs}) {
+      if (haveSameStamps(merged, theirs)) {
+        nothingToSend.push(merged.id);
+      }
+    },
+    afterAll(change) {
+      change.runLocally(deleteRows('outbox', nothingToSend));
+      stageCursor(change, cursor);
+    },
   });
 }
 
@@ -45,73 +57,76 @@ export function mergeBackup(
   records: DiaryRecord[],
   settings: Partial<Settings> = {},
 ): Promise<void> {
-  // An artist's songs lie together in each index, so SQLite stores a big diary fastest an artist at a time.
-  const held = sortBy(records, [({fields}) => String(fields.artistId)]).filter(
-    record => !isTombstone(record),
-  );
-  return mergeRecords(diary, held, 'backup', (change, merges) => {
-    fillSettings(change, settings);
-    for (const {ours, theirs, merged} of merges) {
-      if (ours && isTombstone(ours)) {
-        const clearedValues = pickBy(theirs.fields, (_, name) =>
-          isClearedStamp(merged.stamps[name] ?? ''),
-        );
-        change.restore(ours.kind, ours.id);
-        change.fill(ours.kind, ours.id, clearedValues);
+  const held = records.filter(record => !isTombstone(record));
+  const undeletedIds = new Set<unknown>();
+  const alreadyKnown: DiaryRecord[] = [];
+  return mergeRecords(diary, held, {
+    source: 'backup',
+    afterEach(change, merge) {
+      const {ours, theirs} = merge;
+      if (!ours || isTombstone(ours)) {
+        undeletedIds.add(theirs.id);
       }
-    }
-    stageRelinking(change, merges);
+      if (ours && isTombstone(ours)) {
+        stageUndeleting(change, merge);
+      }
+      // A goal that was changed to another target has a new `createdAt`.
+      if (ours && ours.fields.createdAt === theirs.fields.createdAt) {
+        alreadyKnown.push(theirs);
+      }
+    },
+    afterAll(change) {
+      fillSettings(change, settings);
+      alreadyKnown.forEach(record =>
+        stageRelinking(change, record, undeletedIds),
+      );
+    },
   });
 }
 
-/** Deleting a show reopened its goals, and deleting a festival let go of its shows. Undeleting undoes both. */
-function stageRelinking(change: Change, merges: Merge[]): void {
-  const undeletedIds = new Set<unknown>(
-    merges
-      .filter(({ours}) => !ours || isTombstone(ours))
-      .map(({theirs}) => theirs.id),
+function stageUndeleting(change: Change, {theirs, merged}: Merge): void {
+  const clearedValues = pickBy(theirs.fields, (_, name) =>
+    isClearedStamp(merged.stamps[name] ?? ''),
   );
-  for (const {ours, theirs} of merges) {
-    // A goal that was changed to another target has a new `createdAt`.
-    if (ours && ours.fields.createdAt === theirs.fields.createdAt) {
-      const links = pick(theirs.fields, ['doneConcertId', 'festivalId']);
-      const lostLinks = pickBy(links, id => undeletedIds.has(id));
-      if (!isEmptyObject(lostLinks)) {
-        change.fill(ours.kind, ours.id, lostLinks);
-      }
-    }
+  change.restore(merged.kind, merged.id);
+  change.fill(merged.kind, merged.id, clearedValues);
+}
+
+/** Deleting a show reopened its goals, and deleting a festival let go of its shows. Undeleting undoes both. */
+function stageRelinking(
+  change: Change,
+  {kind, id, fields}: DiaryRecord,
+  undeletedIds: Set<unknown>,
+): void {
+  const links = pick(fields, ['doneConcertId', 'festivalId']);
+  const lostLinks = pickBy(links, linkedId => undeletedIds.has(linkedId));
+  if (!isEmptyObject(lostLinks)) {
+    change.fill(kind, id, lostLinks);
   }
 }
 
+/** No id may come twice. */
 async function mergeRecords(
   diary: Diary,
   incoming: DiaryRecord[],
-  source: MergeSource,
-  finish: (change: Change, merges: Merge[]) => void,
+  {source, afterEach, afterAll}: MergeSteps,
 ): Promise<void> {
-  const droppedPhotoIds = await diary.write(async change => {
-    const stored = await readRecordsAndTombstones(
-      diary.db,
-      incoming.map(({id}) => id),
-    );
-    const current = new Map(stored.map(record => [record.id, record]));
-
-    const merges = await mapInSlices(incoming, (theirs): Merge => {
-      const ours = current.get(theirs.id);
+  const droppedPhotoIds: string[] = [];
+  await diary.write(async change => {
+    await forEachWithStored(diary.db, incoming, (theirs, ours) => {
       const merged = ours ? mergeRecord(ours, theirs, source) : theirs;
-      if (!isEqual(merged.stamps, ours?.stamps)) {
-        current.set(merged.id, merged);
+      if (!ours) {
+        change.putNew(merged);
+      } else if (!haveSameStamps(merged, ours)) {
         change.put(merged);
+        droppedPhotoIds.push(
+          ...difference(photoIdsOf(ours), photoIdsOf(merged)),
+        );
       }
-      return {ours, theirs, merged};
+      afterEach(change, {ours, theirs, merged});
     });
-    finish(change, merges);
-
-    const dropped = merges.flatMap(({ours, merged}) =>
-      ours ? difference(photoIdsOf(ours), photoIdsOf(merged)) : [],
-    );
-    stageLoosePhotos(change, dropped);
-    return dropped;
+    afterAll(change);
+    stageLoosePhotos(change, droppedPhotoIds);
   });
   await sweepPhotos(diary, droppedPhotoIds);
 }

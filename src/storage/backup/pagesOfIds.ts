@@ -1,19 +1,21 @@
 import {chunk} from 'es-toolkit/array';
+import sql from 'sql-template-tag';
 import type {Statement} from '../../services/database';
 import type {Watcher} from '../../services/files';
 import type {Diary} from '../Diary';
-import {stopIfCancelled} from './stopIfCancelled';
+import {stopIfCancelled} from './watching';
 
 /** Small enough that the screen can draw and take a tap between pages. */
 const PAGE_SIZE = 200;
 
-/** Hands `visit` the ids that a query selects, a page at a time. */
-export async function forEachPage(
+export const SHOW_IDS_BY_DATE: Statement = sql`SELECT id FROM concerts ORDER BY sortKey`;
+
+/** The ids that a query selects, a page at a time. */
+export async function* pagesOfIds(
   {db}: Diary,
   selectIds: Statement,
   watcher: Watcher,
-  visit: (ids: string[]) => Promise<void>,
-): Promise<void> {
+): AsyncGenerator<string[]> {
   const rows = await db.query<{id: string}>(selectIds);
   const pages = chunk(
     rows.map(({id}) => id),
@@ -21,7 +23,7 @@ export async function forEachPage(
   );
   for (const [index, ids] of pages.entries()) {
     stopIfCancelled(watcher);
-    await visit(ids);
+    yield ids;
     watcher.onProgress?.((index + 1) / pages.length);
   }
 }
