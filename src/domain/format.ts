@@ -99,7 +99,9 @@ function createFormatter(locale: string): Formatter {
       precisionOf(date) === 'day' ? format().format(inUtc(date)) : month(date);
   };
 
-  const fullDate = day({month: 'short', year: 'numeric'});
+  // Formatting is a native call too, and reminders ask for the same dates and counts every minute.
+  const wholeNumber = memoize((value: number) => numberFormat().format(value));
+  const fullDate = memoize(day({month: 'short', year: 'numeric'}));
   const yearlessDate = day({month: 'short'});
 
   // Put together here because Hermes has no `formatRange`.
@@ -135,7 +137,7 @@ function createFormatter(locale: string): Formatter {
     number: value => numberFormat().format(value),
     average: value => averageFormat().format(value),
     count: (value, singular, plural = `${singular}s`) =>
-      `${numberFormat().format(value)} ${value === 1 ? singular : plural}`,
+      `${wholeNumber(value)} ${value === 1 ? singular : plural}`,
     money: money => {
       const amount = majorUnitsOf(money);
       const format = Number.isInteger(amount)

@@ -1,8 +1,6 @@
-import {addYears} from 'date-fns/addYears';
 import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
-import {endOfDay} from 'date-fns/endOfDay';
-import {partition, sortBy, union} from 'es-toolkit/array';
-import {momentOf} from '../domain/dates';
+import {partition, union} from 'es-toolkit/array';
+import {momentOf, yearsAfter} from '../domain/dates';
 import type {Formatter} from '../domain/format';
 import {linkTo} from '../domain/links';
 import {joinKnown} from '../domain/words';
@@ -38,7 +36,7 @@ export function planNotifications(
   ].filter(({until}) => until > now);
 
   const [due, waiting] = partition(
-    sortBy(wanted, ['from']),
+    wanted.sort((first, second) => first.from - second.from),
     ({from}) => from <= now,
   );
   const live = waiting
@@ -94,9 +92,11 @@ function forAnniversary(
   {show, years}: Anniversary,
   format: Formatter,
 ): PlannedNotification {
-  // In a year with no 29 February, this gives the 28th.
-  const moment = addYears(momentOf(show.date, ANNIVERSARY_TIME), years);
-  const span = {from: moment.getTime(), until: endOfDay(moment).getTime()};
+  const from = momentOf(
+    yearsAfter(show.date, years),
+    ANNIVERSARY_TIME,
+  ).getTime();
+  const span = {from, until: new Date(from).setHours(24)};
   return notification(show.id, span, {
     kind: 'anniversary',
     title: show.type === 'screening' ? 'On this day, on screen' : 'On this day',

@@ -1,7 +1,13 @@
 import {uniq} from 'es-toolkit/array';
 import {range} from 'es-toolkit/math';
 import {tierAt} from '../domain/access';
-import {dayOf, momentOf, shiftDay, type Day} from '../domain/dates';
+import {
+  dayOf,
+  daysBetween,
+  momentOf,
+  shiftDay,
+  type Day,
+} from '../domain/dates';
 import type {Formatter} from '../domain/format';
 import type {Settings} from '../domain/settings';
 import {statusLabel} from '../domain/status';
@@ -32,8 +38,11 @@ export function planWidgets(
   const countdownEnds = shiftDay(today, COUNTDOWN_DAYS);
   const shows = comingShows.filter(show => show.date >= today);
   const changeovers = [today, ...shows.map(show => shiftDay(show.date, 1))];
+  const daysToLastShow = daysBetween(today, shows.at(-1)?.date ?? today);
   const countdownDays = [
-    ...range(COUNTDOWN_DAYS + 1).map(days => shiftDay(today, days)),
+    ...range(Math.min(daysToLastShow, COUNTDOWN_DAYS) + 1).map(days =>
+      shiftDay(today, days),
+    ),
     ...shows.map(show => show.date),
   ];
 

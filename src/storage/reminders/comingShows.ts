@@ -1,4 +1,3 @@
-import {keyBy} from 'es-toolkit/array';
 import sql from 'sql-template-tag';
 import {shiftDay, type Day} from '../../domain/dates';
 import {wasLoggedAfterwards} from '../../reminders/liveStatus';
@@ -6,10 +5,9 @@ import type {ComingShow} from '../../reminders/Outlook';
 import {MAX_PENDING} from '../../reminders/planNotifications';
 import {readSummaries} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
-import {allOf, queryByIds} from '../sql';
+import {allOf} from '../sql';
 
 interface LiveDetails {
-  id: string;
   liveStatusOff: 0 | 1;
   createdAt: string | null;
 }
@@ -20,7 +18,8 @@ export async function readComingShows(
   before?: Day,
 ): Promise<ComingShow[]> {
   const yesterday = shiftDay(diary.today(), -1);
-  const dated = await readSummaries(diary, {
+  const dated = await readSummaries<LiveDetails>(diary, {
+    moreColumns: ['liveStatusOff', 'loggedAt AS createdAt'],
     where: allOf([
       sql`sortKey >= ${yesterday}`,
       before !== undefined && sql`sortKey < ${before}`,
@@ -29,12 +28,8 @@ export async function readComingShows(
     order: 'oldestFirst',
     limit: MAX_PENDING,
   });
-  const details = await readLiveDetails(
-    diary,
-    dated.map(show => show.id),
-  );
   return dated.flatMap(show => {
-    const {createdAt, liveStatusOff} = details[show.id] ?? {};
+    const {createdAt, liveStatusOff} = show;
     // Only last night's can have been logged too late.
     const isOver =
       show.date === yesterday &&
@@ -45,24 +40,13 @@ export async function readComingShows(
 }
 
 export async function hasLiveStatus(
-  diary: Diary,
+  {db}: Diary,
   concertId: string,
 ): Promise<boolean> {
-  const details = await readLiveDetails(diary, [concertId]);
-  return details[concertId]?.liveStatusOff === 0;
-}
-
-async function readLiveDetails(
-  {db}: Diary,
-  concertIds: string[],
-): Promise<Record<string, LiveDetails>> {
-  const rows = await queryByIds<LiveDetails>(
-    db,
-    concertIds,
-    list =>
-      sql`SELECT id, liveStatusOff, loggedAt AS createdAt FROM concerts WHERE id IN ${list}`,
+  const rows = await db.query(
+    sql`SELECT 1 FROM concerts WHERE id = ${concertId} AND NOT liveStatusOff`,
   );
-  return keyBy(rows, row => row.id);
+  return rows.length > 0;
 }
 
 export function switchLiveStatus(
