@@ -1,9 +1,15 @@
 import {clamp} from 'es-toolkit/math';
-import type {ReactNode} from 'react';
+import {useContext, type ReactNode} from 'react';
 import {PixelRatio, Text, type TextProps} from 'react-native';
 import type {Tone} from '../theme/colors';
-import {LARGEST_SCALE, typography, type TextVariant} from '../theme/typography';
+import {
+  LARGEST_SCALE,
+  TIGHT_SCALE,
+  typography,
+  type TextVariant,
+} from '../theme/typography';
 import {useColors} from '../theme/useTheme';
+import {IsPinned} from './IsPinned';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -24,11 +30,12 @@ export function AppText({
 }: Props): ReactNode {
   const color = useColors()[tone];
   const type = typography[variant];
-  const scale = clamp(PixelRatio.getFontScale(), 1, LARGEST_SCALE);
+  const largestScale = useContext(IsPinned) ? TIGHT_SCALE : LARGEST_SCALE;
+  const scale = clamp(PixelRatio.getFontScale(), 1, largestScale);
   return (
     <Text
       maxFontSizeMultiplier={Math.min(
-        LARGEST_SCALE,
+        largestScale,
         LARGEST_SIZE / type.fontSize,
       )}
       numberOfLines={usualLines && Math.ceil(usualLines * scale)}

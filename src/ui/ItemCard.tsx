@@ -5,6 +5,7 @@ import {space} from '../theme/metrics';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {keepFactsWhole} from './keepFactsWhole';
+import {useIsCramped} from './roomForText';
 import {Tag} from './Tag';
 import {Touchable} from './Touchable';
 
@@ -34,6 +35,7 @@ export function ItemCard({
   children,
   ...details
 }: Props): ReactNode {
+  const isCramped = useIsCramped();
   const lines = compact(details.lines ?? []);
   const tags = compact(details.tags ?? []);
   const spoken = compact([
@@ -83,7 +85,11 @@ export function ItemCard({
           {content}
         </View>
       )}
-      {children ? <View style={styles.buttons}>{children}</View> : null}
+      {children ? (
+        <View style={[styles.buttons, isCramped && styles.stacked]}>
+          {children}
+        </View>
+      ) : null}
     </Card>
   );
 }
@@ -101,4 +107,5 @@ const styles = StyleSheet.create({
   words: {flex: 1, gap: 3},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: 3},
   buttons: {flexDirection: 'row', marginLeft: -space.md, marginRight: space.sm},
+  stacked: {flexDirection: 'column'},
 });

@@ -7,6 +7,7 @@ import {AppText} from './AppText';
 import type {IconName} from './Icon';
 import {IconTile} from './IconTile';
 import {keepFactsWhole} from './keepFactsWhole';
+import {useIsCramped} from './roomForText';
 import {Touchable} from './Touchable';
 
 interface Props {
@@ -27,9 +28,10 @@ export function ListRow({
   trailing,
   onPress,
 }: Props): ReactNode {
+  const isCramped = useIsCramped();
   const content = (
     <>
-      {icon && <IconTile name={icon} tone={tone} />}
+      {icon && !isCramped && <IconTile name={icon} tone={tone} />}
       <View style={styles.words}>
         <AppText variant="strong" tone={tone}>
           {title}

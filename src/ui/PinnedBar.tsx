@@ -3,6 +3,7 @@ import {View, type ViewProps} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {space} from '../theme/metrics';
 import {themedStyles} from '../theme/useTheme';
+import {IsPinned} from './IsPinned';
 
 interface Props extends Pick<ViewProps, 'children' | 'onLayout'> {
   /** A line along its top, without which what scrolls under it looks cut off. */
@@ -14,14 +15,16 @@ export function PinnedBar({hasEdge = false, ...props}: Props): ReactNode {
   const styles = useStyles();
   const {bottom} = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.bar,
-        hasEdge && styles.edge,
-        {paddingBottom: bottom + space.md},
-      ]}
-      {...props}
-    />
+    <IsPinned value>
+      <View
+        style={[
+          styles.bar,
+          hasEdge && styles.edge,
+          {paddingBottom: bottom + space.md},
+        ]}
+        {...props}
+      />
+    </IsPinned>
   );
 }
 

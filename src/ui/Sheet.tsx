@@ -9,6 +9,7 @@ import {radius, space} from '../theme/metrics';
 import {TIGHT_SCALE} from '../theme/typography';
 import {themedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
+import {IsPinned} from './IsPinned';
 import {notePresented} from './presentedSheets';
 import {RoundButton} from './RoundButton';
 
@@ -102,7 +103,8 @@ export function Sheet({
               styles.content,
               {paddingBottom: bottom + space.gutter},
             ]}>
-            {children}
+            {/* A sheet has the whole screen, even when a pinned bar opens it. */}
+            <IsPinned value={false}>{children}</IsPinned>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

@@ -2,7 +2,9 @@ import type {Locator} from '@playwright/test';
 import {pickFile} from '../../dev/scripts/importSteps';
 import {expect, test} from './fixtures';
 
-test.use({viewport: {width: 360, height: 780}});
+const SCREEN = {width: 360, height: 780};
+
+test.use({viewport: SCREEN});
 test.beforeEach(({app}) => app.enlargeText(2));
 
 const isCutOff = (text: Locator) =>
@@ -75,4 +77,59 @@ test('every choice for a duplicate stays on screen', async ({app}) => {
   await expect(app.page.getByRole('radiogroup', {name: 'Low'})).toBeInViewport({
     ratio: 1,
   });
+});
+
+test('a long placeholder is whole', async ({app}) => {
+  await app.open('/?sample');
+
+  await app.tap(/^Search/);
+
+  expect(await isCutOff(app.page.getByText(/friend or note$/))).toBe(false);
+});
+
+test('a tap on a placeholder reaches its field', async ({app}) => {
+  await app.open();
+  await app.tap('Add a show');
+
+  await app.textbox('Venue').click();
+
+  await expect(app.textbox('Venue')).toBeFocused();
+});
+
+test('a long pinned error leaves most of the screen to the page', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tap('Import');
+
+  await pickFile(app, /^Spreadsheet/, 'gigs.bin', new Uint8Array(64));
+
+  const error = await app.page.getByRole('alert').boundingBox();
+  expect(error?.y).toBeGreaterThan(0.75 * SCREEN.height);
+});
+
+test('a sheet that a pinned bar opens has full-size text', async ({app}) => {
+  await app.open();
+  await app.tap('Add a show');
+  await app.type('Artist', 'Low');
+
+  await app.tap('Close');
+
+  await expect(app.page.getByText('Keep editing')).toHaveCSS(
+    'font-size',
+    '32px',
+  );
+});
+
+test('a refused save brings the missing answer into view', async ({app}) => {
+  await app.open();
+  await app.tap('Add a show');
+  await app.type('Artist', 'Low');
+  await app.choose('Last night');
+
+  await app.tap('Save show');
+
+  await expect(
+    app.page.getByText('Choose how well you knew them.'),
+  ).toBeInViewport({ratio: 1});
 });

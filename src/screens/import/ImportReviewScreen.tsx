@@ -21,6 +21,8 @@ export function ImportReviewScreen({
   const sheet = useSheet();
   const decisions = useDecisions(batch);
   const acceptedCount = decisions.toAdd.length + decisions.toMerge.length;
+  const verb = decisions.toAdd.length > 0 ? 'Import' : 'Merge';
+  const action = `${verb} ${format.count(acceptedCount, 'show')}`;
   const unfinished = batch.candidates.filter(
     ({key, group, canSave}) =>
       group === 'needsLook' && !canSave && !finishedKeys.includes(key),
@@ -50,17 +52,14 @@ export function ImportReviewScreen({
       <PinnedBar hasEdge>
         <Notice message={decisions.error} />
         <Button
-          label={
-            acceptedCount > 0
-              ? `Import ${format.count(acceptedCount, 'show')}`
-              : 'Nothing accepted yet'
-          }
+          label={acceptedCount > 0 ? action : 'Nothing accepted yet'}
           disabled={acceptedCount === 0}
           onPress={sheet.open}
         />
       </PinnedBar>
       <SaveImportSheet
         sheet={sheet}
+        title={action}
         batch={batch}
         decisions={decisions}
         unfinishedCount={unfinished.length}

@@ -170,3 +170,21 @@ test('a workbook’s unread sheets are named', async () => {
 
   expect(await screen.findByText(/are left out: Wishlist/)).toBeVisible();
 });
+
+test('a file with nothing new offers to merge, not to import', async () => {
+  await importFile('gigs.csv', 'Date,Band\n2018-11-23,Low', {
+    shows: [{artist: 'Low', date: '2018-11-23'}],
+  });
+
+  await tap(/^Preview/);
+
+  expect(screen.getByRole('button', {name: 'Merge 1 show'})).toBeVisible();
+});
+
+test('someone who comes with a backup is led to restore it', async () => {
+  await openImport();
+
+  await tap(/^Loud Years backup/);
+
+  expect(screen.getByRole('heading', {name: 'Restore a backup'})).toBeVisible();
+});

@@ -112,6 +112,12 @@ export function ImportScreen({
           subtitle="Concert Archives, setlist.fm or .ics"
           onPress={() => start(pickFile)}
         />
+        <SourceRow
+          icon="backup-restore"
+          title="Loud Years backup"
+          subtitle="A .zip or .json file"
+          onPress={() => navigation.navigate('Restore')}
+        />
       </SectionCard>
       <RecentImports />
       {importer.consentPrompt}

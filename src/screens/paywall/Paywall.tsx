@@ -58,7 +58,7 @@ export function Paywall({onUnlocked}: {onUnlocked(): void}): ReactNode {
   return (
     <>
       <AppText tone="secondary">
-        The free diary holds {FREE_CONCERT_LIMIT} shows. What you log always
+        Your first {FREE_CONCERT_LIMIT} shows are free. What you log always
         stays yours.
       </AppText>
       <Card style={styles.benefits}>

@@ -10,7 +10,7 @@ interface Pitch {
 
 export const PAID_FEATURES: Record<PaidFeature, Pitch> = {
   concerts: {
-    headline: 'Keep every show',
+    headline: 'Log every show',
     benefit: 'Unlimited shows',
     icon: 'infinity',
   },

@@ -9,7 +9,7 @@ import {
   type,
 } from '../../../test/app';
 import {allShows, openDiary} from '../../../test/diary';
-import {addFestival, aSet, FRIDAY, SATURDAY} from '../../../test/plans';
+import {addFestival, aSet, FRIDAY, SATURDAY, SUNDAY} from '../../../test/plans';
 import {clockTimeAt, momentOf} from '../../domain/dates';
 import {readFestivals} from '../../storage/festivals/readFestivals';
 
@@ -78,6 +78,29 @@ test('an act that the diary knows is logged in one tap', async () => {
   expect((await allShows(diary))[1]).toMatchObject({
     artist: 'Bicep',
     date: FRIDAY,
+  });
+});
+
+describe('a set on a day still to come', () => {
+  const sets = [aSet('Squid', '19:00-20:00', {day: SUNDAY})];
+
+  test('has no tick in the line-up', async () => {
+    await openFestival({sets});
+
+    await choose('Line-up');
+
+    expect(screen.getByRole('checkbox', {name: 'Plan Squid'})).toBeVisible();
+    expect(screen.queryByRole('checkbox', {name: 'Seen Squid'})).toBeNull();
+  });
+
+  test('cannot be marked as seen from its sheet', async () => {
+    await openFestival({sets});
+    await choose('Line-up');
+
+    await tap(/^Squid/);
+
+    expect(screen.getByRole('button', {name: 'Edit set'})).toBeVisible();
+    expect(screen.queryByRole('button', {name: 'Mark as seen'})).toBeNull();
   });
 });
 

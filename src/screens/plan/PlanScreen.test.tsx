@@ -11,7 +11,7 @@ import {
   type,
 } from '../../../test/app';
 import {allShows, manyShows, openDiary, TODAY} from '../../../test/diary';
-import {addGoal} from '../../../test/plans';
+import {addFestival, addGoal} from '../../../test/plans';
 import {momentOf} from '../../domain/dates';
 import {readBucketList} from '../../storage/plans/bucketList';
 
@@ -47,6 +47,17 @@ test('a show that passed while the app was closed ticks its item at launch', asy
   expect(
     await screen.findByLabelText('Ticked off your list: Wolf Alice'),
   ).toBeVisible();
+});
+
+test('a festival’s countdown drops at midnight', async () => {
+  const {diary, services} = await openDiary();
+  await addFestival(diary, []);
+  services.clock.set(momentOf('2027-08-19', '00:30'));
+  await mountApp(services);
+
+  await openTab('Plan');
+
+  expect(screen.getByText('Tomorrow')).toBeVisible();
 });
 
 test('an idea from a region joins the bucket list in one tap', async () => {

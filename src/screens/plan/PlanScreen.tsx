@@ -59,11 +59,7 @@ export function PlanScreen(): ReactNode {
             header={
               <>
                 {sortBy(coming, ['startDate']).map(festival => (
-                  <ComingFestival
-                    key={festival.id}
-                    festival={festival}
-                    today={today}
-                  />
+                  <ComingFestival key={festival.id} festival={festival} />
                 ))}
                 {coming.length === 0 && (
                   <FirstFestival onPress={handleAddFestival} />

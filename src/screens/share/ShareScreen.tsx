@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {CARD_GROUPS, type CardGroup} from '../../domain/sharing/catalogue';
 import {useGetCardGroupQuery} from '../../state/cardsApi';
 import {space} from '../../theme/metrics';
@@ -39,15 +39,23 @@ export function ShareScreen(): ReactNode {
           value={group}
           onChange={setGroup}
         />
-        {query.data?.every(card => card.facts === null) && (
-          <Notice tone="accent" message="Cards are made from your own shows.">
-            <Button kind="plain" label="Add a show" onPress={addConcert} />
-          </Notice>
-        )}
       </Controls>
       <Loaded query={query}>
         {cards => (
           <ScrollView key={cards[0]?.id} contentContainerStyle={styles.tiles}>
+            {cards.every(card => card.facts === null) && (
+              <View style={styles.wholeRow}>
+                <Notice
+                  tone="accent"
+                  message="Cards are made from your own shows.">
+                  <Button
+                    kind="plain"
+                    label="Add a show"
+                    onPress={addConcert}
+                  />
+                </Notice>
+              </View>
+            )}
             {cards.map(card => (
               <CardTile key={card.id} content={card} width={tileWidth} />
             ))}
@@ -59,6 +67,7 @@ export function ShareScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  wholeRow: {width: '100%'},
   tiles: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -30,6 +30,7 @@ export function EditVenueScreen({
     <>
       <VenueForm
         venue={query.data}
+        nameHint="To merge two venues, give this one the other’s name and city."
         submitLabel="Save venue"
         isSaving={renaming.isSaving}
         error={renaming.error}

@@ -69,6 +69,36 @@ function VenueViews({
     ? chosen
     : 'list';
 
+  const whyNoMap = map.View ? (
+    !hasPins && (
+      <Notice tone="accent" message="The map appears once a venue has a pin.">
+        <Button
+          kind="plain"
+          label="Add pins"
+          onPress={() => setChosen('unplaced')}
+        />
+      </Notice>
+    )
+  ) : (
+    <Notice
+      tone="accent"
+      message={`${map.reason} Here are your venues as a list.`}>
+      {map.retry && (
+        <Button kind="plain" label="Try the map again" onPress={map.retry} />
+      )}
+    </Notice>
+  );
+  const howToPin = (
+    <Notice
+      tone="accent"
+      message={
+        map.View
+          ? 'Tap a venue, then drop a pin or type its coordinates.'
+          : 'Tap a venue, then type its coordinates.'
+      }
+    />
+  );
+
   return (
     <>
       <Controls>
@@ -81,46 +111,16 @@ function VenueViews({
             onChange={setChosen}
           />
         )}
-        {!map.View && view === 'list' && (
-          <Notice
-            tone="accent"
-            message={`${map.reason} Here are your venues as a list.`}>
-            {map.retry && (
-              <Button
-                kind="plain"
-                label="Try the map again"
-                onPress={map.retry}
-              />
-            )}
-          </Notice>
-        )}
-        {map.View && !hasPins && view === 'list' && (
-          <Notice
-            tone="accent"
-            message="The map appears once a venue has a pin.">
-            <Button
-              kind="plain"
-              label="Add pins"
-              onPress={() => setChosen('unplaced')}
-            />
-          </Notice>
-        )}
-        {view === 'unplaced' && (
-          <Notice
-            tone="accent"
-            message={
-              map.View
-                ? 'Tap a venue, then drop a pin or type its coordinates.'
-                : 'Tap a venue, then type its coordinates.'
-            }
-          />
-        )}
       </Controls>
       {view === 'map' && map.View && (
         <VenueMap map={map} venues={venues} focusVenueId={focusVenueId} />
       )}
-      {view === 'list' && <VenueList venues={venues} opens="Venue" />}
-      {view === 'unplaced' && <VenueList venues={unplaced} opens="EditVenue" />}
+      {view === 'list' && (
+        <VenueList venues={venues} opens="Venue" header={whyNoMap} />
+      )}
+      {view === 'unplaced' && (
+        <VenueList venues={unplaced} opens="EditVenue" header={howToPin} />
+      )}
     </>
   );
 }

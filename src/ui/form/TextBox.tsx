@@ -1,7 +1,8 @@
 import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import {LARGEST_SCALE} from '../../theme/typography';
-import {useColors, useScheme} from '../../theme/useTheme';
+import {LARGEST_SCALE, TIGHT_SCALE} from '../../theme/typography';
+import {useScheme} from '../../theme/useTheme';
+import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {useBoxStyles} from './useBoxStyles';
 
@@ -22,12 +23,13 @@ export function TextBox({
   isInvalid = false,
   icon,
   trailing,
+  placeholder,
   ...input
 }: TextBoxProps): ReactNode {
   const styles = useBoxStyles();
-  const colors = useColors();
   const scheme = useScheme();
   const [isFocused, setIsFocused] = useState(false);
+  const hint = input.value ? undefined : placeholder;
   return (
     <View
       style={[
@@ -40,22 +42,33 @@ export function TextBox({
           <Icon name={icon} size={20} tone="secondary" />
         </View>
       )}
-      <TextInput
-        aria-label={label}
-        // One-line fields hold names, which autocorrect would spoil.
-        autoCorrect={Boolean(input.multiline)}
-        keyboardAppearance={scheme}
-        maxFontSizeMultiplier={LARGEST_SCALE}
-        placeholderTextColor={colors.secondary}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[
-          styles.input,
-          input.multiline && styles.multiline,
-          !input.value && styles.blank,
-        ]}
-        {...input}
-      />
+      <View style={styles.layers}>
+        {/* The system's own placeholder is cut off at the edge of the box, whereas text wraps. */}
+        {hint ? (
+          <AppText
+            aria-hidden
+            tone="secondary"
+            maxFontSizeMultiplier={TIGHT_SCALE}
+            style={[
+              styles.placeholder,
+              input.multiline && styles.multilinePlaceholder,
+            ]}>
+            {hint}
+          </AppText>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={hint}
+          // One-line fields hold names, which autocorrect would spoil.
+          autoCorrect={Boolean(input.multiline)}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={LARGEST_SCALE}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, input.multiline && styles.multiline]}
+          {...input}
+        />
+      </View>
       {trailing}
     </View>
   );

@@ -18,6 +18,7 @@ export const useBoxStyles = themedStyles(colors => ({
   invalid: {borderColor: colors.warning},
   icon: {marginLeft: space.card, marginRight: -space.sm},
   value: {flex: 1},
+  layers: {flex: 1, flexDirection: 'row'},
   input: {
     ...typography.strong,
     flex: 1,
@@ -28,7 +29,15 @@ export const useBoxStyles = themedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  blank: {fontWeight: '400'},
+  placeholder: {
+    alignSelf: 'center',
+    width: '100%',
+    // Gives its width back, so that the input lies over it and the taller of the two sizes the box.
+    marginEnd: '-100%',
+    paddingHorizontal: space.card,
+    pointerEvents: 'none',
+  },
+  multilinePlaceholder: {alignSelf: 'flex-start', paddingVertical: space.md},
   multiline: {
     minHeight: 112,
     maxHeight: 220,

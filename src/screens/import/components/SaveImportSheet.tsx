@@ -23,6 +23,7 @@ import {GROUP_LABELS} from './GroupHeading';
 
 interface Props {
   sheet: SheetControl;
+  title: string;
   batch: Batch;
   decisions: Decisions;
   unfinishedCount: number;
@@ -33,6 +34,7 @@ const QUESTION = 'How well did you know most of them?';
 /** The last step: the one question that no file can answer, and the free limit. */
 export function SaveImportSheet({
   sheet,
+  title,
   batch,
   decisions: {toAdd, toMerge},
   unfinishedCount,
@@ -74,7 +76,7 @@ export function SaveImportSheet({
   return (
     <Sheet
       {...sheet.props}
-      title={`Import ${format.count(toAdd.length + toMerge.length, 'show')}`}
+      title={title}
       onDismiss={() => isSaving || sheet.props.onDismiss()}>
       {needsFamiliarity && (
         <Field label={QUESTION} hint="You can change it on any show later.">

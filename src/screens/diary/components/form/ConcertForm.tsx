@@ -1,7 +1,8 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {difference} from 'es-toolkit/array';
 import {useMemo, useRef, useState, type ReactNode} from 'react';
 import {FormProvider, useForm, type FieldErrors} from 'react-hook-form';
-import {Keyboard} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import type {KeyboardAwareScrollViewRef} from 'react-native-keyboard-controller';
 import type {Concert, ConcertDraft} from '../../../../domain/concert';
 import {useSettings} from '../../../../state/settingsApi';
@@ -28,7 +29,7 @@ interface Props {
   prefill?: Partial<ConcertDraft>;
 }
 
-const ESSENTIALS = ['artist', 'venue', 'date', 'familiarity'];
+const ESSENTIALS = ['artist', 'venue', 'date', 'familiarity'] as const;
 
 export function ConcertForm({concert, prefill}: Props): ReactNode {
   const {currency} = useSettings();
@@ -42,15 +43,21 @@ export function ConcertForm({concert, prefill}: Props): ReactNode {
     defaultValues: startingValues(known ?? {}, currency, decimalMark),
   });
   const page = useRef<KeyboardAwareScrollViewRef>(null);
+  const fields = {
+    artist: useRef<View>(null),
+    venue: useRef<View>(null),
+    date: useRef<View>(null),
+    familiarity: useRef<View>(null),
+  };
   const [isExpanded, setIsExpanded] = useState(known !== undefined);
 
   const handleInvalid = (errors: FieldErrors<ConcertFormValues>): void => {
     Keyboard.dismiss();
-    const invalidFields = Object.keys(errors);
-    if (invalidFields.some(name => ESSENTIALS.includes(name))) {
-      page.current?.scrollTo({y: 0});
+    const first = ESSENTIALS.find(name => name in errors);
+    if (first) {
+      fields[first].current?.measure((_x, y) => page.current?.scrollTo({y}));
     }
-    if (invalidFields.some(name => !ESSENTIALS.includes(name))) {
+    if (difference(Object.keys(errors), ESSENTIALS).length > 0) {
       setIsExpanded(true);
     }
   };
@@ -63,10 +70,18 @@ export function ConcertForm({concert, prefill}: Props): ReactNode {
         footer={<SaveBar concert={concert} onInvalid={handleInvalid} />}>
         {prefill && <ImportedNotice prefill={prefill} />}
         <TypeField />
-        <ArtistField autoFocus={known === undefined} />
-        <VenueField />
-        <DateField />
-        <FamiliarityField />
+        <View ref={fields.artist}>
+          <ArtistField autoFocus={known === undefined} />
+        </View>
+        <View ref={fields.venue}>
+          <VenueField />
+        </View>
+        <View ref={fields.date}>
+          <DateField />
+        </View>
+        <View ref={fields.familiarity}>
+          <FamiliarityField />
+        </View>
         <RatingField />
         <MoreFields
           isExpanded={isExpanded}

@@ -28,6 +28,7 @@ import {
 
 interface Props {
   venue: VenueDraft;
+  nameHint?: string;
   submitLabel: string;
   onSubmit(venue: VenueDraft, allowLeaving: () => void): void;
   isSaving?: boolean;
@@ -41,6 +42,7 @@ const TIER_CHOICES = VENUE_TIERS.map(value => ({
 
 export function VenueForm({
   venue,
+  nameHint,
   submitLabel,
   onSubmit,
   isSaving,
@@ -71,6 +73,7 @@ export function VenueForm({
         control={control}
         name="name"
         label="Name"
+        hint={nameHint}
         autoCapitalize="words"
       />
       <TextField

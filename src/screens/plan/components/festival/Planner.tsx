@@ -14,6 +14,7 @@ import {Controls} from '../../../../ui/Controls';
 import {EmptyState} from '../../../../ui/EmptyState';
 import {Loaded} from '../../../../ui/Loaded';
 import {Notice} from '../../../../ui/Notice';
+import {PinnedBar} from '../../../../ui/PinnedBar';
 import {Screen} from '../../../../ui/Screen';
 import {Segments} from '../../../../ui/Segments';
 import {DayTimetable} from '../timetable/DayTimetable';
@@ -101,7 +102,6 @@ export function Planner({festival}: {festival: FestivalSummary}): ReactNode {
                   onChange={setDay}
                 />
               )}
-              <Notice message={actions.error} />
             </Controls>
             {view === 'Timetable' && (
               <DayTimetable key={day} day={day} waysToAdd={waysToAdd} />
@@ -116,6 +116,11 @@ export function Planner({festival}: {festival: FestivalSummary}): ReactNode {
             {view === 'Line-up' && <LineUp />}
           </>
         )}
+        {actions.error ? (
+          <PinnedBar hasEdge>
+            <Notice message={actions.error} />
+          </PinnedBar>
+        ) : null}
         <SetSheet />
         <SeenPrompts />
       </Screen>

@@ -10,10 +10,12 @@ import {useFormat} from '../../../../ui/useFormat';
 import {ToggleIcon} from '../ToggleIcon';
 import {usePlanner} from './PlannerContext';
 import {warningOf} from './setMarks';
+import {useCanBeSeen} from './useCanBeSeen';
 
 export function SetCard({set}: {set: FestivalSet}): ReactNode {
   const format = useFormat();
   const {clashes, histories, actions} = usePlanner();
+  const canBeSeen = useCanBeSeen();
   const history = histories[set.artistId];
   return (
     <ItemCard
@@ -29,13 +31,15 @@ export function SetCard({set}: {set: FestivalSet}): ReactNode {
         tone="accent"
         onPress={() => actions.togglePlanned(set)}
       />
-      <ToggleIcon
-        label={`Seen ${set.artist}`}
-        isOn={set.concertId !== null}
-        icons={['check-circle-outline', 'check-circle']}
-        tone="success"
-        onPress={() => actions.toggleSeen(set)}
-      />
+      {canBeSeen(set) && (
+        <ToggleIcon
+          label={`Seen ${set.artist}`}
+          isOn={set.concertId !== null}
+          icons={['check-circle-outline', 'check-circle']}
+          tone="success"
+          onPress={() => actions.toggleSeen(set)}
+        />
+      )}
     </ItemCard>
   );
 }

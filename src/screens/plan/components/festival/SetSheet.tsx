@@ -9,11 +9,13 @@ import {Notice} from '../../../../ui/Notice';
 import {Sheet} from '../../../../ui/Sheet';
 import {useFormat} from '../../../../ui/useFormat';
 import {usePlanner} from './PlannerContext';
+import {useCanBeSeen} from './useCanBeSeen';
 
 export function SetSheet(): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const {festival, clashes, histories, actions} = usePlanner();
+  const canBeSeen = useCanBeSeen();
   const set = actions.subject;
   if (!set) {
     return null;
@@ -54,12 +56,14 @@ export function SetSheet(): ReactNode {
           onPress={() => closeThen(() => actions.togglePlanned(set))}
         />
       )}
-      <Button
-        kind={set.planned && !concertId ? 'primary' : 'secondary'}
-        icon={concertId ? 'close-circle-outline' : 'check-circle'}
-        label={concertId ? 'Unmark as seen' : 'Mark as seen'}
-        onPress={() => closeThen(() => actions.toggleSeen(set))}
-      />
+      {canBeSeen(set) && (
+        <Button
+          kind={set.planned && !concertId ? 'primary' : 'secondary'}
+          icon={concertId ? 'close-circle-outline' : 'check-circle'}
+          label={concertId ? 'Unmark as seen' : 'Mark as seen'}
+          onPress={() => closeThen(() => actions.toggleSeen(set))}
+        />
+      )}
       <Button
         kind="plain"
         label="Edit set"

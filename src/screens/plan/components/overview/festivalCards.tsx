@@ -1,24 +1,24 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {isUnlocked} from '../../../../domain/access';
-import {daysBetween, type Day} from '../../../../domain/dates';
+import {daysBetween} from '../../../../domain/dates';
 import {joinKnown} from '../../../../domain/words';
 import {useTier} from '../../../../state/useTier';
 import type {FestivalSummary} from '../../../../storage/festivals/readFestivals';
 import {ItemCard} from '../../../../ui/ItemCard';
 import {Thumbnail} from '../../../../ui/Thumbnail';
 import {useFormat} from '../../../../ui/useFormat';
+import {useToday} from '../../../../ui/useToday';
 import {Poster} from '../Poster';
 
 export function ComingFestival({
   festival,
-  today,
 }: {
   festival: FestivalSummary;
-  today: Day;
 }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
+  const today = useToday();
   const {id, name, startDate, setCount, plannedCount, seenCount} = festival;
   const days = Math.max(0, daysBetween(today, startDate));
   const [count, state] =

@@ -3,6 +3,7 @@ import {sumBy} from 'es-toolkit/math';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import type {Scope} from '../../../../domain/scope';
+import {AppText} from '../../../../ui/AppText';
 import {SectionCard} from '../../../../ui/SectionCard';
 import {useFormat} from '../../../../ui/useFormat';
 import type {Topic} from '../../routes';
@@ -11,11 +12,12 @@ import {MeterRow} from '../MeterRow';
 interface Props {
   title: string;
   topic: Topic;
+  footnote?: string;
   parts: {label: string; shows: number; scope: Scope; color?: string}[];
 }
 
 /** How the shows divide. Each bar is that part's share of them all. */
-export function MixCard({title, topic, parts}: Props): ReactNode {
+export function MixCard({title, topic, footnote, parts}: Props): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const total = sumBy(parts, part => part.shows);
@@ -43,6 +45,11 @@ export function MixCard({title, topic, parts}: Props): ReactNode {
             />
           ))}
       </View>
+      {footnote ? (
+        <AppText variant="caption" tone="secondary">
+          {footnote}
+        </AppText>
+      ) : null}
     </SectionCard>
   );
 }

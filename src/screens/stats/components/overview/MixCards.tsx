@@ -40,6 +40,7 @@ export function MixCards({
       />
       <MixCard
         title="Size of the room"
+        footnote="A venue counts as a club until you edit its size."
         topic={topic}
         parts={VENUE_TIERS.map(tier => ({
           label: TIER_LABELS[tier],
