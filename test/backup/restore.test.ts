@@ -60,6 +60,17 @@ test.each([
   },
 );
 
+test('a show that is deleted while the restore waits its turn is restored all the same', async () => {
+  const phone = await openDiary({shows: [{}]});
+  const backup = await openBackup(phone, await exported(phone, 'json'));
+  const deleteAtLastMoment = () =>
+    phone.diary.write(change => change.remove('concert', phone.ids[0]));
+
+  await backup.restore({onProgress: deleteAtLastMoment});
+
+  expect(await allShows(phone.diary)).toHaveLength(1);
+});
+
 test('restoring twice changes nothing the second time', async () => {
   const [phone, zip] = [await openDiary(), await aZip()];
   await restore(phone, zip);

@@ -53,11 +53,13 @@ export class OpenBackup {
       const unreadablePhotoCount = await this.storePhotos(watcher);
       stopIfCancelled(watcher);
       watcher.onProgress?.(1);
-      const {settings, exportedAt} = this.backup;
-      await mergeBackup(diary, this.recordsToMerge(), {
-        ...settings,
-        lastBackupAt: exportedAt,
-      });
+      const {records, settings, exportedAt} = this.backup;
+      await mergeBackup(
+        diary,
+        records,
+        {...settings, lastBackupAt: exportedAt},
+        record => this.needsMerging(record),
+      );
       // The diary is restored by now, and a launch makes up for ticks that fail here.
       await Promise.allSettled([catchUpTicks(diary)]);
       return {unreadablePhotoCount};
@@ -72,11 +74,9 @@ export class OpenBackup {
   }
 
   /** The preview has compared the shows already, which holds until the diary changes. */
-  private recordsToMerge(): DiaryRecord[] {
+  private needsMerging({id}: DiaryRecord): boolean {
     const {identicalIds, changeCount} = this.preview;
-    return changeCount === this.app.diary.changeCount
-      ? this.backup.records.filter(({id}) => !identicalIds.has(id))
-      : this.backup.records;
+    return changeCount !== this.app.diary.changeCount || !identicalIds.has(id);
   }
 
   private async storePhotos(watcher: Watcher): Promise<number> {

@@ -23,6 +23,8 @@ interface Merge {
 /** What a pull or a restore adds to the merge that they share. */
 interface MergeSteps {
   source: MergeSource;
+  /** Asked once the write has its turn, when nothing else can change the diary. */
+  needsMerging?(record: DiaryRecord): boolean;
   afterEach(change: Change, merge: Merge): void;
   afterAll(change: Change): void;
 }
@@ -56,12 +58,14 @@ export function mergeBackup(
   diary: Diary,
   records: DiaryRecord[],
   settings: Partial<Settings> = {},
+  needsMerging?: MergeSteps['needsMerging'],
 ): Promise<void> {
   const held = records.filter(record => !isTombstone(record));
   const undeletedIds = new Set<unknown>();
   const alreadyKnown: DiaryRecord[] = [];
   return mergeRecords(diary, held, {
     source: 'backup',
+    needsMerging,
     afterEach(change, merge) {
       const {ours, theirs} = merge;
       if (!ours || isTombstone(ours)) {
@@ -109,11 +113,12 @@ function stageRelinking(
 async function mergeRecords(
   diary: Diary,
   incoming: DiaryRecord[],
-  {source, afterEach, afterAll}: MergeSteps,
+  {source, needsMerging = () => true, afterEach, afterAll}: MergeSteps,
 ): Promise<void> {
   const droppedPhotoIds: string[] = [];
   await diary.write(async change => {
-    await forEachWithStored(diary.db, incoming, (theirs, ours) => {
+    const records = incoming.filter(needsMerging);
+    await forEachWithStored(diary.db, records, (theirs, ours) => {
       const merged = ours ? mergeRecord(ours, theirs, source) : theirs;
       if (!ours) {
         change.putNew(merged);
