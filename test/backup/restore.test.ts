@@ -1,6 +1,10 @@
 import {mapValues} from 'es-toolkit/object';
 import {strToU8, unzipSync, zipSync} from 'fflate';
-import {deleteConcert} from '../../src/storage/concerts/saveConcert';
+import {readConcert} from '../../src/storage/concerts/readConcerts';
+import {
+  deleteConcert,
+  saveConcert,
+} from '../../src/storage/concerts/saveConcert';
 import {readBucketList} from '../../src/storage/plans/bucketList';
 import {readSettings, saveSettings} from '../../src/storage/settings';
 import {readOtherVersions} from '../../src/storage/sync/otherVersions';
@@ -11,6 +15,8 @@ import {
   exportedJson,
   filledTables,
   openBackup,
+  openDiaryWithPhoto,
+  PHOTO,
   restore,
   wipe,
 } from '../backups';
@@ -69,6 +75,31 @@ test('a show that is deleted while the restore waits its turn is restored all th
   await backup.restore({onProgress: deleteAtLastMoment});
 
   expect(await allShows(phone.diary)).toHaveLength(1);
+});
+
+test('a show that is deleted after the preview comes back with its photo', async () => {
+  const phone = await openDiaryWithPhoto();
+  const backup = await openBackup(phone, await exported(phone, 'zip'));
+  await deleteConcert(phone.diary, phone.ids[0]);
+
+  await backup.restore({});
+
+  expect([...phone.services.photoFiles.stored.values()]).toEqual([PHOTO]);
+});
+
+test('a photo that is taken off its show after the preview leaves no file', async () => {
+  const phone = await openDiaryWithPhoto();
+  const backup = await openBackup(phone, await exported(phone, 'zip'));
+  const original = await readConcert(phone.diary, phone.ids[0]);
+  await saveConcert(phone.diary, {
+    id: original.id,
+    original,
+    draft: {...original, photos: []},
+  });
+
+  await backup.restore({});
+
+  expect(phone.services.photoFiles.stored.size).toBe(0);
 });
 
 test('restoring twice changes nothing the second time', async () => {

@@ -1,8 +1,10 @@
+import {difference} from 'es-toolkit/array';
 import type {DiaryRecord} from '../../domain/records';
 import {photoFileName, type Backup} from '../../importing/backup/format';
 import type {PickedFile, Watcher} from '../../services/files';
 import type {BackupPreview} from '../../storage/backup/previewBackup';
 import {stopIfCancelled} from '../../storage/backup/watching';
+import {withFiles} from '../../storage/backup/withFiles';
 import {stageLoosePhotos, sweepPhotos} from '../../storage/photos';
 import {catchUpTicks} from '../../storage/plans/ticks';
 import {mergeBackup} from '../../storage/sync/mergeRecords';
@@ -15,6 +17,11 @@ export interface RestoreResult {
   unreadablePhotoCount: number;
 }
 
+interface PhotoFile {
+  id: string;
+  file: PickedFile;
+}
+
 /** A backup that has been read and checked, and waits for the user's word. As a class, it is not walked by the store. */
 export class OpenBackup {
   readonly preview: BackupPreview;
@@ -23,7 +30,7 @@ export class OpenBackup {
   private readonly app: BackupContext;
   private readonly backup: Backup;
   private readonly files: PickedFile[];
-  private readonly newPhotos: {id: string; file: PickedFile}[];
+  private readonly newPhotos: PhotoFile[];
 
   constructor(
     app: BackupContext,
@@ -31,15 +38,11 @@ export class OpenBackup {
     preview: BackupPreview,
     files: PickedFile[],
   ) {
-    const filesByName = new Map(files.map(file => [file.name, file]));
     this.app = app;
     this.backup = backup;
     this.preview = preview;
     this.files = files;
-    this.newPhotos = preview.wantedPhotoIds.flatMap(id => {
-      const file = filesByName.get(photoFileName(id));
-      return file ? {id, file} : [];
-    });
+    this.newPhotos = photosAmong(files, preview.wantedPhotoIds);
     this.missingPhotoCount =
       preview.wantedPhotoIds.length - this.newPhotos.length;
   }
@@ -50,7 +53,10 @@ export class OpenBackup {
     const photoIds = this.newPhotos.map(({id}) => id);
     await diary.write(change => stageLoosePhotos(change, photoIds));
     try {
-      const unreadablePhotoCount = await this.storePhotos(watcher);
+      const unreadablePhotoCount = await this.storePhotos(
+        this.newPhotos,
+        watcher,
+      );
       stopIfCancelled(watcher);
       watcher.onProgress?.(1);
       const {records, settings, exportedAt} = this.backup;
@@ -60,8 +66,8 @@ export class OpenBackup {
         {...settings, lastBackupAt: exportedAt},
         record => this.needsMerging(record),
       );
-      // The diary is restored by now, and a launch makes up for ticks that fail here.
-      await Promise.allSettled([catchUpTicks(diary)]);
+      // The diary is restored by now. A launch makes up for ticks that fail here, and restoring again for photos.
+      await Promise.allSettled([catchUpTicks(diary), this.storeLostPhotos()]);
       return {unreadablePhotoCount};
     } finally {
       await sweepPhotos(diary, photoIds);
@@ -79,12 +85,28 @@ export class OpenBackup {
     return changeCount !== this.app.diary.changeCount || !identicalIds.has(id);
   }
 
-  private async storePhotos(watcher: Watcher): Promise<number> {
+  /** A sync can remove the photos of a deleted show after the preview has found them here. */
+  private async storeLostPhotos(): Promise<void> {
+    const {diary} = this.app;
+    const {presentPhotoIds} = this.preview;
+    const lostIds = difference(
+      presentPhotoIds,
+      await withFiles(diary, presentPhotoIds),
+    );
+    await diary.write(change => stageLoosePhotos(change, lostIds));
+    await this.storePhotos(photosAmong(this.files, lostIds), {});
+    await sweepPhotos(diary, lostIds);
+  }
+
+  private async storePhotos(
+    photos: PhotoFile[],
+    watcher: Watcher,
+  ): Promise<number> {
     const {filePicker, photoFiles} = this.app.services;
     let unreadableCount = 0;
-    for (const [index, {id, file}] of this.newPhotos.entries()) {
+    for (const [index, {id, file}] of photos.entries()) {
       stopIfCancelled(watcher);
-      watcher.onProgress?.(index / this.newPhotos.length);
+      watcher.onProgress?.(index / photos.length);
       try {
         await photoFiles.write(
           id,
@@ -100,6 +122,14 @@ export class OpenBackup {
     }
     return unreadableCount;
   }
+}
+
+function photosAmong(files: PickedFile[], photoIds: string[]): PhotoFile[] {
+  const filesByName = new Map(files.map(file => [file.name, file]));
+  return photoIds.flatMap(id => {
+    const file = filesByName.get(photoFileName(id));
+    return file ? {id, file} : [];
+  });
 }
 
 /** A file that will not go is left for the system, which empties the cache in time. */

@@ -21,6 +21,8 @@ export interface BackupPreview {
   photoCount: number;
   /** The backup's photos that this device does not have. */
   wantedPhotoIds: string[];
+  /** The rest of the backup's photos. */
+  presentPhotoIds: string[];
   /** The shows that were just the same in the diary at its `changeCount`. */
   identicalIds: Set<string>;
   changeCount: number;
@@ -47,6 +49,7 @@ export async function previewBackup(
     .flatMap(({fields}) => (fields as Fields<'concert'>).date ?? [])
     .sort();
   const photoIds = uniq(concerts.flatMap(photoIdsOf));
+  const presentPhotoIds = await withFiles(diary, photoIds);
 
   return {
     exportedAt,
@@ -58,7 +61,8 @@ export async function previewBackup(
     photoCount: photoIds.length,
     identicalIds,
     changeCount,
-    wantedPhotoIds: difference(photoIds, await withFiles(diary, photoIds)),
+    wantedPhotoIds: difference(photoIds, presentPhotoIds),
+    presentPhotoIds,
   };
 }
 
