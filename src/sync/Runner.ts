@@ -1,4 +1,5 @@
 import {millisecondsInHour} from 'date-fns/constants';
+import {noop} from 'es-toolkit/function';
 import {MAX_PAGE_RECORDS} from '../../protocol/limits';
 import type {SyncServices} from '../services/sync';
 import type {Diary} from '../storage/Diary';
@@ -13,8 +14,11 @@ import {Sealer} from './Sealer';
 import type {SyncEvent, SyncProgress} from './status';
 import {SyncClient} from './SyncClient';
 import {syncPhotos} from './syncPhotos';
-import {problemFrom, type SyncProblem} from './SyncProblem';
+import {problemFrom, type ProblemReason, type SyncProblem} from './SyncProblem';
 import {syncRecords} from './syncRecords';
+
+/** After these no pull may ever come, so what has expired is cleared without one. */
+const LASTING_PROBLEMS: ProblemReason[] = ['signedOut', 'noKeys', 'noServer'];
 
 /** Makes one attempt to sync at a time, and remembers how the last one went. */
 export class Runner {
@@ -59,6 +63,10 @@ export class Runner {
       if (this.problem?.reason === 'slow') {
         // On a weak signal a full page might never arrive in time.
         this.pageSize = Math.max(10, Math.ceil(this.pageSize / 4));
+      }
+      if (this.problem && LASTING_PROBLEMS.includes(this.problem.reason)) {
+        // If this fails too, the next attempt tries again.
+        await clearExpired(this.diary).catch(noop);
       }
     }
     this.isRunning = false;

@@ -75,6 +75,27 @@ test('after 30 days its values and photos are gone from the devices and the serv
   );
 });
 
+test.each([
+  ['is switched off', ({phone}) => phone.sync.switchOff()],
+  ['has lost its cloud copy', ({tablet}) => tablet.sync.eraseCloudCopy()],
+  ['has lost its keys', ({phone}) => phone.connection.secretStore.clear()],
+  ['has no server', ({phone}) => (phone.connection.serverUrl = null)],
+])(
+  'after 30 days its values and photos are gone from a device whose sync %s',
+  async (_, cutOff) => {
+    const {phone, tablet, id} = await deletedOnPhone();
+    await cutOff({phone, tablet});
+    phone.passDays(30);
+
+    await phone.sync.syncNow();
+
+    expect(
+      JSON.stringify(await readRecordsAndTombstones(phone.diary.db, [id])),
+    ).not.toMatch(/Unforgettable/);
+    expect(phone.photoFiles()).toEqual([]);
+  },
+);
+
 test('a show restored offline survives the other device clearing it', async () => {
   const {phone, tablet, id} = await deletedOnPhone();
   await restoreConcert(tablet.diary, id);
