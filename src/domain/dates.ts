@@ -42,14 +42,12 @@ export function clockTimeOf(moment: Date): ClockTime {
 
 /** The moment in the device's zone. A month or a year gives its first day. */
 export function momentOf(date: ConcertDate, time: ClockTime = '00:00'): Date {
-  const [year, month = 1, day = 1] = date.split('-');
-  const [hour, minute] = time.split(':');
   return new Date(
-    Number(year),
-    Number(month) - 1,
-    Number(day),
-    Number(hour),
-    Number(minute),
+    Number(date.slice(0, 4)),
+    Number(date.slice(5, 7) || 1) - 1,
+    Number(date.slice(8) || 1),
+    Number(time.slice(0, 2)),
+    Number(time.slice(3)),
   );
 }
 

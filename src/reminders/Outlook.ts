@@ -17,8 +17,11 @@ export interface PlannedSet {
   start: ClockTime;
 }
 
-export interface Anniversary {
-  show: Pick<ConcertSummary, 'id' | 'type' | 'date' | 'artist'>;
+export interface Anniversary extends Pick<
+  ConcertSummary,
+  'id' | 'type' | 'date' | 'artist'
+> {
+  /** How long ago the show will then be. */
   years: number;
 }
 

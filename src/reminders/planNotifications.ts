@@ -89,18 +89,15 @@ function forSet(set: PlannedSet, format: Formatter): PlannedNotification {
 }
 
 function forAnniversary(
-  {show, years}: Anniversary,
+  {id, type, date, artist, years}: Anniversary,
   format: Formatter,
 ): PlannedNotification {
-  const from = momentOf(
-    yearsAfter(show.date, years),
-    ANNIVERSARY_TIME,
-  ).getTime();
+  const from = momentOf(yearsAfter(date, years), ANNIVERSARY_TIME).getTime();
   const span = {from, until: new Date(from).setHours(24)};
-  return notification(show.id, span, {
+  return notification(id, span, {
     kind: 'anniversary',
-    title: show.type === 'screening' ? 'On this day, on screen' : 'On this day',
-    body: `You saw ${show.artist} ${format.count(years, 'year')} ago today.`,
-    link: linkTo('concert', show.id),
+    title: type === 'screening' ? 'On this day, on screen' : 'On this day',
+    body: `You saw ${artist} ${format.count(years, 'year')} ago today.`,
+    link: linkTo('concert', id),
   });
 }

@@ -3,6 +3,7 @@ import {uniq} from 'es-toolkit/array';
 import sql from 'sql-template-tag';
 import {dayOf, type Day} from '../domain/dates';
 import {RECORD_KINDS, type RecordKind} from '../domain/records';
+import type {Settings} from '../domain/settings';
 import type {Database} from '../services/database';
 import type {Unsubscribe} from '../services/device';
 import type {Services} from '../services/Services';
@@ -27,6 +28,8 @@ export class Diary {
   readonly services: DiaryServices;
   /** Rises whenever a record changes, so work that was done earlier can tell whether it still holds. */
   changeCount = 0;
+  /** Nearly every job needs the settings, so `readSettings` keeps them here until one is written. */
+  knownSettings: Promise<Settings> | null = null;
   private readonly writeLock = new Mutex();
   private readonly listeners = new Set<ChangeListener>();
   private readonly settingsListeners = new Set<() => void>();
@@ -43,6 +46,7 @@ export class Diary {
     this.db = db;
     this.services = services;
     this.onChange(() => (this.changeCount += 1));
+    this.onSettingsChange(() => (this.knownSettings = null));
   }
 
   today(): Day {

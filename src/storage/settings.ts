@@ -6,7 +6,15 @@ import type {Diary} from './Diary';
 import type {Change} from './records/Change';
 import {putRows} from './sql';
 
-export async function readSettings({db, services}: Diary): Promise<Settings> {
+export function readSettings(diary: Diary): Promise<Settings> {
+  diary.knownSettings ??= querySettings(diary).catch(error => {
+    diary.knownSettings = null;
+    throw error;
+  });
+  return diary.knownSettings;
+}
+
+async function querySettings({db, services}: Diary): Promise<Settings> {
   const rows = await db.query<{name: string; value: string}>(
     sql`SELECT name, value FROM settings`,
   );

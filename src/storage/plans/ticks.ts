@@ -37,7 +37,10 @@ export async function stageTicks(
   today: Day,
   rule: TickRule,
 ): Promise<void> {
-  const edits = await withFestivalNames(change, concerts);
+  // A show that is not attended, and was not before, can neither earn a tick nor lose one.
+  const edits = (await withFestivalNames(change, concerts)).filter(edit =>
+    compact([edit.before, edit.after]).some(show => isAttended(show, today)),
+  );
   const goals = await readGoalsAtStake(change, edits, today);
   if (goals.length === 0) {
     return;

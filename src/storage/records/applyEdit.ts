@@ -1,5 +1,5 @@
 import {omit} from 'es-toolkit/object';
-import {isNil} from 'es-toolkit/predicate';
+import {isEmptyObject, isNil} from 'es-toolkit/predicate';
 import type {AnyFields, DiaryRecord, RecordKind} from '../../domain/records';
 import {
   changedFields,
@@ -55,6 +55,9 @@ export function applyEdit(
   stored: DiaryRecord | null,
   source: StampSource,
 ): DiaryRecord | null {
+  if (onlyFillsWhatIsFilled(edit, liveFields(stored))) {
+    return null;
+  }
   const after = fieldsAfter(edit, stored);
   if (!after) {
     return stored && !isTombstone(stored) ? deleted(stored, source) : null;
@@ -81,4 +84,14 @@ export function applyEdit(
   return Object.keys(changes).length > 0
     ? withStampedChanges(record, changes, source)
     : null;
+}
+
+/** True of most of the names on a show, which the diary knows already. */
+function onlyFillsWhatIsFilled(edit: Edit, fields: AnyFields | null): boolean {
+  return (
+    fields !== null &&
+    !edit.isRemoval &&
+    isEmptyObject(edit.values) &&
+    Object.keys(edit.fillers).every(name => !isNil(fields[name]))
+  );
 }

@@ -15,7 +15,7 @@ import {
   songWishProjection,
 } from '../projections/plans';
 import type {Projection, RowsByTable} from '../projections/Projection';
-import {addRows, deleteRows, putRows, type TableRow} from '../sql';
+import {addOrUpdateRows, addRows, deleteRows, type TableRow} from '../sql';
 import type {Outcome} from './Change';
 import {recordStatements} from './recordStatements';
 import {isTombstone} from './tombstones';
@@ -64,7 +64,11 @@ export function* statementsFor({
     yield* addAll(ownRows);
   }
   for (const ids of chunk([...songsById.keys()].sort(), RECORDS_PER_PART)) {
-    yield* putRows('songs', compact(ids.map(id => songsById.get(id))));
+    yield* addOrUpdateRows(
+      'songs',
+      compact(ids.map(id => songsById.get(id))),
+      'title',
+    );
   }
 }
 

@@ -22,25 +22,20 @@ export async function readAnniversaries(
   ];
 }
 
-async function readRestOfYear(
+function readRestOfYear(
   diary: Diary,
   from: Day,
   limit: number,
 ): Promise<Anniversary[]> {
   const year = yearOf(from);
   // A festival day is one group, and max() picks its best rated set. The index is in this very order.
-  const shows = await diary.db.query<
-    Anniversary['show']
-  >(sql`SELECT id, type, date, max(coalesce(rating, 0) || sortKey) AS best,
-      ${ARTIST_NAME} AS artist
+  return diary.db
+    .query(sql`SELECT id, type, date, max(coalesce(rating, 0) || sortKey) AS best,
+      ${ARTIST_NAME} AS artist, ${year} - substr(date, 1, 4) AS years
     FROM concerts INDEXED BY memorableConcerts
     WHERE (rating >= 4 OR coverPhotoId IS NOT NULL) AND substr(date, 6) >= ${from.slice('yyyy-'.length)}
       AND length(date) = length('yyyy-mm-dd') AND date < ${year} AND ${attended('concerts', diary.today())}
     GROUP BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
     ORDER BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
     ${limitTo(limit)}`);
-  return shows.map(show => ({
-    show,
-    years: Number(year) - Number(yearOf(show.date)),
-  }));
 }
