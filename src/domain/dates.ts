@@ -100,11 +100,3 @@ export function clockTimeAt(minutes: number): ClockTime {
 export function isDay(text: string): boolean {
   return precisionOf(text) === 'day' && isConcertDate(text);
 }
-
-/** In a year with no 29 February, that day gives the 28th. */
-export function yearsAfter(day: Day, years: number): Day {
-  const later = `${Number(yearOf(day)) + years}${day.slice('yyyy'.length)}`;
-  return later.endsWith('-02-29') && !isDay(later)
-    ? later.replace('-29', '-28')
-    : later;
-}

@@ -19,8 +19,9 @@ export interface PlannedSet {
 
 export interface Anniversary extends Pick<
   ConcertSummary,
-  'id' | 'type' | 'date' | 'artist'
+  'id' | 'type' | 'artist'
 > {
+  day: Day;
   /** How long ago the show will then be. */
   years: number;
 }

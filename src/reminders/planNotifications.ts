@@ -1,6 +1,6 @@
 import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
 import {partition, union} from 'es-toolkit/array';
-import {momentOf, yearsAfter} from '../domain/dates';
+import {momentOf} from '../domain/dates';
 import type {Formatter} from '../domain/format';
 import {linkTo} from '../domain/links';
 import {joinKnown} from '../domain/words';
@@ -19,6 +19,12 @@ export const MINUTES_BEFORE_SET = 15;
 export interface PlannedNotification extends Span {
   id: string;
   payload: NotificationPayload;
+}
+
+/** How many notifications of other kinds can wait beside these shows' live status. */
+export function roomBeside(comingShows: ComingShow[]): number {
+  const live = comingShows.filter(show => show.hasLiveStatus);
+  return MAX_PENDING - Math.min(live.length, KEPT_FOR_LIVE_STATUS);
 }
 
 /** Those that may be on screen now, then those that should be waiting. */
@@ -89,10 +95,10 @@ function forSet(set: PlannedSet, format: Formatter): PlannedNotification {
 }
 
 function forAnniversary(
-  {id, type, date, artist, years}: Anniversary,
+  {id, type, artist, day, years}: Anniversary,
   format: Formatter,
 ): PlannedNotification {
-  const from = momentOf(yearsAfter(date, years), ANNIVERSARY_TIME).getTime();
+  const from = momentOf(day, ANNIVERSARY_TIME).getTime();
   const span = {from, until: new Date(from).setHours(24)};
   return notification(id, span, {
     kind: 'anniversary',

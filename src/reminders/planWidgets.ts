@@ -1,13 +1,5 @@
-import {uniq} from 'es-toolkit/array';
-import {range} from 'es-toolkit/math';
 import {tierAt} from '../domain/access';
-import {
-  dayOf,
-  daysBetween,
-  momentOf,
-  shiftDay,
-  type Day,
-} from '../domain/dates';
+import {dayOf, momentOf, shiftDay, type Day} from '../domain/dates';
 import type {Formatter} from '../domain/format';
 import type {Settings} from '../domain/settings';
 import {statusLabel} from '../domain/status';
@@ -17,7 +9,7 @@ import type {
   WidgetTimeline,
   WidgetTimelines,
 } from '../services/reminders';
-import type {WidgetOutlook} from './Outlook';
+import type {ComingShow, WidgetOutlook} from './Outlook';
 import {
   EMPTY_FACES,
   lastShowFace,
@@ -35,55 +27,54 @@ export function planWidgets(
   format: Formatter,
 ): WidgetTimelines {
   const today = dayOf(now);
-  const countdownEnds = shiftDay(today, COUNTDOWN_DAYS);
   const shows = comingShows.filter(show => show.date >= today);
-  const changeovers = [today, ...shows.map(show => shiftDay(show.date, 1))];
-  const daysToLastShow = daysBetween(today, shows.at(-1)?.date ?? today);
-  const countdownDays = [
-    ...range(Math.min(daysToLastShow, COUNTDOWN_DAYS) + 1).map(days =>
-      shiftDay(today, days),
+  const next = nextShowTimeline(shows, today, format);
+  const last = [
+    entryFrom(
+      today,
+      lastShow ? lastShowFace(lastShow, format) : EMPTY_FACES.LastShow,
     ),
-    ...shows.map(show => show.date),
+    ...lastOfEachDay(shows).map(show =>
+      entryFrom(shiftDay(show.date, 1), lastShowFace(show, format)),
+    ),
   ];
-
-  const nextShowOn = (day: Day): WidgetFace => {
-    const show = shows.find(({date}) => date >= day);
-    if (!show) {
-      return EMPTY_FACES.NextShow;
-    }
-    const isCounting = day < countdownEnds || day === show.date;
-    return nextShowFace(
-      show,
-      isCounting ? statusLabel(day, show) : format.date(show.date),
-    );
-  };
-  const lastShowOn = (day: Day): WidgetFace => {
-    const show = shows.filter(({date}) => date < day).at(-1) ?? lastShow;
-    return show ? lastShowFace(show, format) : EMPTY_FACES.LastShow;
-  };
-
-  const next = timelineOf([...changeovers, ...countdownDays], nextShowOn);
-  const last = timelineOf(changeovers, lastShowOn);
   return {
     NextShow: whilePaidFor('NextShow', next, now, settings),
     LastShow: whilePaidFor('LastShow', last, now, settings),
   };
 }
 
-function timelineOf(
-  days: Day[],
-  faceOn: (day: Day) => WidgetFace,
+function nextShowTimeline(
+  shows: ComingShow[],
+  today: Day,
+  format: Formatter,
 ): WidgetTimeline {
-  return uniq(days)
-    .sort()
-    .map(day => ({day, face: faceOn(day)}))
-    .filter(({face}, index, all) => !isSameFace(face, all[index - 1]?.face))
-    .map(({day, face}) => ({from: momentOf(day).getTime(), face}));
+  const countdownEnds = shiftDay(today, COUNTDOWN_DAYS);
+  const timeline: WidgetTimeline = [];
+  let day = today;
+  for (const show of shows) {
+    const face = nextShowFace(show, format.date(show.date));
+    while (day <= show.date) {
+      if (day < countdownEnds || day === show.date) {
+        timeline.push(
+          entryFrom(day, {...face, headline: statusLabel(day, show)}),
+        );
+        day = shiftDay(day, 1);
+      } else {
+        timeline.push(entryFrom(day, face));
+        day = show.date;
+      }
+    }
+  }
+  return [...timeline, entryFrom(day, EMPTY_FACES.NextShow)];
 }
 
-/** The link names the show, and only a show's headline changes from day to day. */
-function isSameFace(face: WidgetFace, other?: WidgetFace): boolean {
-  return face.link === other?.link && face.headline === other.headline;
+function lastOfEachDay(shows: ComingShow[]): ComingShow[] {
+  return shows.filter((show, index) => show.date !== shows[index + 1]?.date);
+}
+
+function entryFrom(day: Day, face: WidgetFace): WidgetTimeline[number] {
+  return {from: momentOf(day).getTime(), face};
 }
 
 function whilePaidFor(

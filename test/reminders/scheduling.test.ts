@@ -1,4 +1,6 @@
-import {momentOf} from '../../src/domain/dates';
+import {countBy} from 'es-toolkit/array';
+import {range} from 'es-toolkit/math';
+import {momentOf, shiftDay} from '../../src/domain/dates';
 import {deleteConcert} from '../../src/storage/concerts/saveConcert';
 import {addShows, manyShows, TODAY} from '../diary';
 import {GIG, runApp} from './phone';
@@ -15,6 +17,20 @@ test('300 five-star shows and a gig tomorrow give 45 notifications: the gig’s 
   expect(waiting).toHaveLength(45);
   expect(kindsOf(waiting).filter(kind => kind === 'live')).toHaveLength(3);
   expect(waiting.at(-1).at).toEqual(momentOf('2027-02-18', '10:00'));
+});
+
+test('beside 20 tickets, anniversaries still fill the list', async () => {
+  const tickets = range(1, 21).map(days => ({
+    ...GIG,
+    date: shiftDay('2027-11-01', days),
+  }));
+
+  const phone = await runApp({shows: [...FIVE_STAR_SHOWS, ...tickets]});
+
+  expect(countBy(phone.waiting(), ({kind}) => kind)).toEqual({
+    live: 15,
+    anniversary: 30,
+  });
 });
 
 test('nearer anniversaries do not crowd out a distant gig', async () => {

@@ -47,6 +47,21 @@ test.each([
   },
 );
 
+test('of two shows in a day, the earlier is next and the later is last', async () => {
+  const phone = await runApp({
+    shows: [
+      {artist: 'Squid', date: '2027-01-15', setTime: '22:00'},
+      {artist: 'Pulp', date: '2027-01-15', setTime: '15:00'},
+    ],
+  });
+  phone.stop();
+  expect(phone.widget('NextShow').title).toBe('Pulp');
+
+  await phone.waitUntil('2027-01-16', '00:00');
+
+  expect(phone.widget('LastShow').title).toBe('Squid');
+});
+
 test('once the only show is deleted, the widget offers to add one', async () => {
   const phone = await runApp({shows: [GIG]});
 

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import {yearOf, type Day} from '../../domain/dates';
+import {shiftDay, yearOf, type Day} from '../../domain/dates';
 import type {Anniversary} from '../../reminders/Outlook';
 import type {Diary} from '../Diary';
 import {attended, limitTo} from '../sql';
@@ -28,10 +28,12 @@ function readRestOfYear(
   limit: number,
 ): Promise<Anniversary[]> {
   const year = yearOf(from);
+  const endOfFebruary = shiftDay(`${year}-03-01`, -1);
   // A festival day is one group, and max() picks its best rated set. The index is in this very order.
   return diary.db
-    .query(sql`SELECT id, type, date, max(coalesce(rating, 0) || sortKey) AS best,
-      ${ARTIST_NAME} AS artist, ${year} - substr(date, 1, 4) AS years
+    .query(sql`SELECT id, type, max(coalesce(rating, 0) || sortKey) AS best,
+      ${ARTIST_NAME} AS artist, ${year} - substr(date, 1, 4) AS years,
+      CASE substr(date, 6) WHEN '02-29' THEN ${endOfFebruary} ELSE ${year} || substr(date, 5) END AS day
     FROM concerts INDEXED BY memorableConcerts
     WHERE (rating >= 4 OR coverPhotoId IS NOT NULL) AND substr(date, 6) >= ${from.slice('yyyy-'.length)}
       AND length(date) = length('yyyy-mm-dd') AND date < ${year} AND ${attended('concerts', diary.today())}
