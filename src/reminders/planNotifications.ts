@@ -1,6 +1,6 @@
 import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
 import {partition, union} from 'es-toolkit/array';
-import {momentOf} from '../domain/dates';
+import {momentOf, type Day} from '../domain/dates';
 import type {Formatter} from '../domain/format';
 import {linkTo} from '../domain/links';
 import {joinKnown} from '../domain/words';
@@ -22,8 +22,10 @@ export interface PlannedNotification extends Span {
 }
 
 /** How many notifications of other kinds can wait beside these shows' live status. */
-export function roomBeside(comingShows: ComingShow[]): number {
-  const live = comingShows.filter(show => show.hasLiveStatus);
+export function roomBeside(comingShows: ComingShow[], today: Day): number {
+  const live = comingShows.filter(
+    show => show.hasLiveStatus && show.date > today,
+  );
   return MAX_PENDING - Math.min(live.length, KEPT_FOR_LIVE_STATUS);
 }
 

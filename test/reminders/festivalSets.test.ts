@@ -1,3 +1,4 @@
+import {range} from 'es-toolkit/math';
 import {momentOf} from '../../src/domain/dates';
 import {linkTo} from '../../src/domain/links';
 import {deleteFestival} from '../../src/storage/festivals/saveFestival';
@@ -35,6 +36,25 @@ test('a set after midnight reminds on the next calendar day', async () => {
   await phone.waitUntil(SATURDAY, '00:10');
 
   expect(phone.waiting()[0].at).toEqual(momentOf(SATURDAY, '00:45'));
+});
+
+test('sets that are over take no room from tomorrow’s', async () => {
+  const phone = await runApp();
+  const {sets} = await addFestival(
+    phone.diary,
+    range(80).map(index =>
+      aSet(`Act ${index}`, '14:00-15:00', {
+        day: index < 30 ? FRIDAY : SATURDAY,
+      }),
+    ),
+  );
+  await phone.after(() =>
+    Promise.all(sets.map(({id}) => planSet(phone.diary, id, true))),
+  );
+
+  await phone.waitUntil(FRIDAY, '23:00');
+
+  expect(phone.waiting()).toHaveLength(45);
 });
 
 test('a set with no time has no reminder', async () => {

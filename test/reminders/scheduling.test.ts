@@ -33,6 +33,17 @@ test('beside 20 tickets, anniversaries still fill the list', async () => {
   });
 });
 
+test('anniversaries that went off this morning take no room from later ones', async () => {
+  const thisMorning = range(2000, 2020).map(year => ({
+    date: `${year}-01-07`,
+    rating: 5,
+  }));
+
+  const phone = await runApp({shows: [...FIVE_STAR_SHOWS, ...thisMorning]});
+
+  expect(phone.waiting()).toHaveLength(45);
+});
+
 test('nearer anniversaries do not crowd out a distant gig', async () => {
   const phone = await runApp({
     shows: [...FIVE_STAR_SHOWS, {...GIG, date: '2027-11-01'}],

@@ -2,30 +2,34 @@ import sql from 'sql-template-tag';
 import {shiftDay, yearOf, type Day} from '../../domain/dates';
 import type {Anniversary} from '../../reminders/Outlook';
 import type {Diary} from '../Diary';
-import {attended, limitTo} from '../sql';
+import {attended} from '../sql';
 import {ARTIST_NAME} from '../stats/namesSql';
+import {isRememberedOn} from '../stats/readOnThisDay';
 
-/** The nearest anniversaries of shows rated 4 or more, or with photos, from today to the end of next year. */
+const MEMORABLE_SHOWS = sql`concerts INDEXED BY memorableConcerts WHERE (rating >= 4 OR coverPhotoId IS NOT NULL)`;
+
+/**
+ * Anniversaries of shows rated 4 or more, or with photos, up to the end of next year: all of today's, which may
+ * have gone off already, and at least the next `wanted`.
+ */
 export async function readAnniversaries(
   diary: Diary,
-  limit: number,
+  wanted: number,
 ): Promise<Anniversary[]> {
   const today = diary.today();
-  const thisYear = await readRestOfYear(diary, today, limit);
-  if (thisYear.length === limit) {
+  const thisYear = await readRestOfYear(diary, today, wanted);
+  const stillWanted = wanted - thisYear.filter(({day}) => day > today).length;
+  if (stillWanted <= 0) {
     return thisYear;
   }
   const newYear = `${Number(yearOf(today)) + 1}-01-01`;
-  return [
-    ...thisYear,
-    ...(await readRestOfYear(diary, newYear, limit - thisYear.length)),
-  ];
+  return [...thisYear, ...(await readRestOfYear(diary, newYear, stillWanted))];
 }
 
 function readRestOfYear(
   diary: Diary,
   from: Day,
-  limit: number,
+  wanted: number,
 ): Promise<Anniversary[]> {
   const year = yearOf(from);
   const endOfFebruary = shiftDay(`${year}-03-01`, -1);
@@ -34,10 +38,9 @@ function readRestOfYear(
     .query(sql`SELECT id, type, max(coalesce(rating, 0) || sortKey) AS best,
       ${ARTIST_NAME} AS artist, ${year} - substr(date, 1, 4) AS years,
       CASE substr(date, 6) WHEN '02-29' THEN ${endOfFebruary} ELSE ${year} || substr(date, 5) END AS day
-    FROM concerts INDEXED BY memorableConcerts
-    WHERE (rating >= 4 OR coverPhotoId IS NOT NULL) AND substr(date, 6) >= ${from.slice('yyyy-'.length)}
+    FROM ${MEMORABLE_SHOWS} AND substr(date, 6) >= ${from.slice('yyyy-'.length)}
       AND length(date) = length('yyyy-mm-dd') AND date < ${year} AND ${attended('concerts', diary.today())}
     GROUP BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
     ORDER BY substr(date, 6), CASE type WHEN 'festivalSet' THEN date ELSE id END
-    ${limitTo(limit)}`);
+    LIMIT ${wanted} + (SELECT count(*) FROM ${MEMORABLE_SHOWS} AND ${isRememberedOn(from)})`);
 }

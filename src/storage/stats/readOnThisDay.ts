@@ -1,5 +1,5 @@
 import {groupBy, maxBy} from 'es-toolkit/array';
-import sql, {join} from 'sql-template-tag';
+import sql, {join, type Sql} from 'sql-template-tag';
 import type {ConcertSummary} from '../../domain/concert';
 import {shiftDay, yearOf, type Day} from '../../domain/dates';
 import {readSummaries} from '../concerts/readSummaries';
@@ -20,7 +20,7 @@ export interface Memory {
 export async function readOnThisDay(diary: Diary): Promise<Memory[]> {
   const today = diary.today();
   const shows = await readSummaries(diary, {
-    where: sql`substr(date, 6) IN (${join(datesRememberedOn(today))}) AND date < ${yearOf(today)}
+    where: sql`${isRememberedOn(today)} AND date < ${yearOf(today)}
       AND ${attended('concerts', today)}`,
     order: 'newestFirst',
     limit: MAX_SHOWS,
@@ -37,8 +37,9 @@ export async function readOnThisDay(diary: Diary): Promise<Memory[]> {
   });
 }
 
-/** As "12-31". In a year with no 29 February, that day is remembered on the 28th. */
-function datesRememberedOn(day: Day): string[] {
+/** A condition on a show's date. In a year with no 29 February, that day is remembered on the 28th. */
+export function isRememberedOn(day: Day): Sql {
   const date = day.slice('yyyy-'.length);
-  return shiftDay(day, 1).endsWith('03-01') ? [date, '02-29'] : [date];
+  const dates = shiftDay(day, 1).endsWith('03-01') ? [date, '02-29'] : [date];
+  return sql`substr(date, 6) IN (${join(dates)})`;
 }
