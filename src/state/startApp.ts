@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit/function';
 import type {CoreServices} from '../services/Services';
 import {Diary} from '../storage/Diary';
 import {sweepLoosePhotos} from '../storage/photos';
@@ -10,6 +11,7 @@ import {keepRemindersCurrent} from './background/keepRemindersCurrent';
 import {refreshEntitlement} from './background/refreshEntitlement';
 import {refreshQueries} from './background/refreshQueries';
 import {refreshSettings} from './background/refreshSettings';
+import {loadFirstPage} from './loadFirstPage';
 import {createStore} from './store';
 
 const BACKGROUND_TASKS: BackgroundTask[] = [
@@ -31,6 +33,8 @@ export async function startApp(services: CoreServices): Promise<RunningApp> {
   const sync = new Sync(diary, services.sync);
   const store = createStore({diary, services, sync}, await readSettings(diary));
   await sweepLoosePhotos(diary);
+  // If this fails, the Diary screen asks again and shows why.
+  await loadFirstPage(diary, store).catch(noop);
 
   const context = {diary, services, store, sync};
   const stops = BACKGROUND_TASKS.flatMap(start => start(context));

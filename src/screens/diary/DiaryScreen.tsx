@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactNode} from 'react';
 import type {ConcertType} from '../../domain/concert';
 import {useGetDiaryInfiniteQuery} from '../../state/diaryApi';
+import {WHOLE_DIARY} from '../../storage/concerts/readDiaryPage';
 import {Button} from '../../ui/Button';
 import {ChoiceChips, type Choice} from '../../ui/ChoiceChips';
 import {Controls} from '../../ui/Controls';
@@ -31,7 +32,7 @@ export function DiaryScreen(): ReactNode {
   const [type, setType] = useState<ConcertType | null>(null);
   const [isSearching, setIsSearching] = useState(false);
   const [search, setSearch] = useState('');
-  const wholeDiary = useGetDiaryInfiniteQuery({type: null, search: ''});
+  const wholeDiary = useGetDiaryInfiniteQuery(WHOLE_DIARY);
   const shown = useGetDiaryInfiniteQuery({type, search: search.trim()});
 
   const firstPage = wholeDiary.data?.pages[0];

@@ -15,6 +15,8 @@ export interface DiaryFilter {
   search: string;
 }
 
+export const WHOLE_DIARY: DiaryFilter = {type: null, search: ''};
+
 /** The last show of the page before. */
 export interface DiaryCursor {
   section: 'upcoming' | 'past';
