@@ -1,4 +1,3 @@
-import {groupBy} from 'es-toolkit/array';
 import {distance} from 'fastest-levenshtein';
 import {mapInSlices} from './mapInSlices';
 
@@ -6,8 +5,6 @@ export interface Candidate {
   id: string;
   /** The name's matching key. */
   key: string;
-  /** Names are compared only within a group, such as one artist's songs. */
-  group: string;
 }
 
 export type IdPair = [string, string];
@@ -24,11 +21,11 @@ const TRIMMINGS = /^the |, the$| [([][^()[\]]*[)\]]$| and |[\s\p{P}+]/gu;
 /**
  * Pairs that are probably one name written two ways. Comparing every pair would take minutes in a large diary,
  * so names are sorted forwards and then backwards: a slip at one end leaves two spellings together at the other.
+ * Names are compared only within a group, such as one artist's songs.
  */
 export async function findLookalikes(
-  candidates: Candidate[],
+  groups: Iterable<Candidate[]>,
 ): Promise<IdPair[]> {
-  const groups = Object.values(groupBy(candidates, ({group}) => group));
   const pairs = (await mapInSlices(groups, pairsInGroup)).flat();
   return [...new Map(pairs.map(pair => [pairIdOf(pair), pair])).values()];
 }
