@@ -8,6 +8,7 @@ export const cardTables: string[] = [
     isFromPhone INTEGER NOT NULL,
     cropJson TEXT
   ) WITHOUT ROWID`,
+  `CREATE INDEX photographedConcerts ON concerts (sortKey) WHERE coverPhotoId IS NOT NULL`,
   `CREATE VIEW pickedCardPhotos AS
     SELECT photoId AS id, (concertId IS NULL OR concertId IN (SELECT id FROM concerts)) AS isKept
     FROM cardPhotos WHERE isFromPhone`,
