@@ -7,7 +7,7 @@ import type {
 export class FakeFilePicker implements FilePicker {
   /** The temporary copies that have not been discarded, by address. */
   readonly copies = new Map<string, Uint8Array>();
-  private nextPick: PickedFile | null = null;
+  nextPick: PickedFile | null = null;
 
   /** Sets the file that the user will pick next. */
   offer(name: string, content: string | Uint8Array): void {
