@@ -25,8 +25,12 @@ export class PlanApplier {
   async apply(plan: ReminderPlan, access: NotificationAccess): Promise<void> {
     const {liveActivity, widgets} = this.services;
     await Promise.allSettled([
-      this.showIfNew('live', plan.live, () => liveActivity.show(plan.live)),
-      this.showIfNew('widgets', plan.widgets, () => widgets.show(plan.widgets)),
+      sendIfNew(this.displays, 'live', plan.live, () =>
+        liveActivity.show(plan.live),
+      ),
+      sendIfNew(this.displays, 'widgets', plan.widgets, () =>
+        widgets.show(plan.widgets),
+      ),
       this.applyNotifications(plan, access),
     ]);
   }
@@ -46,12 +50,8 @@ export class PlanApplier {
     }
     await this.cancelAllBut(notifications.map(({id}) => id));
     if (access.permission === 'granted') {
-      const changed = notifications.filter(
-        ({id, payload}) =>
-          this.notifications.get(id) !== JSON.stringify(payload),
-      );
       await Promise.allSettled(
-        changed.map(each => this.schedule(each, madeAt)),
+        notifications.map(each => this.schedule(each, madeAt)),
       );
     }
   }
@@ -65,29 +65,31 @@ export class PlanApplier {
     await Promise.allSettled(stale.map(id => scheduler.cancel(id)));
   }
 
-  private async schedule(
+  private schedule(
     {id, from, payload}: PlannedNotification,
     now: number,
   ): Promise<void> {
     const {scheduler} = this.services;
-    if (from > now || payload.live) {
-      await scheduler.schedule(id, new Date(from), payload);
-    } else if (this.notifications.has(id)) {
-      // Its words have changed since it was shown, and it is not worth a second alert.
-      await scheduler.cancel(id);
-    }
-    this.notifications.set(id, JSON.stringify(payload));
+    return sendIfNew(this.notifications, id, payload, async () => {
+      if (from > now || payload.live) {
+        await scheduler.schedule(id, new Date(from), payload);
+      } else if (this.notifications.has(id)) {
+        // Its words have changed since it was shown, and it is not worth a second alert.
+        await scheduler.cancel(id);
+      }
+    });
   }
+}
 
-  private async showIfNew(
-    key: string,
-    content: unknown,
-    show: () => Promise<void>,
-  ): Promise<void> {
-    const json = JSON.stringify(content);
-    if (this.displays.get(key) !== json) {
-      await show();
-      this.displays.set(key, json);
-    }
+async function sendIfNew(
+  sent: Sent,
+  key: string,
+  content: unknown,
+  send: () => Promise<void>,
+): Promise<void> {
+  const json = JSON.stringify(content);
+  if (sent.get(key) !== json) {
+    await send();
+    sent.set(key, json);
   }
 }
