@@ -9,6 +9,11 @@ const SHOWS = [
   {artist: 'Squid', date: '2027-09-03'},
 ];
 
+const TWO_IN_A_DAY = [
+  {artist: 'Squid', date: '2027-01-15', setTime: '22:00'},
+  {artist: 'Pulp', date: '2027-01-15', setTime: '15:00'},
+];
+
 test('they show the next show and the last, and open them', async () => {
   const {widget, ids} = await runApp({shows: SHOWS});
 
@@ -47,15 +52,15 @@ test.each([
   },
 );
 
-test('of two shows in a day, the earlier is next and the later is last', async () => {
-  const phone = await runApp({
-    shows: [
-      {artist: 'Squid', date: '2027-01-15', setTime: '22:00'},
-      {artist: 'Pulp', date: '2027-01-15', setTime: '15:00'},
-    ],
-  });
+test('of two shows in a day, the earlier is the next show', async () => {
+  const {widget} = await runApp({shows: TWO_IN_A_DAY});
+
+  expect(widget('NextShow').title).toBe('Pulp');
+});
+
+test('of two shows in a day, the later becomes the last show', async () => {
+  const phone = await runApp({shows: TWO_IN_A_DAY});
   phone.stop();
-  expect(phone.widget('NextShow').title).toBe('Pulp');
 
   await phone.waitUntil('2027-01-16', '00:00');
 
