@@ -27,8 +27,10 @@ export class Membership {
   }
 
   async credentials(): Promise<Credentials> {
+    const secret = await this.services.secretStore.read().catch(() => {
+      throw new SyncProblem('keychainTrouble');
+    });
     try {
-      const secret = await this.services.secretStore.read();
       return credentialsSchema.parse(JSON.parse(secret ?? ''));
     } catch {
       throw new SyncProblem('noKeys');

@@ -10,6 +10,8 @@ const MESSAGES = {
     'The sync server no longer knows this device. The cloud copy may have been erased.',
   noKeys:
     'This device can’t find its sync keys. Enter your recovery code to carry on.',
+  keychainTrouble:
+    'This device couldn’t read its sync keys, and will try again. If this goes on, enter your recovery code.',
   unreadable:
     'Something in the cloud copy can’t be opened. Updating Loud Years may fix it.',
   tooLarge: 'A show or a photo is too large to sync.',

@@ -26,6 +26,7 @@ export function SyncStatusCard({status}: {status: SyncStatus}): ReactNode {
       case 'signedOut':
         return {label: 'Reconnect', onPress: reconnection.open};
       case 'noKeys':
+      case 'keychainTrouble':
         return {
           label: 'Enter recovery code',
           onPress: () => navigate('JoinSync'),
