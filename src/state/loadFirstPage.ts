@@ -8,7 +8,12 @@ export async function loadFirstPage(
   diary: Diary,
   store: AppStore,
 ): Promise<void> {
+  const day = diary.today();
   const page = await readDiaryPage(diary, WHOLE_DIARY, null);
+  // Nothing watches for midnight yet.
+  if (diary.today() !== day) {
+    return;
+  }
   store.dispatch(
     diaryApi.util.upsertQueryEntries([
       {
