@@ -18,8 +18,8 @@ export async function settle() {
   }
 }
 
-export async function mountApp(services: CoreServices) {
-  render(
+export function appOn(services: CoreServices) {
+  return (
     <App
       services={{
         cards: new FakeCardServices(),
@@ -28,8 +28,12 @@ export async function mountApp(services: CoreServices) {
         MapView: FakeMapView,
         PdfView: FakePdfView,
       }}
-    />,
+    />
   );
+}
+
+export async function mountApp(services: CoreServices) {
+  render(appOn(services));
   await settle();
 }
 

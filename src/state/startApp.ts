@@ -27,16 +27,25 @@ export interface RunningApp extends AppContext {
   stop(): void;
 }
 
-/** Everything below the screens: opens the diary, builds the store and starts the background tasks. */
-export async function startApp(services: CoreServices): Promise<RunningApp> {
-  const diary = await Diary.open(services);
-  const sync = new Sync(diary, services.sync);
+export type OpenDiary = Pick<AppContext, 'diary' | 'sync'>;
+
+/** Everything below the screens: opens the diary unless it is open, builds the store and starts the background tasks. */
+export async function startApp(
+  services: CoreServices,
+  alreadyOpen?: OpenDiary,
+): Promise<RunningApp> {
+  const {diary, sync} = alreadyOpen ?? (await openDiary(services));
   const store = createStore({diary, services, sync}, await readSettings(diary));
-  await sweepLoosePhotos(diary);
   // If this fails, the Diary screen asks again and shows why.
   await loadFirstPage(diary, store).catch(noop);
 
   const context = {diary, services, store, sync};
   const stops = BACKGROUND_TASKS.flatMap(start => start(context));
   return {...context, stop: () => stops.forEach(stop => stop())};
+}
+
+async function openDiary(services: CoreServices): Promise<OpenDiary> {
+  const diary = await Diary.open(services);
+  await sweepLoosePhotos(diary);
+  return {diary, sync: new Sync(diary, services.sync)};
 }

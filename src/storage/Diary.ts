@@ -45,8 +45,6 @@ export class Diary {
   private constructor(db: Database, services: DiaryServices) {
     this.db = db;
     this.services = services;
-    this.onChange(() => (this.changeCount += 1));
-    this.onSettingsChange(() => (this.knownSettings = null));
   }
 
   today(): Day {
@@ -74,12 +72,7 @@ export class Diary {
           .filter(isOfKnownKind)
           .map(record => record.kind),
       );
-      if (kinds.length > 0) {
-        this.listeners.forEach(listener => listener(kinds));
-      }
-      if (change.touchesSettings) {
-        this.settingsListeners.forEach(listener => listener());
-      }
+      this.announce(kinds, change.touchesSettings);
       return result;
     });
   }
@@ -90,8 +83,7 @@ export class Diary {
       try {
         await eraseDatabase(this.db);
       } finally {
-        this.listeners.forEach(listener => listener([...RECORD_KINDS]));
-        this.settingsListeners.forEach(listener => listener());
+        this.announce([...RECORD_KINDS], true);
       }
     });
   }
@@ -106,5 +98,16 @@ export class Diary {
   onSettingsChange(listener: () => void): Unsubscribe {
     this.settingsListeners.add(listener);
     return () => this.settingsListeners.delete(listener);
+  }
+
+  private announce(kinds: RecordKind[], touchesSettings: boolean): void {
+    if (touchesSettings) {
+      this.knownSettings = null;
+      this.settingsListeners.forEach(listener => listener());
+    }
+    if (kinds.length > 0) {
+      this.changeCount += 1;
+      this.listeners.forEach(listener => listener(kinds));
+    }
   }
 }

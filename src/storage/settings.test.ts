@@ -21,6 +21,18 @@ test('whoever hears of a change reads the new setting', async () => {
   expect((await heard).theme).toBe('dark');
 });
 
+test('whoever hears of changed records reads the settings that changed with them', async () => {
+  const {diary} = await openDiary();
+  await saveSettings(diary, {theme: 'dark'});
+  await readSettings(diary);
+  let heard;
+  diary.onChange(() => (heard = readSettings(diary)));
+
+  await diary.erase();
+
+  expect((await heard).theme).toBe('system');
+});
+
 test('erasing the diary resets settings that were read before', async () => {
   const {diary} = await openDiary();
   await saveSettings(diary, {theme: 'dark'});
