@@ -81,31 +81,14 @@ export function addRows(table: string, rows: TableRow[]): Statement[] {
   return insertRows(`INSERT OR IGNORE INTO ${table}`, rows);
 }
 
-/** Adds rows, or brings one column up to date in those that exist. A row that is right already is not written. */
-export function addOrUpdateRows(
-  table: string,
-  rows: TableRow[],
-  column: string,
-): Statement[] {
-  return insertRows(
-    `INSERT INTO ${table}`,
-    rows,
-    `ON CONFLICT (id) DO UPDATE SET ${column} = excluded.${column} WHERE ${column} <> excluded.${column}`,
-  );
-}
-
-function insertRows(
-  insertInto: string,
-  rows: TableRow[],
-  onConflict: string = '',
-): Statement[] {
+function insertRows(insertInto: string, rows: TableRow[]): Statement[] {
   const columns = Object.keys(rows[0] ?? {});
   if (columns.length === 0) {
     return [];
   }
   const placeholders = `(${columns.map(() => '?').join(',')})`;
   return chunk(rows, Math.floor(MAX_VARIABLES / columns.length)).map(batch => ({
-    sql: `${insertInto} ("${columns.join('","')}") VALUES ${batch.map(() => placeholders).join(',')} ${onConflict}`,
+    sql: `${insertInto} ("${columns.join('","')}") VALUES ${batch.map(() => placeholders).join(',')}`,
     values: storedValues(batch, columns),
   }));
 }

@@ -4,6 +4,7 @@ import {matchKey} from '../domain/names';
 import type {Venue} from '../domain/venue';
 import type {Database} from '../services/database';
 import {limitTo} from './sql';
+import {LISTED_SONGS} from './stats/namesSql';
 import {VENUE_COLUMNS} from './venues';
 
 const SUGGESTION_LIMIT = 8;
@@ -37,10 +38,11 @@ export async function readKnownSongs(
   db: Database,
   artist: string,
 ): Promise<string[]> {
-  const rows = await db.query<{title: string}>(sql`SELECT title FROM songs
-    JOIN setlistSongs ON songId = songs.id
+  const rows = await db.query<{
+    title: string;
+  }>(sql`SELECT title FROM ${LISTED_SONGS}
     WHERE artistId = ${artistIdOf(artist)}
-    GROUP BY songs.id ORDER BY count(*) DESC, titleKey`);
+    ORDER BY (SELECT count(*) FROM setlistSongs WHERE songId = id) DESC, id`);
   return rows.map(row => row.title);
 }
 

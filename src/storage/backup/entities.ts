@@ -10,6 +10,7 @@ import {readSets} from '../festivals/readSets';
 import {readBucketList} from '../plans/bucketList';
 import {readMatches} from '../plans/matches';
 import {NO_LIMIT, queryByIds} from '../sql';
+import {LISTED_SONGS} from '../stats/namesSql';
 import {readDiscoveries} from '../stats/readDiscoveries';
 
 // The part of a backup that is for people and other programs: the diary as plain lists of entities.
@@ -69,8 +70,8 @@ export function readSongsOfArtists(
   return queryByIds(
     db,
     artistIds,
-    list => sql`SELECT id, title, artistId FROM songs
-      WHERE artistId IN ${list} AND EXISTS (SELECT 1 FROM setlistSongs WHERE songId = songs.id) ORDER BY artistId, id`,
+    list =>
+      sql`SELECT id, title, artistId FROM ${LISTED_SONGS} WHERE artistId IN ${list} ORDER BY artistId, id`,
   );
 }
 

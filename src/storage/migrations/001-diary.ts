@@ -33,12 +33,7 @@ export const diaryTables: string[] = [
   ) WITHOUT ROWID`,
   `CREATE INDEX venuesByCity ON venues (cityKey, country)`,
   `CREATE TABLE companions (id TEXT PRIMARY KEY, name TEXT NOT NULL, nameKey TEXT NOT NULL) WITHOUT ROWID`,
-  `CREATE TABLE songs (
-    id TEXT PRIMARY KEY,
-    artistId TEXT NOT NULL,
-    title TEXT NOT NULL,
-    titleKey TEXT NOT NULL
-  ) WITHOUT ROWID`,
+  `CREATE TABLE songs (id TEXT PRIMARY KEY, artistId TEXT NOT NULL) WITHOUT ROWID`,
   `CREATE INDEX songsByArtist ON songs (artistId)`,
 
   `CREATE TABLE concerts (
@@ -85,6 +80,7 @@ export const diaryTables: string[] = [
     concertId TEXT NOT NULL REFERENCES concerts ON DELETE CASCADE,
     position INTEGER NOT NULL,
     songId TEXT NOT NULL,
+    title TEXT NOT NULL,
     isEncore INTEGER NOT NULL,
     isCover INTEGER NOT NULL,
     date TEXT NOT NULL,

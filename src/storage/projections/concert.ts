@@ -63,17 +63,13 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
 
   const bill = billOf(fields);
   const companionIds = companionIdsOf(fields);
-  const songs = songsOf(fields).map(({artistId, title, isEncore, isCover}) => {
-    const id = songIdOf(artistId, title);
-    return {
-      id,
-      artistId,
-      title,
-      titleKey: titleKeyInSongId(id),
-      isEncore,
-      isCover,
-    };
-  });
+  const songs = songsOf(fields).map(({artistId, title, isEncore, isCover}) => ({
+    id: songIdOf(artistId, title),
+    artistId,
+    title,
+    isEncore,
+    isCover,
+  }));
   const namedIds = [
     ...bill.map(act => act.artistId),
     fields.venueId ?? '',
@@ -81,7 +77,7 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
   ];
   const words = [
     ...namedIds.map(matchKeyInId),
-    ...songs.map(song => song.titleKey),
+    ...songs.map(song => titleKeyInSongId(song.id)),
     matchKey(fields.moodNote ?? ''),
     yearOf(date),
   ];
@@ -96,16 +92,12 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
       date,
       attendedAfter: liveAfterDay,
     })),
-    songs: songs.map(({id, artistId, title, titleKey}) => ({
-      id,
-      artistId,
-      title,
-      titleKey,
-    })),
-    setlistSongs: songs.map(({id, isEncore, isCover}, position) => ({
+    songs: songs.map(({id, artistId}) => ({id, artistId})),
+    setlistSongs: songs.map(({id, title, isEncore, isCover}, position) => ({
       concertId,
       position,
       songId: id,
+      title,
       isEncore,
       isCover,
       date,

@@ -15,7 +15,7 @@ import {
   songWishProjection,
 } from '../projections/plans';
 import type {Projection, RowsByTable} from '../projections/Projection';
-import {addOrUpdateRows, addRows, deleteRows, type TableRow} from '../sql';
+import {addRows, deleteRows, type TableRow} from '../sql';
 import type {Outcome} from './Change';
 import {recordStatements} from './recordStatements';
 import {isTombstone} from './tombstones';
@@ -52,7 +52,7 @@ export function* statementsFor({
     yield* deleteRowsOf(part);
   }
 
-  // Shows share their songs, so each is written once, as the last of them spells it.
+  // Shows share their songs, so each is written once.
   const songsById = new Map<string, TableRow>();
   for (const part of chunk(saved, RECORDS_PER_PART)) {
     const known = part.filter(isOfKnownKind);
@@ -64,11 +64,7 @@ export function* statementsFor({
     yield* addAll(ownRows);
   }
   for (const ids of chunk([...songsById.keys()].sort(), RECORDS_PER_PART)) {
-    yield* addOrUpdateRows(
-      'songs',
-      compact(ids.map(id => songsById.get(id))),
-      'title',
-    );
+    yield* addRows('songs', compact(ids.map(id => songsById.get(id))));
   }
 }
 

@@ -5,7 +5,7 @@ import type {Named, Scope, SubjectKind} from '../../domain/scope';
 import type {Diary} from '../Diary';
 import {limitTo, queryCount} from '../sql';
 import {countedAfresh, countsIn, type CountKind} from './countsSql';
-import {keyIn, matchesSearch, NAMES} from './namesSql';
+import {keyIn, matchesSearch, NAMES, titleKeyIn} from './namesSql';
 import {CITY_ID} from './scopeSql';
 import type {Slice} from './Slice';
 
@@ -43,7 +43,7 @@ const SOURCES: Record<SubjectKind, Source> = {
   song: {
     counts: 'playings',
     key: NAME_KEY,
-    sortKey: sql`(SELECT titleKey FROM songs WHERE songs.id = subjectId)`,
+    sortKey: titleKeyIn('subjectId'),
   },
   venue: {counts: 'daysAtVenue', key: NAME_KEY},
   companion: {counts: 'daysTogether', key: NAME_KEY},
