@@ -3,9 +3,9 @@ import type {NameKind, Scope, SubjectKind} from '../domain/scope';
 import type {Venue} from '../domain/venue';
 import type {Diary} from '../storage/Diary';
 import {
-  readArtistHistory,
-  type Sighting,
-} from '../storage/stats/readArtistHistory';
+  readArtistProfile,
+  type ArtistProfile,
+} from '../storage/stats/readArtistProfile';
 import {readCalendar} from '../storage/stats/readCalendar';
 import {
   readDiscoveries,
@@ -87,8 +87,8 @@ export const statsApi = api.injectEndpoints({
     getProfile: build.query<Profile | null, {kind: NameKind; id: string}>(
       reading((diary, {kind, id}) => readProfile(diary, kind, id)),
     ),
-    getArtistHistory: build.query<Sighting[], string>(
-      reading(readArtistHistory),
+    getArtistProfile: build.query<ArtistProfile | null, string>(
+      reading(readArtistProfile),
     ),
     getVenue: build.query<Venue | null, string>(
       reading(
@@ -134,7 +134,7 @@ export const {
   useGetShowsByMonthQuery,
   useGetRankingSizeQuery,
   useGetProfileQuery,
-  useGetArtistHistoryQuery,
+  useGetArtistProfileQuery,
   useGetVenueQuery,
   useGetVisitedVenuesQuery,
   useGetSongFirstsQuery,

@@ -1,9 +1,6 @@
 import type {ReactNode} from 'react';
 import type {ScreenProps} from '../../navigation/routes';
-import {
-  useGetArtistHistoryQuery,
-  useGetDiscoveriesInfiniteQuery,
-} from '../../state/statsApi';
+import {useGetArtistProfileQuery} from '../../state/statsApi';
 import {SectionCard} from '../../ui/SectionCard';
 import {DiscoveryStory} from './components/discovery/DiscoveryStory';
 import {FamiliarityCard} from './components/profile/FamiliarityCard';
@@ -11,14 +8,11 @@ import {PriceCards} from './components/profile/PriceCards';
 import {ProfilePage} from './components/profile/ProfilePage';
 
 export function ArtistScreen({route}: ScreenProps<'Artist'>): ReactNode {
-  const {id} = route.params;
-  const {data: history = []} = useGetArtistHistoryQuery(id);
-  const discovery = useGetDiscoveriesInfiniteQuery({artistId: id}).data
-    ?.pages[0]?.[0];
+  const query = useGetArtistProfileQuery(route.params.id);
+  const {history = [], discovery} = query.data ?? {};
   return (
     <ProfilePage
-      kind="artist"
-      id={id}
+      query={query}
       overline="Artist"
       card="artistHistory"
       charts={

@@ -3,7 +3,7 @@ import {countryName} from '../../domain/countries';
 import {isPlaced, TIER_LABELS} from '../../domain/venue';
 import {joinKnown} from '../../domain/words';
 import type {ScreenProps} from '../../navigation/routes';
-import {useGetVenueQuery} from '../../state/statsApi';
+import {useGetProfileQuery, useGetVenueQuery} from '../../state/statsApi';
 import {Button} from '../../ui/Button';
 import {RoundButton} from '../../ui/RoundButton';
 import {useFormat} from '../../ui/useFormat';
@@ -16,18 +16,18 @@ export function VenueScreen({
 }: ScreenProps<'Venue'>): ReactNode {
   const {id} = route.params;
   const format = useFormat();
-  const query = useGetVenueQuery(id);
-  const venue = query.data;
+  const venueQuery = useGetVenueQuery(id);
+  const profileQuery = useGetProfileQuery({kind: 'venue', id});
+  const venue = venueQuery.data;
   if (!venue) {
-    return <NotInDiary query={query} />;
+    return <NotInDiary query={venueQuery} />;
   }
 
   const {city, country, capacity, tier} = venue;
   const handleEdit = (): void => navigation.navigate('EditVenue', {id});
   return (
     <ProfilePage
-      kind="venue"
-      id={id}
+      query={profileQuery}
       overline={TIER_LABELS[tier]}
       card="venueHistory"
       subtitle={joinKnown([

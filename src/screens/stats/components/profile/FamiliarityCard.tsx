@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {FAMILIARITIES, FAMILIARITY_LABELS} from '../../../../domain/concert';
-import type {Sighting} from '../../../../storage/stats/readArtistHistory';
+import type {Sighting} from '../../../../storage/stats/readArtistProfile';
 import {SectionCard} from '../../../../ui/SectionCard';
 import {useFormat} from '../../../../ui/useFormat';
 import {MeterRow} from '../MeterRow';

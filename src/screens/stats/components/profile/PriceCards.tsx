@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {groupBy} from 'es-toolkit/array';
 import type {ReactNode} from 'react';
 import {yearOf} from '../../../../domain/dates';
-import type {Sighting} from '../../../../storage/stats/readArtistHistory';
+import type {Sighting} from '../../../../storage/stats/readArtistProfile';
 import {ColumnChart} from '../../../../ui/charts/ColumnChart';
 import {SectionCard} from '../../../../ui/SectionCard';
 import {ticketPrice} from '../../../../ui/ticketPrice';

@@ -1,7 +1,7 @@
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactNode} from 'react';
 import {scopeOf, type NameKind} from '../../../../domain/scope';
 import type {CardId} from '../../../../domain/sharing/catalogue';
-import {useGetProfileQuery} from '../../../../state/statsApi';
+import type {Profile} from '../../../../storage/stats/readProfile';
 import {Banner} from '../../../../ui/Banner';
 import {BannerPage} from '../../../../ui/BannerPage';
 import {ShareCardButton} from '../../../share/ShareCardButton';
@@ -12,8 +12,7 @@ import {ProfileShows} from './ProfileShows';
 import {ProfileTiles} from './ProfileTiles';
 
 interface Props {
-  kind: NameKind;
-  id: string;
+  query: ComponentProps<typeof NotInDiary>['query'] & {data?: Profile | null};
   overline: string;
   /** In place of the song's artist or the venue's city. */
   subtitle?: string;
@@ -35,8 +34,7 @@ const RANKING_TITLES: Record<NameKind, string> = {
 };
 
 export function ProfilePage({
-  kind,
-  id,
+  query,
   overline,
   subtitle,
   card,
@@ -44,26 +42,26 @@ export function ProfilePage({
   children,
   charts,
 }: Props): ReactNode {
-  const query = useGetProfileQuery({kind, id});
   const profile = query.data;
   if (!profile) {
     return <NotInDiary query={query} />;
   }
 
-  const topic = {title: profile.name, scope: scopeOf(kind, profile.id)};
+  const {kind, id, name} = profile;
+  const topic = {title: name, scope: scopeOf(kind, id)};
   return (
     <BannerPage
-      title={profile.name}
+      title={name}
       actions={
         <>
-          {card && <ShareCardButton card={{id: card, subject: profile.id}} />}
+          {card && <ShareCardButton card={{id: card, subject: id}} />}
           {actions ?? <RenameButton kind={kind} subject={profile} />}
         </>
       }
       banner={
         <Banner
           overline={overline}
-          title={profile.name}
+          title={name}
           subtitle={subtitle ?? profile.detail ?? ''}
           photoId={profile.coverPhotoId}
         />
