@@ -46,7 +46,7 @@ export type PullQuery = z.infer<typeof pullQuerySchema>;
 export const pullReplySchema = z.object({
   records: z.array(z.object({key: z.string(), sealed: z.string()})),
   cursor: cursorSchema,
-  /** How many records follow this page. */
+  /** At most this many records follow, as one that was replaced still counts. It is 0 on the last page. */
   remaining: z.int().min(0),
 });
 export type PullReply = z.infer<typeof pullReplySchema>;

@@ -3,6 +3,7 @@ import type {ProblemReason} from './SyncProblem';
 export interface SyncProgress {
   step: 'receiving' | 'sending' | 'photos';
   done: number;
+  /** While receiving it is an upper limit, which falls towards the true number. */
   total: number;
 }
 

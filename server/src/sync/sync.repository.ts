@@ -91,16 +91,4 @@ export class SyncRepository {
     );
     return rows.map(row => ({...row, sealed: row.sealed.toString('base64')}));
   }
-
-  async countAfter(
-    query: Query,
-    identityId: string,
-    position: number,
-  ): Promise<number> {
-    const [row] = await query<{count: number}>(
-      `SELECT count(*)::int FROM records WHERE identity_id = $1 AND position > $2`,
-      [identityId, position],
-    );
-    return row?.count ?? 0;
-  }
 }

@@ -55,7 +55,7 @@ export class SyncService {
   pull(identityId: string, {since, limit}: PullQuery): Promise<PullReply> {
     const from = placeOf(since);
     return this.database.transaction(async query => {
-      const {mark} = await this.headSeenFrom(from, query, identityId);
+      const head = await this.headSeenFrom(from, query, identityId);
       const page = await this.repository.readPage(
         query,
         identityId,
@@ -65,12 +65,8 @@ export class SyncService {
       const {position} = page.at(-1) ?? from;
       return {
         records: page.map(({key, sealed}) => ({key, sealed})),
-        cursor: cursorOf({position, mark}),
-        remaining: await this.repository.countAfter(
-          query,
-          identityId,
-          position,
-        ),
+        cursor: cursorOf({position, mark: head.mark}),
+        remaining: head.position - position,
       };
     }, 'REPEATABLE READ');
   }

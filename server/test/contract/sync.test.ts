@@ -87,6 +87,14 @@ describeBothServers(server => {
     expect([...first.records, ...second.records]).toEqual(records);
   });
 
+  test('nothing remains after the last page, though records were replaced', async () => {
+    const records = manyRecords(3);
+    const {cursor} = (await device.push(records)).body;
+    await device.push(records.slice(1), cursor);
+
+    expect((await device.pull()).body.remaining).toBe(0);
+  });
+
   test('a page ends at 1 MB', async () => {
     const {cursor} = (await device.push(manyRecords(2, 400_000))).body;
     await device.push(manyRecords(2, 400_000), cursor);

@@ -69,10 +69,11 @@ export class MemoryIdentity {
       .map(([key, record]) => ({key, ...record}))
       .filter(({position}) => position > after);
     const page = newer.slice(0, Math.min(limit, countThatFit(newer)));
+    const position = page.at(-1)?.position ?? after;
     return {
       records: page.map(({key, sealed}) => ({key, sealed})),
-      cursor: this.cursorAt(page.at(-1)?.position ?? after),
-      remaining: newer.length - page.length,
+      cursor: this.cursorAt(position),
+      remaining: this.position - position,
     };
   }
 

@@ -5,12 +5,6 @@ import {useFormat} from '../../../ui/useFormat';
 import type {Status} from '../components/StatusCard';
 import {useMomentWords} from '../components/useMomentWords';
 
-const STEPS: Record<SyncProgress['step'], string> = {
-  receiving: 'Receiving changes',
-  sending: 'Sending changes',
-  photos: 'Copying photos',
-};
-
 /** How sync stands. The detail is its progress, or else what is waiting, or else when it last ran. */
 export function useSyncWords({
   state,
@@ -34,6 +28,12 @@ export function useSyncWords({
     lastSynced,
     detail: backlog ? `${backlog} waiting` : lastSynced,
   };
+  const progressWords = ({step, done, total}: SyncProgress): string =>
+    ({
+      receiving: `Receiving changes: ${number(done)} so far`,
+      sending: `Sending changes: ${number(done)} of ${number(total)}`,
+      photos: `Copying photos: ${number(done)} of ${number(total)}`,
+    })[step];
 
   switch (state) {
     case 'unlinked':
@@ -64,9 +64,7 @@ export function useSyncWords({
         icon: 'cloud-sync-outline',
         tone: 'accent',
         title: 'Syncing',
-        detail: progress
-          ? `${STEPS[progress.step]}: ${number(progress.done)} of ${number(progress.total)}`
-          : words.detail,
+        detail: progress ? progressWords(progress) : words.detail,
       };
     case 'idle':
       return backlog || !lastSyncedAt
