@@ -18,8 +18,7 @@ export function yearToReview(months: ShowCounts): Period {
     : latest;
 }
 
-/** The year to review, or all time if that year has too few shows for a personality. */
-export function periodWithCharacter(months: ShowCounts): Period {
-  const year = yearToReview(months);
+/** The year, or all time if it has too few shows for a personality. */
+export function periodWithCharacter(months: ShowCounts, year: Period): Period {
   return showsWithin(months, year) >= SHOWS_FOR_A_PERSONALITY ? year : ALL_TIME;
 }

@@ -1,6 +1,7 @@
 import {memoize, once} from 'es-toolkit/function';
 import type {CardId} from '../../domain/sharing/catalogue';
 import type {CardContent} from '../../domain/sharing/content';
+import {yearToReview} from '../../domain/sharing/likelyPeriods';
 import type {Period, ShowCounts} from '../../domain/period';
 import type {Diary} from '../Diary';
 import {readCalendar} from '../stats/readCalendar';
@@ -15,6 +16,7 @@ const ARTISTS_ON_A_POSTER = 16;
 export interface Figures {
   diary: Diary;
   months(): Promise<ShowCounts>;
+  yearToReview(): Promise<Period>;
   totals(period: Period): Promise<Totals>;
   artists(period: Period): Promise<Ranked[]>;
   topVenues(period: Period): Promise<Ranked[]>;
@@ -29,9 +31,11 @@ export type CardReader<Id extends CardId> = (
 export type CardReaders = {[Id in CardId]: CardReader<Id>};
 
 export function figuresOf(diary: Diary): Figures {
+  const months = once(() => readCalendar(diary, {}, 'month'));
   return {
     diary,
-    months: once(() => readCalendar(diary, {}, 'month')),
+    months,
+    yearToReview: once(async () => yearToReview(await months())),
     totals: memoize((period: Period) => readTotals(diary, {period})),
     artists: memoize((period: Period) =>
       readRanking(

@@ -4,9 +4,8 @@ import type {Chart, Counted} from '../../domain/sharing/facts';
 import {
   latestMonth,
   periodWithCharacter,
-  yearToReview,
 } from '../../domain/sharing/likelyPeriods';
-import {ALL_TIME, type Period, type ShowCounts} from '../../domain/period';
+import {ALL_TIME, type Period} from '../../domain/period';
 import {isPlaced, VENUE_TIERS} from '../../domain/venue';
 import {joinKnown} from '../../domain/words';
 import {readSummaries} from '../concerts/readSummaries';
@@ -28,15 +27,30 @@ const MAP_PINS = 200;
 /** Without `likeliest`, the card opens on all time. */
 function overPeriod<Facts>(
   read: (figures: Figures, period: Period) => Promise<Facts | null>,
-  likeliest?: (months: ShowCounts) => Period,
+  likeliest?: (figures: Figures) => Promise<Period>,
 ): (
   figures: Figures,
   chosen?: Period,
 ) => Promise<{subject: Period; facts: Facts | null}> {
   return async (figures, chosen) => {
-    const period = chosen ?? likeliest?.(await figures.months()) ?? ALL_TIME;
+    const period = chosen ?? (await likeliest?.(figures)) ?? ALL_TIME;
     return {subject: period, facts: await read(figures, period)};
   };
+}
+
+function onYearToReview({yearToReview}: Figures): Promise<Period> {
+  return yearToReview();
+}
+
+async function onLatestMonth({months}: Figures): Promise<Period> {
+  return latestMonth(await months());
+}
+
+async function onPeriodWithCharacter(figures: Figures): Promise<Period> {
+  return periodWithCharacter(
+    await figures.months(),
+    await figures.yearToReview(),
+  );
 }
 
 function chartOf(period: Period, rows: Counted[]): Chart | null {
@@ -68,14 +82,14 @@ export const periodReaders = {
     return totals.shows > 0
       ? {period, totals, artist: artist?.name, venue: venue?.name, bestNight}
       : null;
-  }, yearToReview),
+  }, onYearToReview),
 
   miniWrap: overPeriod(async ({diary, totals}, period) => {
     const shows = await readShows(diary, {period}, {limit: SHOWS_ON_A_TAPE});
     return shows.length > 0
       ? {period, shows, totals: await totals(period)}
       : null;
-  }, latestMonth),
+  }, onLatestMonth),
 
   receipt: overPeriod(async ({diary}, period) => {
     const spend = await readSpend(diary, {period});
@@ -98,17 +112,17 @@ export const periodReaders = {
       spend,
       tickets: await readTickets(diary, {period}, {...slice, order: 'dearest'}),
     };
-  }, yearToReview),
+  }, onYearToReview),
 
   lineUp: overPeriod(async ({artists, totals}, period) => {
     const chart = chartOf(period, await artists(period));
     return chart && {...chart, totals: await totals(period)};
-  }, yearToReview),
+  }, onYearToReview),
 
   personality: overPeriod(async (figures, period) => {
     const personality = await readPersonality(figures, period);
     return personality && {...personality, period};
-  }, periodWithCharacter),
+  }, onPeriodWithCharacter),
 
   collage: overPeriod(async ({diary}, period) => ({
     period,
