@@ -87,6 +87,44 @@ test('a show that is deleted after the preview comes back with its photo', async
   expect([...phone.services.photoFiles.stored.values()]).toEqual([PHOTO]);
 });
 
+describe('a photo whose file goes after the preview', () => {
+  async function previewThenLosePhoto() {
+    const phone = await openDiaryWithPhoto();
+    const zip = await exported(phone, 'zip');
+    const backup = await openBackup(phone, zip);
+    const {photoFiles} = phone.services;
+    await photoFiles.removeAll();
+    const failNextCopy = cause =>
+      jest.spyOn(photoFiles, 'write').mockRejectedValueOnce(new Error(cause));
+    return {phone, zip, backup, photoFiles, failNextCopy};
+  }
+
+  test('is reported if there is no room to copy it', async () => {
+    const {backup, failNextCopy} = await previewThenLosePhoto();
+    failNextCopy('ENOSPC');
+
+    expect(await backup.restore({})).toMatchObject({hasUncopiedPhotos: true});
+  });
+
+  test('is counted if it cannot be opened', async () => {
+    const {backup, failNextCopy} = await previewThenLosePhoto();
+    failNextCopy('Could not decode the image.');
+
+    expect(await backup.restore({})).toMatchObject({unreadablePhotoCount: 1});
+  });
+
+  test('comes back with a second restore once there is room', async () => {
+    const {phone, zip, backup, photoFiles, failNextCopy} =
+      await previewThenLosePhoto();
+    failNextCopy('ENOSPC');
+    await backup.restore({});
+
+    await restore(phone, zip);
+
+    expect([...photoFiles.stored.values()]).toEqual([PHOTO]);
+  });
+});
+
 test('a photo that is taken off its show after the preview leaves no file', async () => {
   const phone = await openDiaryWithPhoto();
   const backup = await openBackup(phone, await exported(phone, 'zip'));
@@ -120,6 +158,7 @@ test('a photo that cannot be opened is counted, and its show is restored', async
 
   expect(await restore(phone, zipSync(files))).toEqual({
     unreadablePhotoCount: 1,
+    hasUncopiedPhotos: false,
   });
   expect(await allShows(phone.diary)).toHaveLength(1);
 });

@@ -15,6 +15,8 @@ export type BackupContext = Pick<EndpointContext, 'diary' | 'services'>;
 
 export interface RestoreResult {
   unreadablePhotoCount: number;
+  /** The shows are restored, but copying the last photos failed, as on a full disk. */
+  hasUncopiedPhotos: boolean;
 }
 
 interface PhotoFile {
@@ -53,10 +55,7 @@ export class OpenBackup {
     const photoIds = this.newPhotos.map(({id}) => id);
     await diary.write(change => stageLoosePhotos(change, photoIds));
     try {
-      const unreadablePhotoCount = await this.storePhotos(
-        this.newPhotos,
-        watcher,
-      );
+      const unreadableCount = await this.storePhotos(this.newPhotos, watcher);
       stopIfCancelled(watcher);
       watcher.onProgress?.(1);
       const {records, settings, exportedAt} = this.backup;
@@ -67,8 +66,15 @@ export class OpenBackup {
         record => this.needsMerging(record),
       );
       // The diary is restored by now. A launch makes up for ticks that fail here, and restoring again for photos.
-      await Promise.allSettled([catchUpTicks(diary), this.storeLostPhotos()]);
-      return {unreadablePhotoCount};
+      const [, lateCopy] = await Promise.allSettled([
+        catchUpTicks(diary),
+        this.storeLostPhotos(),
+      ]);
+      const isCopied = lateCopy.status === 'fulfilled';
+      return {
+        unreadablePhotoCount: unreadableCount + (isCopied ? lateCopy.value : 0),
+        hasUncopiedPhotos: !isCopied,
+      };
     } finally {
       await sweepPhotos(diary, photoIds);
     }
@@ -86,7 +92,7 @@ export class OpenBackup {
   }
 
   /** A sync can remove the photos of a deleted show after the preview has found them here. */
-  private async storeLostPhotos(): Promise<void> {
+  private async storeLostPhotos(): Promise<number> {
     const {diary} = this.app;
     const {presentPhotoIds} = this.preview;
     const lostIds = difference(
@@ -94,10 +100,14 @@ export class OpenBackup {
       await withFiles(diary, presentPhotoIds),
     );
     await diary.write(change => stageLoosePhotos(change, lostIds));
-    await this.storePhotos(photosAmong(this.files, lostIds), {});
-    await sweepPhotos(diary, lostIds);
+    try {
+      return await this.storePhotos(photosAmong(this.files, lostIds), {});
+    } finally {
+      await sweepPhotos(diary, lostIds);
+    }
   }
 
+  /** Gives the number that could not be opened. */
   private async storePhotos(
     photos: PhotoFile[],
     watcher: Watcher,

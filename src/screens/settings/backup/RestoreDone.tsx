@@ -17,7 +17,7 @@ interface Props {
 
 export function RestoreDone({
   shows: {added, updated},
-  result: {unreadablePhotoCount},
+  result: {unreadablePhotoCount, hasUncopiedPhotos},
 }: Props): ReactNode {
   const navigation = useNavigation();
   const {count} = useFormat();
@@ -39,6 +39,9 @@ export function RestoreDone({
           <Notice
             message={`${count(unreadablePhotoCount, 'photo')} in the file couldn’t be opened.`}
           />
+        )}
+        {hasUncopiedPhotos && (
+          <Notice message="Some photos couldn’t be copied. Free some space, then restore this backup again to get them." />
         )}
         <Button
           label="See your diary"

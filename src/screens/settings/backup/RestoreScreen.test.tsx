@@ -1,14 +1,18 @@
 import {screen} from '@testing-library/react-native';
-import {launchApp, openTab, tap} from '../../../../test/app';
-import {exported, openDiaryWithPhoto} from '../../../../test/backups';
+import {launchApp, meanwhile, openTab, tap} from '../../../../test/app';
+import {exported, openDiaryWithPhoto, restore} from '../../../../test/backups';
 import {allShows} from '../../../../test/diary';
 
-async function pick(content) {
-  const phone = await launchApp({tier: 'free'});
+async function pickOn(phone, content) {
   phone.services.filePicker.offer('backup', content);
   await openTab('Settings');
   await tap(/^Restore a backup/);
   await tap('Choose a file');
+}
+
+async function pick(content) {
+  const phone = await launchApp({tier: 'free'});
+  await pickOn(phone, content);
   return phone;
 }
 
@@ -21,6 +25,22 @@ test('a restored show is in the Diary', async () => {
   await tap('See your diary');
 
   expect(screen.getByRole('button', {name: /^Wolf Alice/})).toBeVisible();
+});
+
+test('photos that could not be copied are mentioned, with what to do', async () => {
+  const zip = await aBackup('zip');
+  const phone = await launchApp();
+  await meanwhile(() => restore(phone, zip));
+  await pickOn(phone, zip);
+  const {photoFiles} = phone.services;
+  await photoFiles.removeAll();
+  jest.spyOn(photoFiles, 'write').mockRejectedValue(new Error('ENOSPC'));
+
+  await tap('Restore this backup');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /Free some space, then restore this backup again/,
+  );
 });
 
 test('the preview of a JSON backup warns that it has no photos', async () => {
