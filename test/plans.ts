@@ -1,3 +1,4 @@
+import {momentOf, type Day} from '../src/domain/dates';
 import type {BucketItemDraft} from '../src/domain/plans/bucket';
 import type {
   FestivalDraft,
@@ -59,6 +60,11 @@ export async function addFestival(
   await saveFestival(diary, festivalId, {...GREEN_MAN, ...details});
   await importTimetable(diary, {festivalId, sets, isWhole: true});
   return {festivalId, sets: await readSets(diary, {festivalId})};
+}
+
+/** Moves the phone's clock to that day, since a set cannot be marked as seen before it. */
+export function waitUntil({services}: Diary, day: Day) {
+  services.clock.set(momentOf(day, '12:00'));
 }
 
 export async function addGoal(

@@ -10,7 +10,7 @@ import {markSetSeen} from '../../src/storage/festivals/seenSets';
 import {exported} from '../backups';
 import {allShows, openDiary, support} from '../diary';
 import {candidatesIn} from '../importing';
-import {addFestival, aSet} from '../plans';
+import {addFestival, aSet, FRIDAY, waitUntil} from '../plans';
 import {anyShow} from '../randomShows';
 
 const csvOf = async shows => exported(await openDiary({shows}), 'csv');
@@ -76,6 +76,7 @@ test('once a spreadsheet has rewritten its dates, the file is imported like any 
 test('a festival’s sets come back with its name', async () => {
   const phone = await openDiary();
   const {sets} = await addFestival(phone.diary, [aSet('Low', '19:00')]);
+  waitUntil(phone.diary, FRIDAY);
   await markSetSeen(phone.diary, {setId: sets[0].id, familiarity: 'fan'});
 
   const csv = await exported(phone, 'csv');

@@ -10,7 +10,7 @@ import {
 import {exported, restore} from '../backups';
 import {twoDevices} from '../devices';
 import {addShows, openDiary} from '../diary';
-import {addFestival, addGoal, aSet} from '../plans';
+import {addFestival, addGoal, aSet, FRIDAY, waitUntil} from '../plans';
 
 describe.each([
   ['does not sync', () => openDiary()],
@@ -55,6 +55,7 @@ describe.each([
     const {festivalId, sets} = await addFestival(phone.diary, [
       aSet('Low', '19:00'),
     ]);
+    waitUntil(phone.diary, FRIDAY);
     await markSetSeen(phone.diary, {setId: sets[0].id, familiarity: 'fan'});
     const backup = await exported(phone, 'json');
     await deleteFestival(phone.diary, festivalId, 'keep');

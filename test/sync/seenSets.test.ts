@@ -1,10 +1,12 @@
 import {concertIdOfSet} from '../../src/domain/ids';
 import {markSetSeen, unmarkSetSeen} from '../../src/storage/festivals/seenSets';
 import {syncAll, twoDevices} from '../devices';
-import {addFestival, aSet} from '../plans';
+import {addFestival, aSet, FRIDAY, SATURDAY, waitUntil} from '../plans';
 
 async function atAFestival() {
   const {phone, tablet} = await twoDevices([]);
+  waitUntil(phone.diary, FRIDAY);
+  waitUntil(tablet.diary, SATURDAY);
   const {sets} = await addFestival(phone.diary, [aSet('Low', '19:00')]);
   const setId = sets[0].id;
   await syncAll(phone, tablet);

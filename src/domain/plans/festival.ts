@@ -86,6 +86,15 @@ export function isDuring(
   return startDate <= day && day <= endDate;
 }
 
+/** A seen set counts as attended at once, so it waits for its day. One with no day waits for the festival's first. */
+export function hasDayCome(
+  {startDate}: FestivalDates,
+  day: Day | null,
+  today: Day,
+): boolean {
+  return (day ?? startDate) <= today;
+}
+
 /** "Sat 21 · 19:00–20:00 · Mountain" */
 export function whenAndWhere(set: SetDraft, format: Formatter): string {
   return joinKnown([

@@ -104,6 +104,16 @@ describe('a set on a day still to come', () => {
   });
 });
 
+test('a set with no day can be put only on a day that has come', async () => {
+  await openFestival({sets: [aSet('Squid')]});
+  await choose('Line-up');
+
+  await toggle('Seen Squid');
+
+  expect(screen.getByRole('radio', {name: 'Sat 21'})).toBeVisible();
+  expect(screen.queryByRole('radio', {name: 'Sun 22'})).toBeNull();
+});
+
 test.each([
   ['Keep it', 1],
   ['Unmark and delete', 0],

@@ -6,6 +6,7 @@ import {
   GREEN_MAN,
   SATURDAY,
   SUNDAY,
+  waitUntil,
 } from '../../../test/plans';
 import {clashesIn} from '../../domain/plans/myPlan';
 import {saveSettings} from '../settings';
@@ -155,6 +156,7 @@ test('a bare line-up does not wipe known times', async () => {
 
 test('a set that was seen survives a timetable without it', async () => {
   const {diary, id, importAndRead} = await planAmong(aSet('Squid', '19:00'));
+  waitUntil(diary, SUNDAY);
   await markSetSeen(diary, {setId: id, familiarity: 'fan'});
 
   expect(await importAndRead([])).toMatchObject([{id, dropped: false}]);
@@ -170,6 +172,7 @@ test('a stage keeps its first spelling', async () => {
 
 test('correcting a seen set corrects its show', async () => {
   const {diary, festivalId, id} = await planAmong(aSet('Squid', '19:00'));
+  waitUntil(diary, SUNDAY);
   await markSetSeen(diary, {setId: id, familiarity: 'fan'});
 
   await saveSet(diary, {
@@ -181,6 +184,17 @@ test('correcting a seen set corrects its show', async () => {
   expect(await allShows(diary)).toMatchObject([
     {date: SUNDAY, setTime: '20:00'},
   ]);
+});
+
+test('a seen set cannot be moved to a day still to come', async () => {
+  const {diary, festivalId, id} = await planAmong(aSet('Squid', '19:00'));
+  waitUntil(diary, FRIDAY);
+  await markSetSeen(diary, {setId: id, familiarity: 'fan'});
+  const draft = aSet('Squid', '19:00', {day: SATURDAY});
+
+  await expect(saveSet(diary, {festivalId, id, draft})).rejects.toThrow(
+    /day still to come/,
+  );
 });
 
 test('dates that would leave a set outside the festival are refused', async () => {

@@ -2,6 +2,7 @@ import {compact, uniq, uniqBy} from 'es-toolkit/array';
 import {isSameName, matchKey} from '../../domain/names';
 import {checked} from '../../domain/checked';
 import {
+  hasDayCome,
   isDuring,
   MAX_FESTIVAL_SETS,
   setSchema,
@@ -58,6 +59,12 @@ export function saveSet(
         throw new Refusal(
           'invalid',
           'This set is in your diary, so it keeps its artist and needs a day. Unmark it first.',
+        );
+      }
+      if (!hasDayCome(festival, draft.day, diary.today())) {
+        throw new Refusal(
+          'invalid',
+          'This set is in your diary, so it can’t be on a day still to come. Unmark it first.',
         );
       }
       change.set(

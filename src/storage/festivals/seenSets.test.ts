@@ -1,5 +1,12 @@
 import {allShows, openDiary, support} from '../../../test/diary';
-import {addFestival, addGoal, aSet, FRIDAY} from '../../../test/plans';
+import {
+  addFestival,
+  addGoal,
+  aSet,
+  FRIDAY,
+  SATURDAY,
+  waitUntil,
+} from '../../../test/plans';
 import {historyNotes} from '../../domain/plans/actHistory';
 import {venueNamed} from '../../domain/venue';
 import {readActHistories} from './readActHistories';
@@ -12,6 +19,7 @@ async function festivalAfter(shows, drafts = [aSet('Squid', '00:30-01:30')]) {
     priceMinor: 25000,
     currency: 'GBP',
   });
+  waitUntil(diary, FRIDAY);
   return {diary, setId: festival.sets[0].id, ...festival};
 }
 
@@ -56,6 +64,39 @@ test('the day is asked for a set that has none', async () => {
   const {diary, setId} = await festivalAfter([], [aSet('Squid')]);
 
   expect(await markSetSeen(diary, {setId})).toBe('needsDay');
+});
+
+const TOO_EARLY = {
+  code: 'invalid',
+  message: 'A set can’t be marked as seen before its day.',
+};
+
+test('tomorrow’s set cannot be marked', async () => {
+  const {diary, setId} = await festivalAfter(
+    [],
+    [aSet('Squid', '19:00', {day: SATURDAY})],
+  );
+
+  await expect(
+    markSetSeen(diary, {setId, familiarity: 'fan'}),
+  ).rejects.toMatchObject(TOO_EARLY);
+});
+
+test('tomorrow cannot be given as the day of a set that has none', async () => {
+  const {diary, setId} = await festivalAfter([], [aSet('Squid')]);
+
+  await expect(
+    markSetSeen(diary, {setId, day: SATURDAY}),
+  ).rejects.toMatchObject(TOO_EARLY);
+});
+
+test('before its festival, a set with no day is refused without a question', async () => {
+  const {diary} = await openDiary();
+  const {sets} = await addFestival(diary, [aSet('Squid')]);
+
+  await expect(markSetSeen(diary, {setId: sets[0].id})).rejects.toMatchObject(
+    TOO_EARLY,
+  );
 });
 
 test('an act seen twice in one day is two shows', async () => {

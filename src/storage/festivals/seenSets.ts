@@ -4,7 +4,8 @@ import type {Familiarity} from '../../domain/concert';
 import {concertSchema} from '../../domain/concertSchema';
 import type {Day} from '../../domain/dates';
 import {concertIdOfSet} from '../../domain/ids';
-import type {FestivalSet} from '../../domain/plans/festival';
+import {hasDayCome, type FestivalSet} from '../../domain/plans/festival';
+import {Refusal} from '../../domain/Refusal';
 import {changeConcerts} from '../concerts/changeConcerts';
 import type {Diary} from '../Diary';
 import {changePlans, requireFestival, requireSet} from './guards';
@@ -25,14 +26,16 @@ export function markSetSeen(
 ): Promise<SeenResult> {
   return changePlans(diary, async change => {
     const set = await requireSet(diary, request.setId);
-    const {
-      id: festivalId,
-      venueId,
-      startDate,
-      endDate,
-    } = await requireFestival(diary, set.festivalId);
+    const festival = await requireFestival(diary, set.festivalId);
+    const {id: festivalId, venueId, startDate, endDate} = festival;
     const day =
       set.day ?? request.day ?? (startDate === endDate ? startDate : null);
+    if (!hasDayCome(festival, day, diary.today())) {
+      throw new Refusal(
+        'invalid',
+        'A set can’t be marked as seen before its day.',
+      );
+    }
     if (!day) {
       return 'needsDay';
     }

@@ -6,7 +6,13 @@ import {
   support,
   TODAY,
 } from '../../../test/diary';
-import {addFestival, addGoal, aSet, GREEN_MAN} from '../../../test/plans';
+import {
+  addFestival,
+  addGoal,
+  aSet,
+  GREEN_MAN,
+  waitUntil,
+} from '../../../test/plans';
 import {momentOf} from '../../domain/dates';
 import {venueNamed} from '../../domain/venue';
 import {
@@ -197,6 +203,7 @@ describe('a festival', () => {
       [aSet('Mogwai', '19:00'), aSet('Squid', '21:00')],
       {name},
     );
+    waitUntil(diary, GREEN_MAN.startDate);
     for (const set of festival.sets) {
       await markSetSeen(diary, {setId: set.id, familiarity: 'fan'});
     }

@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
+import {hasDayCome} from '../../../../domain/plans/festival';
 import {useUnmarkSetSeenMutation} from '../../../../state/festivalApi';
 import {AppText} from '../../../../ui/AppText';
 import {ChoiceChips} from '../../../../ui/ChoiceChips';
 import {ConfirmSheet} from '../../../../ui/ConfirmSheet';
 import {Sheet} from '../../../../ui/Sheet';
+import {useToday} from '../../../../ui/useToday';
 import {FAMILIARITY_CHOICES} from '../../../diary/components/form/choiceFields';
 import {usePlanner} from './PlannerContext';
 import {useDayChoices} from './useDayChoices';
@@ -13,7 +15,10 @@ import type {Answers} from './useSetActions';
 export function SeenPrompts(): ReactNode {
   const {festival, actions} = usePlanner();
   const {subject: set, question, sheets} = actions;
-  const days = useDayChoices(festival);
+  const today = useToday();
+  const days = useDayChoices(festival).filter(({value}) =>
+    hasDayCome(festival, value, today),
+  );
   const [unmark, unmarking] = useUnmarkSetSeenMutation();
   if (!set) {
     return null;
