@@ -50,6 +50,38 @@ test.each([
   },
 );
 
+test.each([
+  ['Brixton Academy', 'O2 Academy Brixton', 1],
+  ['Wembley Arena', 'The SSE Arena, Wembley', 1],
+  ['Shepherd’s Bush Empire', 'O2 Shepherds Bush Empire', 1],
+  ['Glasgow Barrowland', 'Barrowland, Glasgow', 1],
+  ['Union Chapel', 'The Union Chapel', 1],
+  ['O2 Academy Brixton', 'O2 Academy Islington', 0],
+  ['Brixton Academy', 'Islington Academy', 0],
+  ['Royal Albert Hall', 'Royal Festival Hall', 0],
+  ['Manchester Academy', 'Manchester Academy 2', 0],
+  ['Alexandra Palace', 'Alexandra Palace Theatre', 0],
+  ['The Park', 'Hyde Park', 0],
+])(
+  'in one city, %s and %s give %i suggestions',
+  async (first, second, count) => {
+    const shows = [first, second].map(name => ({
+      venue: venueNamed(name, {city: 'London'}),
+    }));
+
+    expect(await suggestions('venue', shows)).toHaveLength(count);
+  },
+);
+
+test('a reworded venue in another city is not suggested', async () => {
+  const shows = [
+    {venue: venueNamed('Royal Albert Hall', {city: 'London'})},
+    {venue: venueNamed('Albert Hall', {city: 'Manchester'})},
+  ];
+
+  expect(await suggestions('venue', shows)).toEqual([]);
+});
+
 test('songs are compared within one artist, the commoner first', async () => {
   const shows = [
     {setlist: songs('Bros (acoustic)')},

@@ -1,4 +1,4 @@
-import {uniq} from 'es-toolkit/array';
+import {unionBy, uniq} from 'es-toolkit/array';
 import sql from 'sql-template-tag';
 import {pairIdOf, type IdPair} from '../../domain/lookalikes';
 import type {NameKind} from '../../domain/scope';
@@ -7,6 +7,7 @@ import type {Diary} from '../Diary';
 import {putRows} from '../sql';
 import {readLookalikes} from './readLookalikes';
 import {readUsedNames, type UsedName} from './readNames';
+import {readRewordedVenues} from './readRewordedVenues';
 
 /** The one on more shows comes first. */
 export type DuplicatePair = [UsedName, UsedName];
@@ -18,12 +19,13 @@ export async function readLikelyDuplicates(
   db: Database,
   kind: NameKind,
 ): Promise<DuplicatePair[]> {
-  const [lookalikes, dismissed] = await Promise.all([
+  const [lookalikes, reworded, dismissed] = await Promise.all([
     readLookalikes(db, kind),
+    kind === 'venue' ? readRewordedVenues(db) : [],
     db.query<{pairId: string}>(sql`SELECT pairId FROM namesKeptApart`),
   ]);
   const keptApart = new Set(dismissed.map(row => row.pairId));
-  const pairs = lookalikes
+  const pairs = unionBy(lookalikes, reworded, pairIdOf)
     .filter(pair => !keptApart.has(pairIdOf(pair)))
     .slice(0, MAX_PAIRS);
   const names = await readUsedNames(db, kind, uniq(pairs.flat()));
