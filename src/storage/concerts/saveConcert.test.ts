@@ -191,3 +191,9 @@ describe('on the free tier', () => {
     expect(await edit({rating: 3})).toEqual({status: 'saved'});
   });
 });
+
+test('a set that was marked as seen cannot be edited into the future', async () => {
+  const {edit} = await editable({type: 'festivalSet', markedSeen: true});
+
+  await expect(edit({date: '2099-06-01'})).rejects.toThrow('still to come');
+});

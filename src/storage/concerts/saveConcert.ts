@@ -39,6 +39,13 @@ export function saveConcert(
 ): Promise<SaveResult> {
   const {id, draft, original, originalVenue} = request;
   const save = async (change: Change): Promise<SaveResult> => {
+    const isRedated = draft.date !== original?.date;
+    if (draft.markedSeen && isRedated && draft.date > diary.today()) {
+      throw new Refusal(
+        'invalid',
+        'This set is marked as seen, so it can’t be on a day still to come.',
+      );
+    }
     const existing = await readDuplicate(diary, request);
     if (existing) {
       return {status: 'duplicate', existing};
