@@ -43,7 +43,7 @@ export interface Profile extends Named, Span {
   uncountedShows: ScopedShow[];
 }
 
-/** The page of an artist, song, venue or companion. Null if the diary has never held it. */
+/** The page of an artist, song, venue or companion. Null if the diary does not know it. */
 export async function readProfile(
   diary: Diary,
   kind: NameKind,
@@ -53,7 +53,8 @@ export async function readProfile(
   const [[subject], totals, spend, latestShows, uncountedShows, rankings] =
     await Promise.all([
       diary.db.query<Named & Span>(
-        sql`SELECT id, name, detail, span.* FROM ${NAMES[kind]}, (${spanOf(diary, scope)}) AS span WHERE id = ${id}`,
+        sql`SELECT id, name, detail, firstDate, firstShowId, outings, coverPhotoId
+          FROM ${NAMES[kind]}, (${spanOf(diary, scope)}) WHERE id = ${id}`,
       ),
       readTotals(diary, scope),
       readSpend(diary, scope),
@@ -73,8 +74,8 @@ export async function readProfile(
 
 function spanOf(diary: Diary, scope: Scope): Sql {
   const isCounted = showsIn(scope, diary.today());
-  return sql`SELECT min(date) AS firstDate, count(DISTINCT outing) AS outings,
-      (SELECT id FROM concerts WHERE ${isCounted} ORDER BY sortKey LIMIT 1) AS firstShowId,
+  // Beside min(), SQLite takes the other columns from the row that holds the minimum.
+  return sql`SELECT min(sortKey), date AS firstDate, id AS firstShowId, count(DISTINCT outing) AS outings,
       (SELECT coverPhotoId FROM concerts WHERE coverPhotoId IS NOT NULL AND ${isCounted}
         ORDER BY sortKey DESC LIMIT 1) AS coverPhotoId
     FROM concerts WHERE ${isCounted}`;

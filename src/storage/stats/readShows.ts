@@ -4,7 +4,7 @@ import type {Scope} from '../../domain/scope';
 import {readSummaries, type SortedSummary} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
 import {allOf, limitTo, queryByIds} from '../sql';
-import {showsIn, subjectConditions} from './scopeSql';
+import {isCountable, showsIn, subjectConditions} from './scopeSql';
 import type {Slice} from './Slice';
 
 export interface ScopedShow extends SortedSummary {
@@ -50,7 +50,7 @@ export function readUncountedShows(
     diary,
     allOf([
       ...subjectConditions(scope),
-      sql`(${showsIn(scope, diary.today())}) IS NOT 1`,
+      sql`(${isCountable(scope, diary.today())}) IS NOT 1`,
     ]),
     limit,
   );

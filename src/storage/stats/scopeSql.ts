@@ -19,11 +19,15 @@ export function inPeriod(column: string, period?: Period): Sql | null {
 
 /** A condition on `concerts`: the shows that count in the scope. */
 export function showsIn(scope: Scope, today: Day): Sql {
+  return allOf([isCountable(scope, today), ...subjectConditions(scope)]);
+}
+
+/** The part of `showsIn` that tells which of a subject's shows count. */
+export function isCountable(scope: Scope, today: Day): Sql {
   return allOf([
     attended('concerts', today),
     inPeriod('concerts.sortKey', scope.period),
     isAboutLiveMusic(scope) && sql`concerts.type <> 'screening'`,
-    ...subjectConditions(scope),
   ]);
 }
 
