@@ -3,7 +3,8 @@ import sql from 'sql-template-tag';
 import {addShows, allShows, openDiary, TODAY} from '../../../test/diary';
 import {overlappingShow} from '../../../test/overlappingShows';
 import {momentOf, shiftDay} from '../../domain/dates';
-import {deleteConcert, saveConcert} from '../concerts/saveConcert';
+import {deleteConcert} from '../concerts/saveConcert';
+import {stageConcertEdit} from '../concerts/stageConcert';
 import {catchUpTallies} from './catchUpTallies';
 import {COUNT_KINDS, countedAfresh} from './countsSql';
 import {readTotals} from './readTotals';
@@ -26,7 +27,7 @@ const STEPS = {
   add: (diary, {draft}) => addShows(diary, [draft]),
   edit: (diary, {show, draft}) =>
     show &&
-    saveConcert(diary, {id: show.id, original: show, draft, keepBoth: true}),
+    diary.write(change => stageConcertEdit(change, show.id, show, draft)),
   delete: (diary, {show}) => show && deleteConcert(diary, show.id),
   changeDay: (diary, {days}) => {
     moveClock(diary, days);
