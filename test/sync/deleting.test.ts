@@ -183,7 +183,8 @@ test('a device with no recovery code erases at once', async () => {
   expect(await readRecordsAndTombstones(diary.db, ids)).toEqual([]);
 });
 
-test('a photo that was never uploaded survives if its show was restored elsewhere', async () => {
+/** The phone holds the only copy of the photo, and has not heard that its show is back. */
+async function restoredOnTabletAMonthAgo() {
   const {phone, tablet, id} = await twoDevices();
   await phone.addPhoto(id, 'file:///a.jpg');
   await deleteConcert(phone.diary, id);
@@ -193,6 +194,23 @@ test('a photo that was never uploaded survives if its show was restored elsewher
   await restoreConcert(tablet.diary, id);
   await tablet.sync.syncNow();
   phone.passDays(31);
+  return {phone, tablet};
+}
+
+test('a photo that was never uploaded survives if its show was restored elsewhere', async () => {
+  const {phone, tablet} = await restoredOnTabletAMonthAgo();
+
+  await syncAll(phone, tablet);
+
+  expect(tablet.photoFiles()).toEqual(['file:///a.jpg']);
+});
+
+test('a photo that was never uploaded survives a keychain error', async () => {
+  const {phone, tablet} = await restoredOnTabletAMonthAgo();
+  jest
+    .spyOn(phone.connection.secretStore, 'read')
+    .mockRejectedValueOnce(new Error('The keystore is busy.'));
+  await phone.sync.syncNow();
 
   await syncAll(phone, tablet);
 
