@@ -88,15 +88,24 @@ export const diaryTables: string[] = [
     PRIMARY KEY (concertId, position)
   ) WITHOUT ROWID`,
   `CREATE INDEX setlistSongsBySong ON setlistSongs (songId, date, attendedAfter)`,
+  // A partner can be on thousands of shows. Their rows lie together, and repeat all that a figure is counted from.
   `CREATE TABLE concertCompanions (
     concertId TEXT NOT NULL REFERENCES concerts ON DELETE CASCADE,
     companionId TEXT NOT NULL,
+    venueId TEXT,
+    priceMinor INTEGER,
+    currency TEXT,
+    coverPhotoId TEXT,
+    liveSongCount INTEGER NOT NULL,
+    month TEXT NOT NULL,
+    traits TEXT NOT NULL,
     outing TEXT NOT NULL,
+    sortKey TEXT NOT NULL,
     date TEXT NOT NULL,
     attendedAfter TEXT,
-    PRIMARY KEY (concertId, companionId)
+    PRIMARY KEY (companionId, outing, concertId),
+    UNIQUE (concertId, companionId)
   ) WITHOUT ROWID`,
-  `CREATE INDEX concertsByCompanion ON concertCompanions (companionId, outing, attendedAfter, date)`,
   `CREATE TABLE photos (
     concertId TEXT NOT NULL REFERENCES concerts ON DELETE CASCADE,
     id TEXT NOT NULL,

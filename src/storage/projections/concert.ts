@@ -33,16 +33,25 @@ function row(fields: Fields<'concert'>, id: string): TableRow | null {
     type,
     artistId,
     familiarity,
-    venueId: fields.venueId,
     festivalId: fields.festivalId,
     doorsTime: fields.doorsTime,
     setTime: fields.setTime,
     rating: fields.rating,
-    priceMinor: fields.priceMinor,
-    currency: fields.currency,
     markedSeen: Boolean(fields.markedSeen),
     liveStatusOff: Boolean(fields.liveStatusOff),
     loggedAt: fields.createdAt,
+    ...countedColumns(fields, id),
+  };
+}
+
+/** What figures are counted from. */
+function countedColumns(fields: Fields<'concert'>, id: string): TableRow {
+  const {type, familiarity} = fields;
+  const {date, attendedAfter: afterDay} = attendanceColumns(fields);
+  return {
+    venueId: fields.venueId,
+    priceMinor: fields.priceMinor,
+    currency: fields.currency,
     coverPhotoId: photosOf(fields)[0]?.id,
     liveSongCount: type === 'screening' ? 0 : (fields.setlist?.length ?? 0),
     month: monthOf(date),
@@ -50,7 +59,8 @@ function row(fields: Fields<'concert'>, id: string): TableRow | null {
     traits: `[${type}][${familiarity}][${fields.rating ?? ''}]`,
     outing: outingOf(fields, id),
     sortKey: sortKeyOf(fields, id),
-    ...attendanceColumns(fields),
+    date,
+    attendedAfter: afterDay,
   };
 }
 
@@ -60,6 +70,7 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
   // At a screening nobody is seen, and nothing is heard, live.
   const liveAfterDay = fields.type === 'screening' ? null : afterDay;
   const sortKey = sortKeyOf(fields, concertId);
+  const counted = countedColumns(fields, concertId);
 
   const bill = billOf(fields);
   const companionIds = companionIdsOf(fields);
@@ -106,9 +117,7 @@ function otherRows(fields: Fields<'concert'>, concertId: string): RowsByTable {
     concertCompanions: companionIds.map(companionId => ({
       concertId,
       companionId,
-      outing: outingOf(fields, concertId),
-      date,
-      attendedAfter: afterDay,
+      ...counted,
     })),
     photos: photosOf(fields).map(({id, cropJson}, orderIndex) => ({
       concertId,

@@ -1,7 +1,7 @@
 import sql, {raw, type Sql} from 'sql-template-tag';
 import type {Day} from '../../domain/dates';
 import type {Scope} from '../../domain/scope';
-import {playsIn, rowsIn, showsIn} from './scopeSql';
+import {playsIn, rowsIn, showRowsIn} from './scopeSql';
 
 /** One way of counting. `subject` and `amount` name columns. */
 interface Counting {
@@ -11,16 +11,17 @@ interface Counting {
   isOnceADay?: boolean;
 }
 
-const shows: Counting['rows'] = (scope, today) =>
-  sql`concerts WHERE ${showsIn(scope, today)}`;
-
 // Each has a tally of its name, which the triggers of a migration keep.
 const COUNTINGS = {
-  showsAtVenue: {rows: shows, subject: 'venueId'},
-  daysAtVenue: {rows: shows, subject: 'venueId', isOnceADay: true},
-  showsInMonth: {rows: shows, subject: 'month'},
-  showsWithTraits: {rows: shows, subject: 'traits', amount: 'liveSongCount'},
-  tickets: {rows: shows, subject: 'currency', amount: 'priceMinor'},
+  showsAtVenue: {rows: showRowsIn, subject: 'venueId'},
+  daysAtVenue: {rows: showRowsIn, subject: 'venueId', isOnceADay: true},
+  showsInMonth: {rows: showRowsIn, subject: 'month'},
+  showsWithTraits: {
+    rows: showRowsIn,
+    subject: 'traits',
+    amount: 'liveSongCount',
+  },
+  tickets: {rows: showRowsIn, subject: 'currency', amount: 'priceMinor'},
   sightings: {
     rows: (scope, today) => sql`acts WHERE ${rowsIn('acts', scope, today)}`,
     subject: 'artistId',

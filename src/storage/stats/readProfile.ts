@@ -13,7 +13,7 @@ import type {Ranked} from './readRanking';
 import {readShows, readUncountedShows, type ScopedShow} from './readShows';
 import {readSpend, type Spend} from './readSpend';
 import {readTotals, type Totals} from './readTotals';
-import {showsIn} from './scopeSql';
+import {showRowsIn} from './scopeSql';
 
 const LATEST_SHOWS = 6;
 const UNCOUNTED_SHOWS = 20;
@@ -73,10 +73,9 @@ export async function readProfile(
 }
 
 function spanOf(diary: Diary, scope: Scope): Sql {
-  const isCounted = showsIn(scope, diary.today());
+  const shows = showRowsIn(scope, diary.today());
   // Beside min(), SQLite takes the other columns from the row that holds the minimum.
   return sql`SELECT min(sortKey), date AS firstDate, id AS firstShowId, count(DISTINCT outing) AS outings,
-      (SELECT coverPhotoId FROM concerts WHERE coverPhotoId IS NOT NULL AND ${isCounted}
-        ORDER BY sortKey DESC LIMIT 1) AS coverPhotoId
-    FROM concerts WHERE ${isCounted}`;
+      (SELECT coverPhotoId FROM ${shows} AND coverPhotoId IS NOT NULL ORDER BY sortKey DESC LIMIT 1) AS coverPhotoId
+    FROM ${shows}`;
 }

@@ -4,7 +4,7 @@ import type {Scope} from '../../domain/scope';
 import {readSummaries, type SortedSummary} from '../concerts/readSummaries';
 import type {Diary} from '../Diary';
 import {allOf, limitTo, queryByIds} from '../sql';
-import {isCountable, showsIn, subjectConditions} from './scopeSql';
+import {isCountable, showRowsIn, subjectConditions} from './scopeSql';
 import type {Slice} from './Slice';
 
 export interface ScopedShow extends SortedSummary {
@@ -20,7 +20,7 @@ export async function readShows(
 ): Promise<ScopedShow[]> {
   const shows = await readNewest(
     diary,
-    sql`id IN (SELECT id FROM concerts WHERE ${showsIn(scope, diary.today())}
+    sql`id IN (SELECT id FROM ${showRowsIn(scope, diary.today())}
       ORDER BY sortKey DESC ${limitTo(limit, offset)})`,
     limit,
   );

@@ -22,6 +22,16 @@ export function showsIn(scope: Scope, today: Day): Sql {
   return allOf([isCountable(scope, today), ...subjectConditions(scope)]);
 }
 
+/** A table and a condition: a row for each show that counts in the scope, with its `id` and its counted columns. */
+export function showRowsIn(scope: Scope, today: Day): Sql {
+  const {companionId, ...others} = scope;
+  if (!companionId || Object.values(others).some(Boolean)) {
+    return sql`concerts WHERE ${showsIn(scope, today)}`;
+  }
+  return sql`(SELECT concertId AS id, * FROM concertCompanions) AS together
+    WHERE companionId = ${companionId} AND ${attended('together', today)}`;
+}
+
 /** The part of `showsIn` that tells which of a subject's shows count. */
 export function isCountable(scope: Scope, today: Day): Sql {
   return allOf([
@@ -40,7 +50,7 @@ export function rowsIn(
   return allOf([
     attended(table, today),
     (Boolean(scope.period) || subjectConditions(scope).length > 0) &&
-      sql`${raw(table)}.concertId IN (SELECT id FROM concerts WHERE ${showsIn(scope, today)})`,
+      sql`${raw(table)}.concertId IN (SELECT id FROM ${showRowsIn(scope, today)})`,
   ]);
 }
 
