@@ -9,7 +9,7 @@ import type {Database, DatabaseFile, Statement} from '../services/database';
 
 // The library's callbacks are used, because its promise for `openDatabase` resolves even when the open fails.
 
-/** Opening again, as when Android rebuilds the screen, gives the same native connection. So all share one queue. */
+/** Opening again, as after a launch that failed, gives the same native connection. So all share one queue. */
 const turn = new Mutex();
 
 export const sqliteFile: DatabaseFile = {
